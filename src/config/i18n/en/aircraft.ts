@@ -1,0 +1,1 @@
+export const aircraft = {} as const;
