@@ -43,6 +43,9 @@ export interface Waypoint extends RoutePoint {
   /** Pilot's entries, which take precedence over the forecast. */
   readonly tempC: number | null;
   readonly qnhHpa: number | null;
+  /** Time added to descend overhead before the arrival, and to climb overhead after the last action. */
+  readonly overheadDescentMin: number;
+  readonly overheadClimbMin: number;
   readonly actions: readonly LegAction[];
   readonly constraint: Constraint;
 }

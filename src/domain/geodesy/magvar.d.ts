@@ -1,0 +1,3 @@
+declare module 'magvar' {
+  export function calculateMagVarForDecimalYear(decimalYear: number, latitude: number, longitude: number): number;
+}
