@@ -1,6 +1,6 @@
 import type { Aircraft } from '../aircraft/aircraft';
 import type { LatLon } from '../geodesy/latLon';
-import type { LegAction } from './legAction';
+import type { LegAction, MarginBasis } from './legAction';
 
 export type MissionStatus = 'draft' | 'planned' | 'flown' | 'archived';
 export type SyncState = 'local' | 'synced' | 'conflict';
@@ -43,6 +43,8 @@ export interface Waypoint extends RoutePoint {
   /** Pilot's entries, which take precedence over the forecast. */
   readonly tempC: number | null;
   readonly qnhHpa: number | null;
+  /** Basis of the first take-off or the final landing where no landing action sets one. Null is the default. */
+  readonly marginBasis: MarginBasis | null;
   /** Time added to descend overhead before the arrival, and to climb overhead after the last action. */
   readonly overheadDescentMin: number;
   readonly overheadClimbMin: number;
@@ -92,6 +94,8 @@ export interface ManualWeather {
   readonly tempC: number | null;
   readonly qnhHpa: number | null;
 }
+
+export const NO_MANUAL_WEATHER: ManualWeather = { wind: null, tempC: null, qnhHpa: null };
 
 export interface Acknowledgement {
   readonly acknowledgedAt: string;
