@@ -15,15 +15,15 @@ export function serializeTracePoints(points: readonly TracePoint[]): string {
   return points.map(serializeLine).join('');
 }
 
-/** Skips damaged lines, and marks the point after them as following a gap. */
+/** Skips damaged lines, and the lines that a retried write has repeated. */
 export function parseTracePoints(text: string): TracePoint[] {
   const points: TracePoint[] = [];
-  let isAfterDamagedLine = false;
+  let lastTimeMs = -Infinity;
   for (const line of text.split('\n')) {
-    if (line === '') continue;
     const point = parseLine(line);
-    if (point) points.push(isAfterDamagedLine ? { ...point, isAfterGap: true } : point);
-    isAfterDamagedLine = point === null;
+    if (!point || point.t <= lastTimeMs) continue;
+    points.push(point);
+    lastTimeMs = point.t;
   }
   return points;
 }
