@@ -21,3 +21,8 @@ export interface AirwaySegment {
   readonly maxAltFt: number | null;
   readonly publishedDistanceNm: number | null;
 }
+
+/** Airway names and fix identifiers repeat worldwide, so the id includes a position. */
+export function formatAirwaySegmentId(airway: string, from: AirwayFix, to: AirwayFix): string {
+  return `${airway}:${from.ident}:${to.ident}:${from.lat}:${from.lon}`;
+}

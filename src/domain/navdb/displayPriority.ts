@@ -31,3 +31,8 @@ export function computeDisplayPriority(point: NavPoint): number {
       return computeTownPriority(point.population);
   }
 }
+
+/** Sort comparator: higher priority first, then by id, so that the order is the same on every device. */
+export function compareDisplayOrder(first: NavPoint, second: NavPoint): number {
+  return computeDisplayPriority(second) - computeDisplayPriority(first) || (first.id < second.id ? -1 : 1);
+}

@@ -65,3 +65,12 @@ export interface NavdbContent {
   readonly obstacleCoverage: readonly BoundingBox[];
   readonly airspaceCoverage: readonly BoundingBox[];
 }
+
+export const EMPTY_NAVDB_CONTENT: NavdbContent = {
+  points: [],
+  airwaySegments: [],
+  airspaces: [],
+  obstacles: [],
+  obstacleCoverage: [],
+  airspaceCoverage: [],
+};
