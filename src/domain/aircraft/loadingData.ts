@@ -27,7 +27,7 @@ export interface Station {
   readonly parentStationId: string | null;
 }
 
-/** Arms of the whole fuel load at one quantity. A table of one row is a constant arm. */
+/** Arms of the whole fuel load at one quantity. The first row of a table also holds for smaller quantities. */
 export interface FuelArm {
   readonly fuelKg: number;
   readonly armM: number;

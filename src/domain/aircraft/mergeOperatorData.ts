@@ -8,12 +8,8 @@ export interface AircraftModel extends TypeModel {
   readonly fuelBurnKgPerH: number;
 }
 
-function createOperatorChart({ pressureAltsFt, tempsC, limitsKg }: HoverLimitTable): GridChart {
-  return {
-    kind: 'grid',
-    source: OPERATOR_SOURCE,
-    limitsKg: { keys: pressureAltsFt, values: limitsKg.map((row) => ({ keys: tempsC, values: row })) },
-  };
+function createOperatorChart(table: HoverLimitTable): GridChart {
+  return { ...table, kind: 'grid', source: OPERATOR_SOURCE };
 }
 
 export function mergeOperatorData(aircraft: Aircraft, typeModel: TypeModel): AircraftModel {

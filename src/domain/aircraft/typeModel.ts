@@ -1,3 +1,4 @@
+import type { Aircraft, HoverLimitTable } from './aircraft';
 import type { EnvelopeVertex, FuelArm, LateralEnvelope, Station } from './loadingData';
 
 /** `ige` and `oge` are at take-off power. `oei` is out of ground effect at the time-limited one-engine rating. */
@@ -18,7 +19,13 @@ export type HoverBasis = (typeof HOVER_BASES)[number];
 
 /** A `manual` source is a transcription, not approved data. */
 export type DataSource =
-  | { readonly origin: 'manual'; readonly document: string; readonly location: string | null }
+  | {
+      readonly origin: 'manual';
+      readonly document: string;
+      readonly location: string | null;
+      /** The public copy that the figures were read from. */
+      readonly seenIn: string;
+    }
   | { readonly origin: 'operator' };
 
 /** One axis of a table. Keys ascend; each has a value, null for no data, or the table of the next axis. */
@@ -37,22 +44,15 @@ export interface HoverCurve {
 export interface CurveChart {
   readonly kind: 'curves';
   readonly source: DataSource;
-  /** The altitude that is held equal when interpolating between two curves. */
-  readonly interpolationAltitude: 'density' | 'pressure';
-  readonly minPressureAltFt: number;
-  readonly maxDensityAltFt: number | null;
-  readonly maxIsaDeviationC: number | null;
   /** Density altitude above which only the curves' lower branch is read. */
   readonly discontinuityDensityAltFt: number | null;
   /** In ascending order of temperature. */
   readonly curves: readonly HoverCurve[];
 }
 
-export interface GridChart {
+export interface GridChart extends HoverLimitTable {
   readonly kind: 'grid';
   readonly source: DataSource;
-  /** Axes: pressure altitude, temperature. */
-  readonly limitsKg: LookupTable;
 }
 
 /** The ceiling of one weight, in a column headed by a temperature or by a deviation from ISA. */
@@ -81,18 +81,23 @@ export interface PerfTableRow {
   readonly requiredPowerPct: number | null;
 }
 
-/** The first two axes of every table are pressure altitude and temperature. */
+/** Power is torque in percent. */
 export interface PowerCharts {
+  /** Also the source of `perfTable`. */
   readonly source: DataSource;
-  readonly takeoffPowerPct: LookupTable;
+  /** Axes: pressure altitude, temperature. */
   readonly continuousPowerPct: LookupTable;
-  /** Third axis: weight. */
-  readonly hoverPowerPct: LookupTable;
-  /** Third axis: power. */
-  readonly fuelFlowByPowerKgPerH: LookupTable;
-  /** Third and fourth axes of both cruise tables: weight, true airspeed. */
+  /** Axes: weight, pressure altitude, temperature, true airspeed. */
   readonly cruisePowerPct: LookupTable;
-  readonly cruiseFuelFlowKgPerH: LookupTable;
+  /** Axes: pressure altitude, temperature, power. */
+  readonly fuelFlowByPowerKgPerH: LookupTable;
+}
+
+export interface CruiseFuelFlowChart {
+  readonly source: DataSource;
+  readonly airspeed: 'true' | 'indicated';
+  /** Axes: weight, pressure altitude, temperature, airspeed. */
+  readonly flowsKgPerH: LookupTable;
 }
 
 export interface VneChart {
@@ -127,6 +132,8 @@ export interface TypeModelData {
   readonly fuelBurnKgPerH: number | null;
   readonly fuelCapacityKg: number;
   readonly fuelDensityKgPerL: number | null;
+  /** Charted true airspeeds that a new profile starts with. */
+  readonly planningSpeeds: Pick<Aircraft, 'cruiseSpeedKt' | 'minCruiseSpeedKt' | 'maxCruiseSpeedKt'> | null;
   readonly envelope: readonly EnvelopeVertex[];
   readonly lateralEnvelope: LateralEnvelope | null;
   readonly externalLoadLimits: ExternalLoadLimits | null;
@@ -134,8 +141,9 @@ export interface TypeModelData {
   readonly fuelArms: readonly FuelArm[];
   readonly sources: Readonly<Record<LoadingDataKey, DataSource | null>>;
   readonly hoverCharts: Readonly<Partial<Record<HoverBasis, HoverChart>>>;
+  readonly perfTable: readonly Omit<PerfTableRow, 'hoverIgeOk'>[];
   readonly powerCharts: PowerCharts | null;
-  /** Fuel flow by pressure altitude, temperature, weight and airspeed, for a type without power charts. */
+  readonly cruiseFuelFlowChart: CruiseFuelFlowChart | null;
   readonly vneChart: VneChart | null;
 }
 
