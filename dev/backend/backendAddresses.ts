@@ -21,10 +21,11 @@ const PORT_OFFSETS = {
   control: 11,
   packs: 12,
   weather: 13,
-  portal: 14,
 };
 
 export type BackendService = keyof typeof PORT_OFFSETS;
+
+export const BACKEND_SERVICES = Object.keys(PORT_OFFSETS) as BackendService[];
 
 export function getBackendProfile(): BackendProfile {
   return process.env.EXPO_PUBLIC_BACKEND_PROFILE === 'test' ? 'test' : 'development';

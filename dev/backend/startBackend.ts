@@ -1,0 +1,28 @@
+import { createDevDependencies } from '../functions/createDevDependencies';
+import { checkPrerequisites } from './checkPrerequisites';
+import type { InboxMessage } from './controlClient';
+import { createControlServer } from './createControlServer';
+import { createPackServer } from './createPackServer';
+import { getPackStoreDirectory } from './getPackStoreDirectory';
+import type { ProcessSupervisor } from './ProcessSupervisor';
+import { seedTestAccount } from './seedTestAccount';
+import { startEmulators } from './startEmulators';
+import { startHttpServer } from './startHttpServer';
+import { startSmtpServer } from './startSmtpServer';
+import { TEST_LOGINS } from './testLogins';
+
+/** Starts the backend of the current profile and resolves when it serves requests. */
+export async function startBackend(supervisor: ProcessSupervisor): Promise<void> {
+  await checkPrerequisites();
+  console.log('Starting the Firebase emulators...');
+  await startEmulators(supervisor);
+
+  const dependencies = createDevDependencies();
+  const inbox: InboxMessage[] = [];
+  await Promise.all([
+    ...Object.values(TEST_LOGINS).map((account) => seedTestAccount(dependencies, account)),
+    startSmtpServer((message) => inbox.unshift(message)),
+    startHttpServer('control', createControlServer(dependencies, inbox)),
+    startHttpServer('packs', createPackServer(getPackStoreDirectory())),
+  ]);
+}

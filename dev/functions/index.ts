@@ -1,0 +1,4 @@
+import { createFunctions } from '../../server/createFunctions';
+import { createDevDependencies } from './createDevDependencies';
+
+export = createFunctions(createDevDependencies);

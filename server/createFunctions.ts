@@ -1,0 +1,23 @@
+import type { HttpsFunction } from 'firebase-functions/https';
+
+import { getSubscriptionHandler } from './getSubscription/getSubscriptionHandler';
+import { createHttpFunction } from './http/createHttpFunction';
+import { packsHandler } from './packs/packsHandler';
+import type { ServerDependencies } from './ServerDependencies';
+import { requestSignInCodeHandler, verifySignInCodeHandler } from './signIn/signInHandlers';
+
+/**
+ * Returns the functions by their deployed names. `createDependencies` runs at an instance's first request, because
+ * parameters and secrets have no value while the Firebase CLI loads the module.
+ */
+export function createFunctions(createDependencies: () => ServerDependencies): Record<string, HttpsFunction> {
+  let dependencies: ServerDependencies | undefined;
+  const getDependencies = (): ServerDependencies => (dependencies ??= createDependencies());
+
+  return {
+    requestSignInCode: createHttpFunction(requestSignInCodeHandler, getDependencies),
+    verifySignInCode: createHttpFunction(verifySignInCodeHandler, getDependencies),
+    getSubscription: createHttpFunction(getSubscriptionHandler, getDependencies),
+    packs: createHttpFunction(packsHandler, getDependencies),
+  };
+}
