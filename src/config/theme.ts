@@ -31,11 +31,11 @@ export const colors = {
 
 /** Status colours. `neutral` also means "no data". */
 export const tones = {
-  neutral: { foreground: colors.textSecondary, container: colors.outline },
-  success: { foreground: colors.success, container: colors.successContainer },
-  caution: { foreground: colors.caution, container: colors.cautionContainer },
-  danger: { foreground: colors.danger, container: colors.dangerContainer },
-  info: { foreground: colors.info, container: colors.infoContainer },
+  neutral: { foreground: colors.textSecondary, container: colors.outline, border: colors.outline },
+  success: { foreground: colors.success, container: colors.successContainer, border: '#166534' },
+  caution: { foreground: colors.caution, container: colors.cautionContainer, border: '#7c3f12' },
+  danger: { foreground: colors.danger, container: colors.dangerContainer, border: '#7f1d1d' },
+  info: { foreground: colors.info, container: colors.infoContainer, border: '#1e4a66' },
 } as const;
 
 export type Tone = keyof typeof tones;
@@ -64,6 +64,14 @@ export const mapColors = {
   sigmet: '#dc2626',
   terrainCaution: '#f59e0b',
   terrainWarning: '#e5383b',
+  nightBackground: '#14171a',
+  airspaceClassE: '#a0457e',
+  nightAirway: '#6f8fc2',
+  nightRestricted: '#f08a80',
+  nightObstacle: '#f0b08a',
+  markerPill: '#18181bf0',
+  graticule: '#8a94a3',
+  graticuleBackground: '#e8ecef',
 } as const;
 
 /** Base chart that the pack builder renders into tiles. */
@@ -107,6 +115,7 @@ export const sizes = {
   workPanelWidth: 408,
   workPanelMaxWidthFraction: 0.39,
   wideLayoutMinWidth: 900,
+  minSheetWidth: 360,
   tabBarHeight: 58,
   touchTarget: 44,
   flightTouchTarget: 56,
@@ -139,6 +148,7 @@ export const typography = {
 
 export const motion = {
   pressedScale: 0.96,
+  pressedRowScale: 0.985,
   spring: { damping: 30, stiffness: 320, mass: 0.7, overshootClamping: true },
 } as const;
 

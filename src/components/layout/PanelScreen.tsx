@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { Panel } from './Panel';
+
+interface PanelScreenProps {
+  /** In the wide layout, `work` is the panel beside the map and `wide` covers the map. Otherwise both fill the screen. */
+  readonly variant: 'work' | 'wide';
+  /** Set it when no tab bar covers the bottom safe area. */
+  readonly hasBottomInset?: boolean;
+  readonly children: ReactNode;
+}
+
+export function PanelScreen({ variant, hasBottomInset = false, children }: PanelScreenProps): ReactElement {
+  const { isWide, safeArea, contentInsets, workPanelWidth } = useLayout();
+  const floatingStyle =
+    variant === 'wide' ? contentInsets : { ...contentInsets, left: undefined, width: workPanelWidth };
+  const fullScreenStyle = [
+    styles.fullScreen,
+    { paddingTop: safeArea.top, paddingLeft: safeArea.left, paddingRight: safeArea.right },
+    hasBottomInset && { paddingBottom: safeArea.bottom },
+  ];
+  return (
+    <View style={[styles.screen, variant === 'wide' && styles.scrim]}>
+      <Panel style={[styles.panel, isWide ? floatingStyle : fullScreenStyle]}>{children}</Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  scrim: { backgroundColor: colors.scrim },
+  panel: { position: 'absolute' },
+  fullScreen: { inset: 0, borderWidth: 0, borderRadius: 0 },
+});

@@ -1,0 +1,44 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../config/theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+interface ScreenHeaderProps {
+  readonly title: string;
+  readonly subtitle?: ReactNode;
+  /** Adds a back button, and uses the smaller title. */
+  readonly onBack?: () => void;
+  /** The screen's actions. */
+  readonly children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon={ChevronLeft} accessibilityLabel={t('back')} onPress={onBack} />}
+      <View style={styles.text}>
+        <AppText variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.xs },
+});

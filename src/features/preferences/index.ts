@@ -1,0 +1,2 @@
+export { PreferencesProvider } from './PreferencesProvider';
+export { getPreferencesStore, usePreferences, useUpdatePreferences } from './preferencesStore';

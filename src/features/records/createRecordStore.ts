@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DocumentFormat } from '../../services/files/documentFormat';
+import type { UserScope } from '../../services/UserScope';
+import { openUserDirectory } from './openUserDirectory';
+import { runReportedWrite } from './storageHealthStore';
+
+export interface IdentifiedRecord {
+  readonly id: string;
+}
+
+/** The content of one record file. */
+export interface StoredRecord<Item> {
+  /** Null is a tombstone. */
+  readonly record: Item | null;
+  /** The server revision that `record` was derived from; 0 before the first sync. */
+  readonly baseRevision: number;
+  readonly isDirty: boolean;
+  readonly pendingMutationId: string | null;
+}
+
+export interface RecordStoreState<Item> {
+  readonly status: 'loading' | 'ready' | 'failed';
+  readonly storedRecords: ReadonlyMap<string, StoredRecord<Item>>;
+}
+
+/** Each write updates the state at once, and resolves to whether it reached the disk. */
+export interface RecordStore<Item> extends StoreApi<RecordStoreState<Item>> {
+  /** Resolves when loading has ended. After a failure it loads again. */
+  loadRecords(): Promise<void>;
+  getRecord(id: string): Item | null;
+  listRecords(): Item[];
+  saveRecord(record: Item): Promise<boolean>;
+  saveRecords(records: readonly Item[]): Promise<boolean>;
+  deleteRecord(id: string): Promise<boolean>;
+  /** Writes records with the given sync metadata. */
+  putStoredRecords(entries: readonly (readonly [id: string, storedRecord: StoredRecord<Item>])[]): Promise<boolean>;
+}
+
+export function listLiveRecords<Item>(storedRecords: ReadonlyMap<string, StoredRecord<Item>>): Item[] {
+  return [...storedRecords.values()].flatMap(({ record }) => (record === null ? [] : [record]));
+}
+
+export function createRecordStore<Item extends IdentifiedRecord>(
+  scope: UserScope,
+  collection: string,
+  format: DocumentFormat<Item>,
+): RecordStore<Item> {
+  const directory = openUserDirectory<StoredRecord<Item>>(scope, collection, {
+    formatVersion: format.formatVersion,
+    schema: z.object({
+      record: format.schema.nullable(),
+      baseRevision: z.int().nonnegative(),
+      isDirty: z.boolean(),
+      pendingMutationId: z.string().nullable(),
+    }),
+  });
+  const store = createStore<RecordStoreState<Item>>(() => ({ status: 'loading', storedRecords: new Map() }));
+
+  async function readAllRecords(): Promise<void> {
+    store.setState({ status: 'loading' });
+    try {
+      const ids = await directory.listNames();
+      const entries = await Promise.all(ids.map(async (id) => [id, await directory.readDocument(id)] as const));
+      const loadedEntries = entries.flatMap(([id, storedRecord]) =>
+        storedRecord ? [[id, storedRecord] as const] : [],
+      );
+      store.setState(({ storedRecords }) => ({
+        status: 'ready',
+        storedRecords: new Map([...loadedEntries, ...storedRecords]),
+      }));
+    } catch {
+      store.setState({ status: 'failed' });
+    }
+  }
+
+  async function writeLatestRecord(id: string): Promise<void> {
+    const storedRecord = store.getState().storedRecords.get(id);
+    if (storedRecord) await directory.writeDocument(id, storedRecord);
+  }
+
+  const putStoredRecords: RecordStore<Item>['putStoredRecords'] = async (entries) => {
+    store.setState(({ storedRecords }) => {
+      const nextRecords = new Map(storedRecords);
+      entries.forEach(([id, storedRecord]) => nextRecords.set(id, storedRecord));
+      return { storedRecords: nextRecords };
+    });
+    const results = await Promise.all(
+      entries.map(([id]) => runReportedWrite(scope, `${collection}/${id}`, () => writeLatestRecord(id))),
+    );
+    return results.every(Boolean);
+  };
+
+  function createDirtyEntry(id: string, record: Item | null): [string, StoredRecord<Item>] {
+    return [
+      id,
+      { baseRevision: 0, pendingMutationId: null, ...store.getState().storedRecords.get(id), record, isDirty: true },
+    ];
+  }
+
+  let loadPromise = readAllRecords();
+  return {
+    ...store,
+    loadRecords() {
+      if (store.getState().status === 'failed') loadPromise = readAllRecords();
+      return loadPromise;
+    },
+    getRecord: (id) => store.getState().storedRecords.get(id)?.record ?? null,
+    listRecords: () => listLiveRecords(store.getState().storedRecords),
+    saveRecord: (record) => putStoredRecords([createDirtyEntry(record.id, record)]),
+    saveRecords: (records) => putStoredRecords(records.map((record) => createDirtyEntry(record.id, record))),
+    deleteRecord: (id) => putStoredRecords([createDirtyEntry(id, null)]),
+    putStoredRecords,
+  };
+}

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { UserScope } from '../services/UserScope';
+import { useRequiredContext } from './useRequiredContext';
+
+export const UserScopeContext = createContext<UserScope | null>(null);
+
+export function useUserScope(): UserScope {
+  return useRequiredContext(UserScopeContext, 'UserScopeContext');
+}

@@ -1,0 +1,6 @@
+import type { Clock } from './Clock';
+
+export const systemClock: Clock = {
+  getEpochMs: () => Date.now(),
+  getMonotonicMs: () => performance.now(),
+};

@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  /** Calls `listener` when `isOnline()` changes. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
