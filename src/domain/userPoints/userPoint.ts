@@ -1,10 +1,8 @@
 import type { LatLon } from '../geodesy/latLon';
 import type { RoutePoint } from '../mission/mission';
 
-export const MAX_USER_POINT_NAME_LENGTH = 60;
+export const MAX_POINT_NAME_LENGTH = 60;
 export const MAX_USER_POINT_NOTES_LENGTH = 2000;
-export const MIN_SITE_ELEVATION_FT = -1500;
-export const MAX_SITE_ELEVATION_FT = 30_000;
 
 /** The fields that the pilot enters or a file supplies. */
 export interface UserPointFields extends LatLon {
