@@ -1,0 +1,131 @@
+import type { Box, Point } from '../camera/mercator';
+import type { LabelSide, MapLabel, MapMarker } from '../mapLayer';
+import { containsPoint, createCenteredBox, expandBox } from './boxGeometry';
+import { createCollisionGrid, type CollisionGrid } from './createCollisionGrid';
+import { projectToScreen, type MapView } from './mapView';
+import type { Polyline, ProjectedLine } from './projectShapes';
+
+export interface LabelSize {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A marker's symbol or label that has a position on the screen. */
+export interface Placement {
+  readonly marker: MapMarker;
+  readonly part: 'symbol' | 'label';
+  readonly anchor: Point;
+  readonly box: Box;
+}
+
+interface Candidate extends Omit<Placement, 'box'> {
+  readonly priority: number;
+}
+
+const SIDE_DIRECTIONS: Record<LabelSide, Point> = {
+  center: { x: 0, y: 0 },
+  left: { x: -1, y: 0 },
+  right: { x: 1, y: 0 },
+  top: { x: 0, y: -1 },
+  bottom: { x: 0, y: 1 },
+  topLeft: { x: -1, y: -1 },
+  topRight: { x: 1, y: -1 },
+  bottomLeft: { x: -1, y: 1 },
+  bottomRight: { x: 1, y: 1 },
+};
+const DEFAULT_SIDES: readonly LabelSide[] = ['bottom', 'right', 'left', 'top'];
+const DEFAULT_GAPS_DP = [1];
+/** Clear space between two labels. It absorbs the camera's movement between two placements. */
+const LABEL_SPACING_DP = 5;
+const LINE_SAMPLE_SPACING_DP = 8;
+
+function insertPolyline(grid: CollisionGrid, polyline: Polyline, widthDp: number): void {
+  polyline.forEach((to, index) => {
+    const from = polyline[index - 1] ?? to;
+    const sampleCount = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / LINE_SAMPLE_SPACING_DP);
+    for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
+      const fraction = (sampleIndex + 0.5) / sampleCount;
+      const sample = { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+      grid.insertBox(createCenteredBox(sample, widthDp, widthDp));
+    }
+  });
+}
+
+function createLineGrid(lines: readonly ProjectedLine[]): CollisionGrid {
+  const grid = createCollisionGrid();
+  for (const { line, polylines } of lines) {
+    if (!line.blocksLabels) continue;
+    const widthDp = Math.max(LINE_SAMPLE_SPACING_DP, (line.casing ?? line.stroke).width);
+    polylines.forEach((polyline) => insertPolyline(grid, polyline, widthDp));
+  }
+  return grid;
+}
+
+/** In descending priority. The sort is stable, so a symbol precedes its own label. */
+function listCandidates(markers: readonly MapMarker[], view: MapView): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const marker of markers) {
+    const { symbol, label, priority } = marker;
+    const anchor = projectToScreen(view.camera, marker.position);
+    if (!containsPoint(view.screenBox, anchor)) continue;
+    if (symbol) candidates.push({ marker, anchor, part: 'symbol', priority });
+    if (label)
+      candidates.push({ marker, anchor, part: 'label', priority: Math.min(priority, label.priority ?? priority) });
+  }
+  return candidates.sort((first, second) => second.priority - first.priority);
+}
+
+function computeLabelBox(anchor: Point, { width, height }: LabelSize, side: LabelSide, distanceDp: number): Box {
+  const direction = SIDE_DIRECTIONS[side];
+  const axisDistanceDp = direction.x !== 0 && direction.y !== 0 ? distanceDp * Math.SQRT1_2 : distanceDp;
+  const center = {
+    x: anchor.x + direction.x * (axisDistanceDp + width / 2),
+    y: anchor.y + direction.y * (axisDistanceDp + height / 2),
+  };
+  return createCenteredBox(center, width, height);
+}
+
+/** Greedy decluttering. Returns the placements in descending priority; no label overlaps another placement. */
+export function placeMarkers(
+  markers: readonly MapMarker[],
+  lines: readonly ProjectedLine[],
+  view: MapView,
+  measureLabel: (label: MapLabel) => LabelSize,
+): Placement[] {
+  const [symbolGrid, labelGrid, lineGrid] = [createCollisionGrid(), createCollisionGrid(), createLineGrid(lines)];
+  const symbolBoxes = new Map<MapMarker, Box>();
+
+  function placeSymbol({ marker, anchor }: Candidate): Box | null {
+    const { symbol, collision = 'hide' } = marker;
+    const diameter = 2 * (symbol?.radius ?? 0);
+    const box = createCenteredBox(anchor, diameter, diameter);
+    if (collision === 'hide' && (symbolGrid.hasCollision(box) || labelGrid.hasCollision(box))) return null;
+    if (collision !== 'ignore') symbolGrid.insertBox(box);
+    symbolBoxes.set(marker, box);
+    return box;
+  }
+
+  function placeLabel({ marker, anchor }: Candidate): Box | null {
+    const { symbol, label } = marker;
+    const symbolBox = symbolBoxes.get(marker);
+    if (!label || (symbol && !symbolBox)) return null;
+
+    const size = measureLabel(label);
+    for (const gapDp of label.gaps ?? DEFAULT_GAPS_DP) {
+      for (const side of label.sides ?? (symbol ? DEFAULT_SIDES : ['center'])) {
+        const box = computeLabelBox(anchor, size, side, (symbol?.radius ?? 0) + gapDp);
+        if (labelGrid.hasCollision(expandBox(box, LABEL_SPACING_DP))) continue;
+        if (symbolGrid.hasCollision(box, symbolBox) || lineGrid.hasCollision(box)) continue;
+        labelGrid.insertBox(box);
+        return box;
+      }
+    }
+    return null;
+  }
+
+  return listCandidates(markers, view).flatMap((candidate) => {
+    const { marker, part, anchor } = candidate;
+    const box = part === 'symbol' ? placeSymbol(candidate) : placeLabel(candidate);
+    return box ? [{ marker, part, anchor, box }] : [];
+  });
+}

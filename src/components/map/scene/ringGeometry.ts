@@ -1,0 +1,41 @@
+import type { Point } from '../camera/mercator';
+
+const MIN_MITER_DIVISOR = 0.5;
+
+function getCyclicVertex(ring: readonly Point[], index: number): Point {
+  return ring[(index + ring.length) % ring.length] ?? { x: 0, y: 0 };
+}
+
+/** Positive for a ring that is clockwise on the screen. */
+export function computeSignedArea(ring: readonly Point[]): number {
+  return ring.reduce((area, vertex, index) => {
+    const next = getCyclicVertex(ring, index + 1);
+    return area + (vertex.x * next.y - next.x * vertex.y) / 2;
+  }, 0);
+}
+
+/** Returns the ring clockwise and without a repeated closing vertex. */
+export function normalizeRing(ring: readonly Point[]): Point[] {
+  const [first, last] = [getCyclicVertex(ring, 0), getCyclicVertex(ring, -1)];
+  const openRing = ring.slice(0, first.x === last.x && first.y === last.y ? -1 : undefined);
+  return computeSignedArea(openRing) >= 0 ? openRing : openRing.reverse();
+}
+
+export function closeRing(ring: readonly Point[]): Point[] {
+  return [...ring, ...ring.slice(0, 1)];
+}
+
+function computeInwardNormal(from: Point, to: Point): Point {
+  const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
+  return { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
+}
+
+/** Offsets a clockwise ring inwards by `distance`. The miter of a sharp corner is limited. */
+export function insetRing(ring: readonly Point[], distance: number): Point[] {
+  return ring.map((vertex, index) => {
+    const before = computeInwardNormal(getCyclicVertex(ring, index - 1), vertex);
+    const after = computeInwardNormal(vertex, getCyclicVertex(ring, index + 1));
+    const scale = distance / Math.max(MIN_MITER_DIVISOR, 1 + before.x * after.x + before.y * after.y);
+    return { x: vertex.x + (before.x + after.x) * scale, y: vertex.y + (before.y + after.y) * scale };
+  });
+}

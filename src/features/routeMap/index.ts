@@ -1,0 +1,6 @@
+export { DirectToLayer } from './DirectToLayer';
+export { RouteCursorLayer } from './RouteCursorLayer';
+export { RouteLayer } from './RouteLayer';
+export { isRouteTarget, type RouteTarget } from './routeTarget';
+export { SarPatternPreviewLayer } from './SarPatternPreviewLayer';
+export { useFitRoute } from './useFitRoute';
