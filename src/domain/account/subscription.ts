@@ -12,3 +12,9 @@ export function getSubscriptionStatus(periodEnd: string | null, nowMs: number): 
   if (periodEnd === null) return 'none';
   return Date.parse(periodEnd) > nowMs ? 'active' : 'expired';
 }
+
+/** A cached subscription is good until `periodEnd`. Only the server can make one active again. */
+export function applyPeriodEnd(subscription: Subscription, nowMs: number): Subscription {
+  if (subscription.status !== 'active') return subscription;
+  return { ...subscription, status: getSubscriptionStatus(subscription.periodEnd, nowMs) };
+}

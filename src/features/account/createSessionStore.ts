@@ -1,0 +1,93 @@
+import isEqual from 'lodash.isequal';
+import { createStore, type StoreApi } from 'zustand';
+
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '../../contract/accountEndpoints';
+import { applyPeriodEnd, type Subscription } from '../../domain/account/subscription';
+import type { AppServices } from '../../services/AppServices';
+import { createSessionDirectory, type Session, SESSION_DOCUMENT_NAME } from './sessionRecord';
+
+export type SessionServices = Pick<AppServices, 'apiClient' | 'authService' | 'clock' | 'fileStore'>;
+
+export interface SessionActions {
+  loadSession(): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  /** Keeps the user's files. */
+  signOut(): Promise<void>;
+  /** Ignored unless `userId` is still signed in. */
+  setSubscription(userId: string, subscription: Subscription): void;
+  setAuthenticationLost(userId: string, isAuthenticationLost: boolean): void;
+}
+
+export interface SessionState {
+  readonly isLoaded: boolean;
+  readonly session: Session | null;
+  /** False when the session was read at launch. */
+  readonly isNewSignIn: boolean;
+  /** The server rejects the session's token. The app keeps working on local data. */
+  readonly isAuthenticationLost: boolean;
+  readonly actions: SessionActions;
+}
+
+export function createSessionStore({
+  apiClient,
+  authService,
+  clock,
+  fileStore,
+}: SessionServices): StoreApi<SessionState> {
+  const directory = createSessionDirectory(fileStore);
+
+  function expireSession(session: Session): Session {
+    return { ...session, subscription: applyPeriodEnd(session.subscription, clock.getEpochMs()) };
+  }
+
+  return createStore<SessionState>((setState, getState) => ({
+    isLoaded: false,
+    session: null,
+    isNewSignIn: false,
+    isAuthenticationLost: false,
+    actions: {
+      async loadSession() {
+        // Signing in again replaces an unreadable record and finds the user's files intact.
+        const session = await directory.readDocument(SESSION_DOCUMENT_NAME).catch(() => null);
+        setState({ isLoaded: true, session: session && expireSession(session) });
+      },
+
+      async requestCode(email) {
+        await apiClient.callEndpoint(requestSignInCodeEndpoint, { email });
+      },
+
+      async signIn(email, code) {
+        const { userId, customToken, subscription } = await apiClient.callEndpoint(verifySignInCodeEndpoint, {
+          email,
+          code,
+        });
+        const session = { userId, email, subscription };
+        await authService.signInWithCustomToken(customToken);
+        await directory.writeDocument(SESSION_DOCUMENT_NAME, session);
+        setState({ session: expireSession(session), isNewSignIn: true, isAuthenticationLost: false });
+      },
+
+      async signOut() {
+        await directory.deleteDocument(SESSION_DOCUMENT_NAME);
+        setState({ session: null, isAuthenticationLost: false });
+        // Last, because Firebase can block for 60 s while it initializes without a network.
+        await authService.signOut();
+      },
+
+      setSubscription(userId, subscription) {
+        const { session } = getState();
+        if (session?.userId !== userId) return;
+        const nextSession = expireSession({ ...session, subscription });
+        if (isEqual(nextSession, session)) return;
+        setState({ session: nextSession });
+        // Only a cache: after a failed write, the next launch shows the earlier status until its first refresh.
+        directory.writeDocument(SESSION_DOCUMENT_NAME, { ...session, subscription }).catch(() => undefined);
+      },
+
+      setAuthenticationLost(userId, isAuthenticationLost) {
+        if (getState().session?.userId === userId) setState({ isAuthenticationLost });
+      },
+    },
+  }));
+}

@@ -1,0 +1,15 @@
+export { describeApiError } from './describeApiError';
+export { SessionProvider, useSession, useSessionActions } from './SessionProvider';
+export { writeSession } from './sessionRecord';
+export { SignIn } from './signIn/SignIn';
+export { ReadOnlyNotice } from './subscription/ReadOnlyNotice';
+export { SubscriptionCard } from './subscription/SubscriptionCard';
+export { SubscriptionGate } from './subscription/SubscriptionGate';
+export { SubscriptionMonitor } from './subscription/SubscriptionMonitor';
+export {
+  useHandleApiError,
+  useInitialRouteName,
+  useRefreshSubscription,
+  useRequireSubscription,
+  useSubscription,
+} from './subscription/useSubscription';

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { SubscriptionGate } from '../features/account';
+
+export function SubscriptionGateScreen(): ReactElement {
+  return <SubscriptionGate />;
+}
