@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG } from '../domain/geodesy/latLon';
 import { SIGMET_HAZARDS, type AeroReport } from '../domain/weather/aeroReport';
-
-const positionSchema = z.object({
-  lat: z.number().min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG),
-  lon: z.number().min(-MAX_LONGITUDE_DEG).max(MAX_LONGITUDE_DEG),
-});
+import { positionShape } from './missionFieldSchemas';
 
 const conditionsSchema = z.object({
   wind: z.object({ windDirDeg: z.number().nullable(), windKt: z.number(), gustKt: z.number().nullable() }).nullable(),
@@ -19,7 +14,7 @@ const validityShape = { validFrom: z.iso.datetime(), validTo: z.iso.datetime() }
 
 const stationReportShape = {
   ...validityShape,
-  ...positionSchema.shape,
+  ...positionShape,
   raw: z.string(),
   station: z.string(),
   stationName: z.string().nullable(),
@@ -49,7 +44,7 @@ export const aeroReportSchema = z.discriminatedUnion('type', [
     type: z.literal('SIGMET'),
     raw: z.string(),
     station: z.string().nullable(),
-    polygon: z.array(positionSchema).min(4).nullable(),
+    polygon: z.array(z.object(positionShape)).min(4).nullable(),
     name: z.string(),
     hazard: z.enum(SIGMET_HAZARDS),
     baseFt: z.number().nullable(),

@@ -28,4 +28,5 @@ export interface FlownRoute {
   readonly aircraft: Pick<Aircraft, 'cruiseSpeedKt' | 'climbRateFtPerMin' | 'descentRateFtPerMin'>;
   readonly rows: readonly FlownWaypoint[];
   readonly legs: readonly FlownLeg[];
+  readonly totals: { readonly durationMin: number | null };
 }

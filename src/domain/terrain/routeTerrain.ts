@@ -1,4 +1,6 @@
+import type { FractionRange } from '../geodesy/clipChordsToRing';
 import type { LatLon } from '../geodesy/latLon';
+import type { Airspace } from '../navdb/airspace';
 import type { Obstacle } from '../navdb/obstacle';
 
 /** A terrain cell or the top of an obstacle within a corridor. */
@@ -20,13 +22,22 @@ export interface CorridorSection {
   readonly isComplete: boolean;
 }
 
+/** A part of the centre line within an airspace's lateral limits. */
+export interface AirspaceCrossing extends FractionRange {
+  readonly airspace: Airspace;
+}
+
 /** The corridor of one geodesic. It depends only on the end points, the half width and the packs. */
 export interface CorridorScan {
   readonly sections: readonly CorridorSection[];
+  /** Share of the sections that are not complete, from 0 to 1. */
+  readonly unknownFraction: number;
   readonly highestPoint: CorridorPoint | null;
   /** The highest obstacle of each section that has one, in the order flown. */
   readonly obstacles: readonly CorridorPoint[];
   readonly hasObstacleData: boolean;
+  readonly airspaceCrossings: readonly AirspaceCrossing[];
+  readonly hasAirspaceData: boolean;
 }
 
 /** The terrain under a transit leg or under a whole SAR pattern. */

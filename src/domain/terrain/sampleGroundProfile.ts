@@ -1,0 +1,25 @@
+import type { ElevationReader } from '../elevation/elevationReader';
+import { interpolateChords, type Chord } from '../geodesy/chords';
+import type { LatLon } from '../geodesy/latLon';
+import { METRES_PER_FOOT } from '../units/conversionFactors';
+
+/** Returns the middle of each of `sectionCount` equal sections of a leg. */
+export function listSectionCentres(chords: readonly Chord[], sectionCount: number): LatLon[] {
+  const centres: LatLon[] = [];
+  for (let index = 0; index < sectionCount; index++) {
+    centres.push(interpolateChords(chords, (index + 0.5) / sectionCount));
+  }
+  return centres;
+}
+
+/** Returns the ground elevation in feet at each position; null where it is unknown. */
+export async function sampleGroundProfile(
+  reader: ElevationReader,
+  positions: readonly LatLon[],
+): Promise<(number | null)[]> {
+  const sampler = await reader.loadSampler(positions);
+  return positions.map((position) => {
+    const elevationM = sampler.getElevationM(position);
+    return elevationM === null ? null : elevationM / METRES_PER_FOOT;
+  });
+}
