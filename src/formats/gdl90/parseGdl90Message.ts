@@ -15,9 +15,9 @@ const GEOMETRIC_ALTITUDE = { id: 0x0b, length: 5 };
 const FOREFLIGHT_DEVICE_ID = { id: 0x65, length: 39, subId: 0 };
 const STRATUX_HEARTBEAT = { id: 0xcc, length: 2 };
 
-export const DEGREES_PER_COORDINATE_STEP = 180 / 2 ** 23;
-export const DEGREES_PER_DIRECTION_STEP = 360 / 256;
-export const FEET_PER_GEOMETRIC_STEP = 5;
+const DEGREES_PER_COORDINATE_STEP = 180 / 2 ** 23;
+const DEGREES_PER_DIRECTION_STEP = 360 / 256;
+const FEET_PER_GEOMETRIC_STEP = 5;
 const FEET_PER_PRESSURE_STEP = 25;
 const PRESSURE_ALTITUDE_OFFSET_FT = -1000;
 const UNKNOWN_12_BIT_VALUE = 0xfff;
