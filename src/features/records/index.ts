@@ -6,3 +6,4 @@ export { getAircraftStore, getMissionStore, getTraceStore, getUserPointStore } f
 export { reportFileProblem, runReportedWrite } from './storageHealthStore';
 export { StorageNotice } from './StorageNotice';
 export { useRecord, useRecords } from './useRecords';
+export { deleteWeatherSet, listWeatherSetIds, loadWeatherSet, saveWeatherSet, useWeatherSet } from './weatherSets';

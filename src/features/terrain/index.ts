@@ -1,0 +1,2 @@
+export { getRouteAnalysis } from './getRouteAnalysis';
+export { useRouteTerrain } from './useRouteTerrain';
