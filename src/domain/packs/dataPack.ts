@@ -43,9 +43,28 @@ export interface PublishedRegion extends Region {
   readonly packs: readonly PublishedPack[];
 }
 
+/** A pack with its region: what a device stores, so that it stays usable when the catalogue no longer lists it. */
+export interface RegionPack {
+  readonly region: Region;
+  readonly pack: PublishedPack;
+}
+
 export interface PackCatalogue {
   readonly formatVersion: 1;
   readonly regions: readonly PublishedRegion[];
+}
+
+/** Every version of a pack has the same key, and a device installs one version per key. */
+export function getPackKey({ regionId, kind }: Pick<PackRef, 'regionId' | 'kind'>): string {
+  return `${regionId}-${kind}`;
+}
+
+export function computePackSizeBytes({ files }: Pick<PublishedPack, 'files'>): number {
+  return files.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+}
+
+export function listRegionPacks({ packs, ...region }: PublishedRegion): RegionPack[] {
+  return packs.map((pack) => ({ region, pack }));
 }
 
 export function isPackExpired({ expiresAt }: Pick<PublishedPack, 'expiresAt'>, nowMs: number): boolean {
