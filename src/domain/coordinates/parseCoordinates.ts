@@ -99,6 +99,8 @@ export function parseCoordinates(text: string): LatLon[] {
 /** Returns every reading of a latitude and a longitude that are held in separate fields. The range is not checked. */
 export function parseCoordinateFields(latitudeText: string, longitudeText: string): LatLon[] {
   if (latitudeText.length + longitudeText.length > MAX_PAIR_LENGTH) return [];
+  // Spreadsheets can write a negative number in brackets, which normalization would remove.
+  if (`${latitudeText}${longitudeText}`.includes('(')) return [];
   const latitude = parseAngle(normalizeCoordinateText(latitudeText));
   const longitude = parseAngle(normalizeCoordinateText(longitudeText));
   return latitude && longitude ? removeDuplicates(combineReadings(latitude, longitude)) : [];

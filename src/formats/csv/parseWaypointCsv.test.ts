@@ -12,6 +12,7 @@ describe('waypoint CSV import', () => {
     ['the longitude column first', 'Longitude (deg),Latitude (deg),Site name\n-7.75,46.5,LZ'],
     ['semicolons and decimal commas', 'sep=;\nName;Lat;Lon\nLZ;46,5;-7,75'],
     ['semicolons without a header', 'LZ;;46,5;-7,75'],
+    ['exponents', 'name,lat,lon\nLZ,4.65E+01,-7.75'],
     ['tabs', 'name\tlat\tlon\nLZ\t46.5\t-7.75'],
     ['title rows, blank rows and CR line ends', 'Landing zones (lat/lon),,\r\rname,lat,lon\r,,\r LZ , 46.5 , -7.75\r'],
     ['degrees and minutes', 'E,WPT,FIX,LAT,LON\nX,LZ,NA,N 46 30.00,W 007 45.00'],
@@ -41,6 +42,7 @@ describe('waypoint CSV import', () => {
   it.each([
     ['BAD,,7.75', 'missingCoordinates'],
     ['BAD,4o.5,7.75', 'invalidCoordinates'],
+    ['BAD,39.5,(105.2)', 'invalidCoordinates'],
     ['BAD,46.30.00,7.45.00', 'ambiguousCoordinates'],
     ['BAD,-105.2,39.5', 'coordinatesOutOfRange'],
     ['BAD,46,5,7,75', 'extraColumns'],

@@ -6,8 +6,8 @@ import { METRES_PER_FOOT } from '../../domain/units/conversionFactors';
 import { MAX_POINT_NAME_LENGTH, MAX_USER_POINT_NOTES_LENGTH } from '../../domain/userPoints/userPoint';
 import type { Rejection } from './routeFile';
 
-/** An exponent must be negative, because the E of `7E45` is a hemisphere. */
-const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE]-\d+)?$/;
+/** An exponent must have a sign, because the E of `7E45` is a hemisphere. */
+const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]\d+)?$/;
 const MAX_REPORTED_VALUE_LENGTH = 60;
 
 export function isRejection(result: object): result is Rejection {
