@@ -100,6 +100,8 @@ export interface MapMarker extends Interactive {
    * lower priorities keep clear. `ignore` always draws it and reserves no space.
    */
   readonly collision?: 'hide' | 'reserve' | 'ignore';
+  /** Additional distance in dp that the symbol needs from symbols of higher priority. */
+  readonly spacing?: number;
 }
 
 /** Draws on a north-up canvas. `projectBox` converts a box in world coordinates to that canvas. */

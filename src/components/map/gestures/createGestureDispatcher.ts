@@ -3,7 +3,7 @@ import type { Point } from '../camera/mercator';
 import type { MapEngine } from '../MapContext';
 import type { MapTarget } from '../mapLayer';
 import { unprojectFromScreen } from '../scene/mapView';
-import type { GestureMessage } from './createMapGesture';
+import type { GestureMessage, PointerMessage } from './gestureMessage';
 
 export interface MapPressEvent {
   readonly position: LatLon;
@@ -13,10 +13,9 @@ export interface MapPressEvent {
   readonly targets: readonly MapTarget[];
 }
 
-export interface MapDragEvent {
-  /** The target as it was when the drag began. */
+export interface MapDragEvent extends MapPressEvent {
+  /** The dragged target, as it was when the drag began. */
   readonly target: MapTarget;
-  readonly position: LatLon;
 }
 
 export interface MapDragHandlers {
@@ -46,24 +45,20 @@ interface GestureDispatcher {
 export function createGestureDispatcher({ cameraController, sceneController }: MapEngine): GestureDispatcher {
   let handlers: MapGestureHandlers = {};
   let dragTarget: MapTarget | null = null;
-  let pendingMove: MapDragEvent | null = null;
+  let pendingMove: PointerMessage | null = null;
 
-  function flushPendingMove(): void {
-    if (pendingMove) handlers.drag?.onMove(pendingMove);
-    pendingMove = null;
+  function createPressEvent({ camera, screenPoint }: PointerMessage): MapPressEvent {
+    const targets = sceneController.findTargets(camera, screenPoint);
+    return { position: unprojectFromScreen(camera, screenPoint), screenPoint, targets };
   }
 
-  function dispatchDrag(type: 'dragStart' | 'dragMove' | 'dragEnd', event: MapDragEvent): void {
-    if (type === 'dragStart') {
-      cameraController.releaseFittedBounds();
-      handlers.drag?.onStart?.(event);
-    } else if (type === 'dragMove') {
-      if (!pendingMove) requestAnimationFrame(flushPendingMove);
-      pendingMove = event;
-    } else {
-      pendingMove = null;
-      handlers.drag?.onEnd(event);
-    }
+  function dispatchDrag(handlerName: 'onStart' | 'onMove' | 'onEnd', message: PointerMessage): void {
+    pendingMove = null;
+    if (dragTarget) handlers.drag?.[handlerName]?.({ ...createPressEvent(message), target: dragTarget });
+  }
+
+  function flushPendingMove(): void {
+    if (pendingMove) dispatchDrag('onMove', pendingMove);
   }
 
   function dispatchMessage(message: GestureMessage): void {
@@ -74,26 +69,24 @@ export function createGestureDispatcher({ cameraController, sceneController }: M
         cameraController.releaseFittedBounds();
         return handlers.onUserPan?.();
       case 'tap':
-      case 'longPress': {
-        const { camera, screenPoint } = message;
-        const handlePress = message.type === 'tap' ? handlers.onTap : handlers.onLongPress;
-        const targets = sceneController.findTargets(camera, screenPoint);
-        return handlePress?.({ position: unprojectFromScreen(camera, screenPoint), screenPoint, targets });
-      }
+        return handlers.onTap?.(createPressEvent(message));
+      case 'longPress':
+        return handlers.onLongPress?.(createPressEvent(message));
       case 'handleTouch':
         dragTarget = sceneController.findDragTarget(message.sceneId, message.handleIndex);
         return;
+      case 'dragStart':
+        cameraController.releaseFittedBounds();
+        return dispatchDrag('onStart', message);
+      case 'dragMove':
+        if (!pendingMove) requestAnimationFrame(flushPendingMove);
+        pendingMove = message;
+        return;
+      case 'dragEnd':
+        return dispatchDrag('onEnd', message);
       case 'dragCancel':
         pendingMove = null;
         return handlers.drag?.onCancel();
-      case 'dragStart':
-      case 'dragMove':
-      case 'dragEnd':
-        if (!dragTarget) return;
-        dispatchDrag(message.type, {
-          target: dragTarget,
-          position: unprojectFromScreen(message.camera, message.screenPoint),
-        });
     }
   }
 

@@ -3,7 +3,7 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIANS_PER_DEGREE } from '../../../domain/geodesy/angles';
-import { panCamera, rotateCamera, zoomCamera, type Camera } from '../camera/camera';
+import { panCamera, rotateCamera, zoomCamera } from '../camera/camera';
 import {
   cancelTransition,
   getTargetCamera,
@@ -15,18 +15,9 @@ import {
 import { computeWorldSizeDp, type Point } from '../camera/mercator';
 import { convertScreenToScene, findHitIndexes } from '../scene/hitTest';
 import type { Scene } from '../scene/scene';
+import type { GestureMessage } from './gestureMessage';
 
-/** What the gestures report to the JavaScript thread. */
-export type GestureMessage =
-  | { readonly type: 'pan' | 'zoom' | 'dragCancel' }
-  | { readonly type: 'handleTouch'; readonly sceneId: number; readonly handleIndex: number }
-  | {
-      readonly type: 'tap' | 'longPress' | 'dragStart' | 'dragMove' | 'dragEnd';
-      readonly camera: Camera;
-      readonly screenPoint: Point;
-    };
-
-export interface GestureContext {
+interface GestureContext {
   readonly cameraState: CameraState;
   readonly scene: SharedValue<Scene | null>;
   readonly isDragEnabled: boolean;

@@ -30,3 +30,27 @@ export function overlapsBox(first: Box, second: Box): boolean {
     first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
   );
 }
+
+export function containsBox(outer: Box, inner: Box): boolean {
+  return (
+    outer.left <= inner.left && outer.top <= inner.top && outer.right >= inner.right && outer.bottom >= inner.bottom
+  );
+}
+
+export function intersectBoxes(first: Box, second: Box): Box {
+  return {
+    left: Math.max(first.left, second.left),
+    top: Math.max(first.top, second.top),
+    right: Math.min(first.right, second.right),
+    bottom: Math.min(first.bottom, second.bottom),
+  };
+}
+
+/** Returns `worldBox` shifted by each whole number of worlds at which it overlaps `viewBox`. */
+export function listWorldCopies(worldBox: Box, viewBox: Box): Box[] {
+  const copies = [];
+  for (let offset = Math.ceil(viewBox.left - worldBox.right); offset <= viewBox.right - worldBox.left; offset++) {
+    copies.push({ ...worldBox, left: worldBox.left + offset, right: worldBox.right + offset });
+  }
+  return copies.filter((copy) => overlapsBox(copy, viewBox));
+}

@@ -96,10 +96,11 @@ export function placeMarkers(
   const symbolBoxes = new Map<MapMarker, Box>();
 
   function placeSymbol({ marker, anchor }: Candidate): Box | null {
-    const { symbol, collision = 'hide' } = marker;
+    const { symbol, collision = 'hide', spacing = 0 } = marker;
     const diameter = 2 * (symbol?.radius ?? 0);
     const box = createCenteredBox(anchor, diameter, diameter);
-    if (collision === 'hide' && (symbolGrid.hasCollision(box) || labelGrid.hasCollision(box))) return null;
+    const isObstructed = symbolGrid.hasCollision(expandBox(box, spacing)) || labelGrid.hasCollision(box);
+    if (collision === 'hide' && isObstructed) return null;
     if (collision !== 'ignore') symbolGrid.insertBox(box);
     symbolBoxes.set(marker, box);
     return box;

@@ -4,7 +4,7 @@ import { computeDestination, solveGeodesic } from '../../../domain/geodesy/geode
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import { rotatePoint } from '../camera/camera';
 import { computeWorldSizeDp, projectToWorld, unwrapWorldX, type Box, type Point } from '../camera/mercator';
-import { computePointsBox } from './boxGeometry';
+import { computePointsBox, listWorldCopies } from './boxGeometry';
 import type { MapView } from './mapView';
 
 interface WorldPath {
@@ -44,7 +44,7 @@ function densifyGeodesics(path: readonly LatLon[]): LatLon[] {
   });
 }
 
-function getWorldPath(path: readonly LatLon[], isGeodesic: boolean): WorldPath {
+export function getWorldPath(path: readonly LatLon[], isGeodesic: boolean): WorldPath {
   const cache = isGeodesic ? geodesicPathCache : rhumbPathCache;
   const cachedPath = cache.get(path);
   if (cachedPath) return cachedPath;
@@ -60,23 +60,13 @@ function getWorldPath(path: readonly LatLon[], isGeodesic: boolean): WorldPath {
   return worldPath;
 }
 
-/** Returns the whole numbers of worlds by which `box` must be shifted to overlap `viewBox`. */
-export function listWorldOffsets(box: Box, viewBox: Box): number[] {
-  if (box.bottom < viewBox.top || box.top > viewBox.bottom) return [];
-
-  const offsets = [];
-  for (let offset = Math.ceil(viewBox.left - box.right); offset <= viewBox.right - box.left; offset++) {
-    offsets.push(offset);
-  }
-  return offsets;
-}
-
 /** Returns the screen points of each copy of the path that the view shows, without vertices too close to see. */
 export function projectPath(path: readonly LatLon[], isGeodesic: boolean, { camera, worldBox }: MapView): Point[][] {
   const { points, box } = getWorldPath(path, isGeodesic);
   const eastAxis = rotatePoint({ x: computeWorldSizeDp(camera.zoom), y: 0 }, -camera.headingDeg);
 
-  return listWorldOffsets(box, worldBox).map((worldOffset) => {
+  return listWorldCopies(box, worldBox).map((copy) => {
+    const worldOffset = Math.round(copy.left - box.left);
     const screenPoints: Point[] = [];
     let previous = { x: Infinity, y: Infinity };
     points.forEach((point, index) => {

@@ -1,1 +1,7 @@
-export const map = { map: 'Map' } as const;
+export const map = {
+  map: 'Map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  resetHeading: 'Turn the map north-up',
+  scale: 'Scale bar: {{length}}',
+} as const;

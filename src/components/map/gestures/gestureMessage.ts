@@ -1,0 +1,15 @@
+import type { Camera } from '../camera/camera';
+import type { Point } from '../camera/mercator';
+
+export interface PointerMessage {
+  readonly type: 'tap' | 'longPress' | 'dragStart' | 'dragMove' | 'dragEnd';
+  /** The camera at the time of the touch. */
+  readonly camera: Camera;
+  readonly screenPoint: Point;
+}
+
+/** What the gestures on the UI thread report to the JavaScript thread. */
+export type GestureMessage =
+  | PointerMessage
+  | { readonly type: 'pan' | 'zoom' | 'dragCancel' }
+  | { readonly type: 'handleTouch'; readonly sceneId: number; readonly handleIndex: number };

@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, MapHost } from '../../components/map';
+import { mapColors } from '../../config/theme';
+import { useAreChartSettingsLoaded, useChartSettings } from './chartSettingsStore';
+import { AeronauticalLayers } from './layers/AeronauticalLayers';
+import { OnlineBaseMap } from './OnlineBaseMap';
+import { TileLayer } from './tiles/TileLayer';
+import { useOnlineMapType } from './useOnlineMapType';
+
+/** The app's one map. It fills the window, under every screen. */
+export const ChartMap = memo(function ChartMap(): ReactElement | null {
+  const { isNight } = useChartSettings();
+  const areSettingsLoaded = useAreChartSettingsLoaded();
+  const onlineMapType = useOnlineMapType();
+
+  // Drawing with the default settings would flash the day chart in a dark cockpit.
+  if (!areSettingsLoaded) return null;
+
+  return (
+    <View aria-hidden style={[styles.map, isNight && styles.nightMap]}>
+      {onlineMapType ? <OnlineBaseMap mapType={onlineMapType} /> : <TileLayer />}
+      {onlineMapType && isNight && <View style={styles.nightShade} />}
+      <AeronauticalLayers />
+      <MapHost isNight={isNight} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: mapColors.background },
+  nightMap: { backgroundColor: mapColors.nightBackground },
+  nightShade: { position: 'absolute', inset: 0, backgroundColor: applyOpacity(mapColors.nightBackground, 0.75) },
+});
