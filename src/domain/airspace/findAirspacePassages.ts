@@ -1,4 +1,4 @@
-import type { Airspace, AirspaceLimit } from '../navdb/airspace';
+import type { Airspace } from '../navdb/airspace';
 import {
   convertFractionToDistanceNm,
   interpolateAltFt,
@@ -8,15 +8,10 @@ import {
   type RouteProfile,
 } from '../terrain/routeProfile';
 import type { AirspaceCrossing } from '../terrain/routeTerrain';
+import { computeAirspaceLimits, type AltitudeRange } from './airspaceLimits';
 
 /** Passages of one volume that are closer than this, as at a waypoint inside it, are one passage. */
 const JOIN_TOLERANCE_NM = 1e-6;
-
-/** Above sea level. The surface is -Infinity and unlimited is Infinity. */
-interface AltitudeRange {
-  readonly lowerFt: number;
-  readonly upperFt: number;
-}
 
 /** A part of the route within a volume's lateral limits. The altitudes are the extremes of its limits on that part. */
 export interface AirspacePassage extends DistanceRange, AltitudeRange {
@@ -25,34 +20,6 @@ export interface AirspacePassage extends DistanceRange, AltitudeRange {
   readonly enteringWaypointIds: readonly string[];
   /** Where the path is first inside the volume; null when it never is. */
   readonly entryNm: number | null;
-}
-
-/** Returns null for a height above ground where the ground is unknown. */
-function convertLimitToAltFt(
-  limit: AirspaceLimit,
-  { leg }: ProfileLeg,
-  groundElevationFt: number | null,
-): number | null {
-  switch (limit.reference) {
-    case 'msl':
-      return limit.altitudeFt;
-    case 'agl':
-      return groundElevationFt === null ? null : groundElevationFt + limit.altitudeFt;
-    case 'flightLevel': {
-      const air = leg.flight?.air;
-      return air ? limit.altitudeFt + air.altFt - air.pressureAltFt : limit.altitudeFt;
-    }
-  }
-}
-
-/** A limit that cannot be converted is open, so that unknown terrain never hides an entry. */
-function computeLimits(airspace: Airspace, profileLeg: ProfileLeg, groundElevationFt: number | null): AltitudeRange {
-  const { lowerLimit, upperLimit } = airspace;
-  const isSurface = lowerLimit.altitudeFt <= 0;
-  return {
-    lowerFt: isSurface ? -Infinity : (convertLimitToAltFt(lowerLimit, profileLeg, groundElevationFt) ?? -Infinity),
-    upperFt: (upperLimit && convertLimitToAltFt(upperLimit, profileLeg, groundElevationFt)) ?? Infinity,
-  };
 }
 
 function isPathWithin(
@@ -76,10 +43,16 @@ function createPassage(
 ): AirspacePassage {
   const { leg, scan, path } = profileLeg;
   const sections = scan?.sections ?? [];
+  const air = leg.flight?.air;
+  const altitudeMinusPressureAltFt = air ? air.altFt - air.pressureAltFt : 0;
   let [lowerFt, upperFt] = [Infinity, -Infinity];
   let entryNm: number | null = null;
   for (let index = Math.floor(startFraction * sections.length); index < endFraction * sections.length; index++) {
-    const limits = computeLimits(airspace, profileLeg, sections[index]?.groundElevationFt ?? null);
+    const limits = computeAirspaceLimits(
+      airspace,
+      sections[index]?.groundElevationFt ?? null,
+      altitudeMinusPressureAltFt,
+    );
     const startNm = convertFractionToDistanceNm(leg, Math.max(index / sections.length, startFraction));
     const endNm = convertFractionToDistanceNm(leg, Math.min((index + 1) / sections.length, endFraction));
     if (entryNm === null && isPathWithin(path, { startNm, endNm }, limits)) entryNm = startNm;

@@ -2,7 +2,6 @@ import type { Aircraft } from '../aircraft/aircraft';
 import type { Mission, Waypoint } from '../mission/mission';
 import type { PathLeg } from './routePath';
 import type { WaypointRole } from './waypointRole';
-import type { Wind } from './windTriangle';
 
 export interface FlownLeg extends PathLeg {
   readonly altFt: number | null;
@@ -11,7 +10,6 @@ export interface FlownLeg extends PathLeg {
     readonly startTimeMs: number;
     readonly durationMin: number;
     readonly groundSpeedKt: number;
-    readonly wind: Wind & { readonly source: string };
     readonly air: { readonly altFt: number; readonly pressureAltFt: number } | null;
   } | null;
 }

@@ -1,7 +1,7 @@
 import type { FlownLeg, FlownRoute } from '../route/flownRoute';
 import { MINUTES_PER_HOUR } from '../units/conversionFactors';
 import { computeLegPath, type AltitudeFloor, type LegPath } from './computeLegPath';
-import { listTerrainLegs } from './listTerrainLegs';
+import { continuesPattern, listTerrainLegs } from './listTerrainLegs';
 import {
   convertFractionToDistanceNm,
   type DistanceRange,
@@ -25,7 +25,7 @@ function getEndDistanceNm(leg: FlownLeg): number {
 function endsAtSite({ legs, rows }: FlownRoute, leg: FlownLeg, legIndex: number): boolean {
   const nextLeg = legs[legIndex + 1];
   if (!nextLeg) return true;
-  if (leg.actionId !== null && nextLeg.actionId === leg.actionId) return false;
+  if (continuesPattern(nextLeg, leg)) return false;
 
   const actions = rows[leg.waypointIndex]?.waypoint.actions ?? [];
   const laterActions = actions.slice(actions.findIndex(({ id }) => id === leg.actionId) + 1);

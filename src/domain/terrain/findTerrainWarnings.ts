@@ -1,5 +1,5 @@
 import type { FlownRoute } from '../route/flownRoute';
-import { listTerrainLegs } from './listTerrainLegs';
+import { listTerrainLegs, selectFirstLegs } from './listTerrainLegs';
 import type { TerrainLeg } from './routeProfile';
 import type { RouteTerrain } from './routeTerrain';
 import type { NoTerrainDataWarning, TerrainWarning } from './terrainWarning';
@@ -37,8 +37,5 @@ function findNoDataWarnings(legs: readonly TerrainLeg[]): NoTerrainDataWarning[]
 /** A SAR pattern gives at most one warning for all its legs. */
 export function findTerrainWarnings(route: FlownRoute, terrain: RouteTerrain | null): TerrainWarning[] {
   const legs = listTerrainLegs(route, terrain);
-  const firstLegs = legs.filter(
-    ({ leg }, index) => leg.actionId === null || leg.actionId !== legs[index - 1]?.leg.actionId,
-  );
-  return [...firstLegs.flatMap(findClearanceWarnings), ...findNoDataWarnings(legs)];
+  return [...selectFirstLegs(legs).flatMap(findClearanceWarnings), ...findNoDataWarnings(legs)];
 }

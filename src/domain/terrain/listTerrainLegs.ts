@@ -3,6 +3,10 @@ import type { TerrainLeg } from './routeProfile';
 import type { RouteTerrain } from './routeTerrain';
 import { findTerrainClearance } from './terrainClearance';
 
+export function continuesPattern(leg: FlownLeg, previousLeg: FlownLeg | undefined): boolean {
+  return leg.actionId !== null && leg.actionId === previousLeg?.actionId;
+}
+
 function findHeightAboveGroundFt(route: FlownRoute, leg: FlownLeg): number | null {
   const action = route.rows[leg.waypointIndex]?.waypoint.actions.find(({ id }) => id === leg.actionId);
   return action?.kind === 'sarPattern' && action.params.altitudeReference === 'agl' ? action.params.altitudeFt : null;
@@ -11,8 +15,7 @@ function findHeightAboveGroundFt(route: FlownRoute, leg: FlownLeg): number | nul
 export function listTerrainLegs(route: FlownRoute, terrain: RouteTerrain | null): TerrainLeg[] {
   let scanIndex = 0;
   return route.legs.map((leg, legIndex) => {
-    const continuesPattern = leg.actionId !== null && leg.actionId === route.legs[legIndex - 1]?.actionId;
-    scanIndex = continuesPattern ? scanIndex + 1 : 0;
+    scanIndex = continuesPattern(leg, route.legs[legIndex - 1]) ? scanIndex + 1 : 0;
     const clearance = findTerrainClearance(terrain, leg);
     return {
       leg,
@@ -21,4 +24,9 @@ export function listTerrainLegs(route: FlownRoute, terrain: RouteTerrain | null)
       heightAboveGroundFt: findHeightAboveGroundFt(route, leg),
     };
   });
+}
+
+/** Returns each transit leg and the first leg of each SAR pattern: one leg for each clearance. */
+export function selectFirstLegs<Leg extends TerrainLeg>(legs: readonly Leg[]): Leg[] {
+  return legs.filter(({ leg }, index) => !continuesPattern(leg, legs[index - 1]?.leg));
 }

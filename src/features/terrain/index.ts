@@ -1,2 +1,6 @@
+export { formatVerticalLimits } from './formatVerticalLimits';
 export { getRouteAnalysis } from './getRouteAnalysis';
+export { OverheadNotice } from './OverheadNotice';
+export { ProfileThumbnail } from './ProfileThumbnail';
 export { useRouteTerrain } from './useRouteTerrain';
+export { VerticalProfile } from './VerticalProfile';

@@ -1,0 +1,190 @@
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
+
+import type { Waypoint } from '../mission/mission';
+import { findColumnRanges, isBelowSafeAltitude, listProfileColumns, type ProfileColumn } from './profileColumns';
+import {
+  convertFractionToDistanceNm,
+  type DistanceRange,
+  type ProfileLeg,
+  type ProfilePoint,
+  type RouteProfile,
+} from './routeProfile';
+import type { CorridorPoint } from './routeTerrain';
+
+const COLUMN_WIDTH = 1.5;
+const MIN_ALTITUDE_SPAN_FT = 1000;
+const BOTTOM_MARGIN_FRACTION = 0.14;
+const TOP_MARGIN_FRACTION = 0.08;
+const MIN_TICK_SPACING = 32;
+/** Lower obstacles are drawn only when they are the highest point of a leg. */
+const MIN_DRAWN_OBSTACLE_HEIGHT_FT = 200;
+
+export interface PlotArea {
+  readonly left: number;
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+}
+
+export interface PlotSpan {
+  readonly x: number;
+  readonly width: number;
+}
+
+export interface PlottedPoint {
+  readonly x: number;
+  readonly y: number;
+  readonly point: CorridorPoint;
+  readonly waypointId: string;
+  readonly isConflict: boolean;
+}
+
+export interface PlottedWaypoint {
+  readonly waypoint: Waypoint;
+  readonly x: number;
+  /** Null when the altitude is unknown. */
+  readonly y: number | null;
+}
+
+export interface ProfileScales {
+  readonly distanceScale: ScaleLinear<number, number>;
+  readonly altitudeScale: ScaleLinear<number, number>;
+}
+
+/** The vertical profile in drawing coordinates, with no colour or text. Each `...Path` is SVG path data. */
+export interface ProfileGeometry extends ProfileScales {
+  readonly plot: PlotArea;
+  readonly altitudeTicks: readonly { readonly altFt: number; readonly y: number }[];
+  /** Area under the centre line's terrain. */
+  readonly groundPath: string;
+  /** Area under the corridor's highest terrain and obstacles. */
+  readonly corridorPath: string;
+  readonly flightPath: string;
+  /** The legs of `flightPath` that are below their safe altitude. */
+  readonly conflictFlightPath: string;
+  readonly safeAltitudePath: string;
+  readonly conflictSpans: readonly PlotSpan[];
+  readonly noDataSpans: readonly PlotSpan[];
+  readonly highestPoints: readonly PlottedPoint[];
+  readonly obstacles: readonly PlottedPoint[];
+  readonly waypoints: readonly PlottedWaypoint[];
+}
+
+function createScales(profile: RouteProfile, columns: readonly ProfileColumn[], plot: PlotArea): ProfileScales {
+  const altitudesFt = [
+    ...columns.flatMap((column) => [column.groundElevationFt, column.maxElevationFt]),
+    ...profile.legs.flatMap(({ path, clearance }) => [...path.map(({ altFt }) => altFt), clearance?.safeAltFt ?? null]),
+    ...profile.waypoints.map(({ altFt }) => altFt),
+  ].filter((altFt) => altFt !== null);
+  const lowestFt = altitudesFt.reduce((lowest, altFt) => Math.min(lowest, altFt), altitudesFt[0] ?? 0);
+  const spanFt = altitudesFt.reduce((span, altFt) => Math.max(span, altFt - lowestFt), MIN_ALTITUDE_SPAN_FT);
+  return {
+    distanceScale: scaleLinear([0, profile.distanceNm], [plot.left, plot.right]).clamp(true),
+    altitudeScale: scaleLinear(
+      [lowestFt - BOTTOM_MARGIN_FRACTION * spanFt, lowestFt + (1 + TOP_MARGIN_FRACTION) * spanFt],
+      [plot.bottom, plot.top],
+    ),
+  };
+}
+
+export function createLinePath(
+  { distanceScale, altitudeScale }: ProfileScales,
+  points: readonly ProfilePoint[],
+): string {
+  return (
+    line().digits(1)(points.map(({ distanceNm, altFt }) => [distanceScale(distanceNm), altitudeScale(altFt)])) ?? ''
+  );
+}
+
+export function createPlotSpan({ distanceScale }: ProfileScales, { startNm, endNm }: DistanceRange): PlotSpan {
+  return { x: distanceScale(startNm), width: distanceScale(endNm) - distanceScale(startNm) };
+}
+
+function createAreaPath(
+  { distanceScale, altitudeScale }: ProfileScales,
+  columns: readonly ProfileColumn[],
+  elevationKey: 'groundElevationFt' | 'maxElevationFt',
+  bottom: number,
+): string {
+  function getDistanceNm({ startNm, endNm }: ProfileColumn, index: number): number {
+    if (index === 0) return startNm;
+    return index === columns.length - 1 ? endNm : (startNm + endNm) / 2;
+  }
+  const createPath = area<ProfileColumn>()
+    .digits(1)
+    .defined((column) => column[elevationKey] !== null)
+    .x((column, index) => distanceScale(getDistanceNm(column, index)))
+    .y0(bottom)
+    .y1((column) => altitudeScale(Number(column[elevationKey])));
+  return createPath(columns) ?? '';
+}
+
+function listSafeAltitudePoints({ leg, clearance, heightAboveGroundFt }: ProfileLeg): ProfilePoint[] {
+  const altFt = clearance?.safeAltFt ?? null;
+  if (altFt === null || heightAboveGroundFt !== null) return [];
+  return [0, 1].map((fraction) => ({ distanceNm: convertFractionToDistanceNm(leg, fraction), altFt }));
+}
+
+/** The highest point of a SAR pattern lies on only one of its legs. */
+function listHighestPoints({ scan, clearance }: ProfileLeg): CorridorPoint[] {
+  return scan?.highestPoint && scan.highestPoint === clearance?.highestPoint ? [scan.highestPoint] : [];
+}
+
+function listDrawnObstacles({ scan }: ProfileLeg): readonly CorridorPoint[] {
+  return (scan?.obstacles ?? []).filter(
+    (point) => point === scan?.highestPoint || (point.obstacle?.heightAglFt ?? 0) >= MIN_DRAWN_OBSTACLE_HEIGHT_FT,
+  );
+}
+
+/** `unitsPerFoot` is the scale of the displayed altitude unit, in which the ticks are round numbers. */
+export function computeProfileGeometry(profile: RouteProfile, plot: PlotArea, unitsPerFoot = 1): ProfileGeometry {
+  const columns = listProfileColumns(profile, (profile.distanceNm * COLUMN_WIDTH) / (plot.right - plot.left));
+  const scales = createScales(profile, columns, plot);
+  const { distanceScale, altitudeScale } = scales;
+  const hasConflict = (profileLeg: ProfileLeg): boolean =>
+    isBelowSafeAltitude(profileLeg, profileLeg.clearance?.knownSafeAltFt ?? null);
+  const findSpans = (isIncluded: (column: ProfileColumn) => boolean): PlotSpan[] =>
+    findColumnRanges(columns, isIncluded).map((range) => createPlotSpan(scales, range));
+  const plotPoints = (listPoints: (profileLeg: ProfileLeg) => readonly CorridorPoint[]): PlottedPoint[] =>
+    profile.legs.flatMap((profileLeg) =>
+      listPoints(profileLeg).map((point) => ({
+        x: distanceScale(convertFractionToDistanceNm(profileLeg.leg, point.legFraction)),
+        y: altitudeScale(point.elevationFt),
+        point,
+        waypointId: profileLeg.leg.waypointId,
+        isConflict: hasConflict(profileLeg),
+      })),
+    );
+  const ticks = scaleLinear()
+    .domain(altitudeScale.domain().map((altFt) => altFt * unitsPerFoot))
+    .ticks((plot.bottom - plot.top) / MIN_TICK_SPACING);
+
+  return {
+    ...scales,
+    plot,
+    altitudeTicks: ticks.map((tick) => ({ altFt: tick / unitsPerFoot, y: altitudeScale(tick / unitsPerFoot) })),
+    groundPath: createAreaPath(scales, columns, 'groundElevationFt', plot.bottom),
+    corridorPath: createAreaPath(scales, columns, 'maxElevationFt', plot.bottom),
+    flightPath: createLinePath(
+      scales,
+      profile.legs.flatMap(({ path }) => path),
+    ),
+    conflictFlightPath: profile.legs
+      .filter(hasConflict)
+      .map(({ path }) => createLinePath(scales, path))
+      .join(''),
+    safeAltitudePath: profile.legs
+      .map((profileLeg) => createLinePath(scales, listSafeAltitudePoints(profileLeg)))
+      .join(''),
+    conflictSpans: findSpans((column) => column.isConflict),
+    noDataSpans: findSpans((column) => !column.isComplete),
+    highestPoints: plotPoints(listHighestPoints),
+    obstacles: plotPoints(listDrawnObstacles),
+    waypoints: profile.waypoints.map(({ waypoint, distanceNm, altFt }) => ({
+      waypoint,
+      x: distanceScale(distanceNm),
+      y: altFt === null ? null : altitudeScale(altFt),
+    })),
+  };
+}

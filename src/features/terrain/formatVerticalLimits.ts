@@ -1,0 +1,28 @@
+import type { Formatters } from '../../config/createFormatters';
+import { i18n } from '../../config/i18n/i18n';
+import type { Airspace, AirspaceLimit } from '../../domain/navdb/airspace';
+
+const FEET_PER_FLIGHT_LEVEL = 100;
+
+function formatLimit(limit: AirspaceLimit | null, formatters: Formatters): string {
+  if (!limit) return i18n.t('terrain:limits.unlimited');
+  const { altitudeFt, reference } = limit;
+  if (altitudeFt <= 0) return i18n.t('terrain:limits.surface');
+  if (reference === 'flightLevel') {
+    const level = String(Math.round(altitudeFt / FEET_PER_FLIGHT_LEVEL)).padStart(3, '0');
+    return i18n.t('terrain:limits.flightLevel', { level });
+  }
+  const height = formatters.formatQuantity('altitude', altitudeFt);
+  return reference === 'agl' ? i18n.t('terrain:limits.aboveGround', { height }) : height;
+}
+
+/** `Surface to 10,200 ft` */
+export function formatVerticalLimits(
+  limits: Pick<Airspace, 'lowerLimit' | 'upperLimit'>,
+  formatters: Formatters,
+): string {
+  return i18n.t('terrain:limits.range', {
+    lower: formatLimit(limits.lowerLimit, formatters),
+    upper: formatLimit(limits.upperLimit, formatters),
+  });
+}
