@@ -7,7 +7,7 @@ const actionShape = { id: idSchema, waypointId: idSchema, durationMin: rangeSche
 const burnShape = { fuelBurnKgPerH: rangeSchemas.fuelBurnKgPerH.nullable() };
 const orientationShape = { courseTrueDeg: rangeSchemas.courseDeg, turnDirection: z.enum(['left', 'right']) };
 
-const sarPatternSchema = z.discriminatedUnion('type', [
+export const sarPatternSchema = z.discriminatedUnion('type', [
   z.object({
     ...orientationShape,
     type: z.literal('expandingSquare'),

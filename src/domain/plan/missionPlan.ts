@@ -39,6 +39,7 @@ export interface FuelBreakdown {
   readonly toWaypointIndex: number;
   /** Landing action at which this fuel is taken on; null is the departure. */
   readonly refuelAction: LandingAction | null;
+  readonly steps: readonly PlanStep[];
   readonly onBoardKg: number;
   readonly taxiKg: number;
   readonly tripKg: number;

@@ -1,11 +1,11 @@
-import type { Alternate, HoverAction, LandingAction, MarginBasis } from '../mission/legAction';
+import type { HoverAction, LandingAction, MarginBasis } from '../mission/legAction';
 import type { Waypoint } from '../mission/mission';
 import type { HoverAssessment } from '../performance/assessHover';
 import type { CruisePower, Power } from '../performance/power';
 import type { VneAssessment } from '../performance/vne';
 import type { SunTimes } from '../route/sunTimes';
 import type { WaypointRole } from '../route/waypointRole';
-import type { PlanAir, PlanLeg, PlanState, PlanStep, PlanWeather } from './planStep';
+import type { AlternateLeg, PlanAir, PlanLeg, PlanState, PlanStep, PlanWeather } from './planStep';
 
 /** `marginal` passes as planned and does not pass in the worst case. */
 export type CheckStatus = 'passed' | 'noData' | 'marginal' | 'failed';
@@ -35,15 +35,6 @@ export interface CruiseCheck {
   readonly trueAirspeedKt: number;
   readonly power: CruisePower;
   readonly vne: VneAssessment | null;
-}
-
-export interface AlternateLeg {
-  readonly alternate: Alternate;
-  readonly distanceNm: number;
-  readonly courseTrueDeg: number;
-  /** Both are null when the leg cannot be flown. */
-  readonly durationMin: number | null;
-  readonly fuelKg: number | null;
 }
 
 export interface RowEstimate {

@@ -1,6 +1,6 @@
 import type { Balance } from '../loading/assessBalance';
 import type { ZeroFuelLoad } from '../loading/zeroFuelLoad';
-import type { ConfigChangeParams, LegAction } from '../mission/legAction';
+import type { Alternate, ConfigChangeParams, LegAction } from '../mission/legAction';
 import type { LoadItem } from '../mission/mission';
 import type { PathLeg } from '../route/routePath';
 import type { Wind } from '../route/windTriangle';
@@ -47,6 +47,16 @@ export interface PlanLeg extends PathLeg {
   readonly flight: LegFlight | null;
 }
 
+export interface AlternateLeg {
+  readonly alternate: Alternate;
+  readonly distanceNm: number;
+  readonly courseTrueDeg: number;
+  readonly trueAirspeedKt: number;
+  readonly wind: PlanWind;
+  /** Null when the leg cannot be flown. */
+  readonly flight: LegFlight | null;
+}
+
 /** Everything on board except fuel. Consecutive states share one instance until the load changes. */
 export interface PlanLoad {
   readonly items: readonly LoadItem[];
@@ -86,6 +96,8 @@ export interface PlanStep {
   readonly waypointIndex: number;
   /** Null for a step that is not one of the waypoint's actions. */
   readonly action: LegAction | null;
+  /** One for each leg that the step flies. */
+  readonly flights: readonly LegFlight[];
   readonly distanceNm: number;
   readonly durationMin: number;
   readonly fuelBurnKgPerH: number;
@@ -97,6 +109,7 @@ export interface PlanStep {
   /** For a hover that takes a load on: that load with the fuel of `start`, as it can come on in the first minute. */
   readonly loaded: PlanState | null;
   readonly end: PlanState;
+  readonly alternateLeg: AlternateLeg | null;
   /** Minimum fuel at the end of the step; null when a later leg cannot be flown. */
   readonly minimumFuelKg: number | null;
   /** For a hover or a SAR pattern. */

@@ -1,9 +1,12 @@
 import type { Station } from '../aircraft/loadingData';
+import type { AirspaceWarning } from '../airspace/airspaceWarning';
 import type { Balance } from '../loading/assessBalance';
 import type { LandingAction } from '../mission/legAction';
 import type { HoverAssessment } from '../performance/assessHover';
 import type { VneAssessment } from '../performance/vne';
 import type { Wind } from '../route/windTriangle';
+import type { TerrainWarning } from '../terrain/terrainWarning';
+import type { WeatherWarning } from '../weather/weatherWarning';
 import type { CruiseCheck, HoverCheck, HoverWorstCase } from './planRow';
 import type { PlanAir } from './planStep';
 
@@ -61,7 +64,7 @@ export interface NoItemArm extends Cause<'noItemArm'> {
 }
 
 export interface NoCgData extends Cause<'noCgData'> {
-  readonly missing: 'envelope' | 'fuelArm' | 'lateralArm';
+  readonly missing: 'envelope' | 'lateralEnvelope' | 'fuelArm' | 'lateralArm';
 }
 
 export interface HoverLimit extends Cause<'hoverLimit'> {
@@ -123,4 +126,7 @@ export type WarningCause =
   | VneExceeded
   | TimeConstraintMissed
   | NoWeather
-  | NavdbNotCurrent;
+  | NavdbNotCurrent
+  | TerrainWarning
+  | AirspaceWarning
+  | WeatherWarning;

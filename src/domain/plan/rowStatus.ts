@@ -1,0 +1,39 @@
+import { isSiteRole } from '../route/waypointRole';
+import type { RowDraft } from './computeRows';
+import { selectWorseStatus } from './hoverChecks';
+import type { CheckStatus } from './planRow';
+import type { WarningCause } from './warningCause';
+
+/** The status that a warning gives to the rows it names. Terrain, time and weather warnings give none. */
+export const ROW_STATUS_BY_WARNING_KIND: Partial<Record<WarningCause['kind'], CheckStatus>> = {
+  legNotFlyable: 'failed',
+  fuelExhausted: 'failed',
+  fuelBelowReserve: 'failed',
+  fuelAboveCapacity: 'failed',
+  overMtow: 'failed',
+  hoverLimit: 'failed',
+  outsideEnvelope: 'failed',
+  stationOverload: 'failed',
+  sharedSeat: 'failed',
+  powerExceeded: 'failed',
+  vneExceeded: 'failed',
+  belowMinimumFuel: 'marginal',
+  hoverWorstCase: 'marginal',
+  noHoverData: 'noData',
+  noCgData: 'noData',
+  noItemArm: 'noData',
+};
+
+export function assignRowStatuses(rows: readonly RowDraft[], warnings: readonly WarningCause[]): void {
+  const statusByWaypointId = new Map<string, CheckStatus>();
+  for (const { kind, waypointIds } of warnings) {
+    const status = ROW_STATUS_BY_WARNING_KIND[kind];
+    if (!status) continue;
+    for (const id of waypointIds)
+      statusByWaypointId.set(id, selectWorseStatus(status, statusByWaypointId.get(id) ?? status));
+  }
+  for (const row of rows) {
+    const hoverStatus = row.estimate && isSiteRole(row.role) ? row.estimate.governingHover.status : row.status;
+    row.status = selectWorseStatus(hoverStatus, statusByWaypointId.get(row.waypoint.id) ?? hoverStatus);
+  }
+}

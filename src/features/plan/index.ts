@@ -1,0 +1,1 @@
+export { useMissionPlan } from './useMissionPlan';
