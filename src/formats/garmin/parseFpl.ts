@@ -1,9 +1,9 @@
 import type { RoutePoint } from '../../domain/mission/mission';
+import { createPositionPoint } from '../../domain/route/positionPoint';
 import type { UserPointFields } from '../../domain/userPoints/userPoint';
 import { collectRoutes } from '../routeFile/collectRoutes';
 import { formatPositionKey } from '../routeFile/exportDocument';
 import {
-  createImportedWaypoint,
   createRejection,
   isRejection,
   normalizeName,
@@ -84,7 +84,7 @@ export function parseFpl(root: XmlElement): RouteFile {
         return [];
       }
       unusedRows.delete(row);
-      return [createImportedWaypoint(row.name, row)];
+      return [createPositionPoint(row.name, row)];
     });
   }
 

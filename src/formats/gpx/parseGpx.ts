@@ -1,8 +1,8 @@
 import type { LatLon } from '../../domain/geodesy/latLon';
+import { createPositionPoint } from '../../domain/route/positionPoint';
 import type { UserPointFields } from '../../domain/userPoints/userPoint';
 import { collectRoutes } from '../routeFile/collectRoutes';
 import {
-  createImportedWaypoint,
   isRejection,
   normalizeName,
   normalizeNotes,
@@ -29,7 +29,10 @@ function createUserPoint(name: string, { lat, lon }: LatLon, element: XmlElement
   };
 }
 
-/** Reads GPX 1.0 and 1.1. Each `rte` and `trk` is a route, and each `wpt` a user point. */
+/**
+ * Reads GPX 1.0 and 1.1. Each `rte` and `trk` is a route, and each `wpt` a user point. The `ele` of a route point is
+ * ignored, because it is often a cruising level and not the ground.
+ */
 export function parseGpx(root: XmlElement): RouteFile {
   const skippedEntries: SkippedEntry[] = [];
 
@@ -55,7 +58,7 @@ export function parseGpx(root: XmlElement): RouteFile {
       name: getChildText(element, 'name'),
       entries: findDescendants(element, ['rtept', 'trkpt']),
     })),
-    (elements) => parsePoints(elements, 'routePoint', createImportedWaypoint),
+    (elements) => parsePoints(elements, 'routePoint', createPositionPoint),
     skippedEntries,
   );
   return { routes, userPoints, skippedEntries };

@@ -2,11 +2,11 @@ import { decode as decodeEntities } from 'saxen';
 
 import type { LatLon } from '../../domain/geodesy/latLon';
 import type { RoutePoint } from '../../domain/mission/mission';
+import { createPositionPoint } from '../../domain/route/positionPoint';
 import type { UserPointFields } from '../../domain/userPoints/userPoint';
 import { collectRoutes, type UnparsedRoute } from '../routeFile/collectRoutes';
 import { formatPositionKey } from '../routeFile/exportDocument';
 import {
-  createImportedWaypoint,
   createRejection,
   isRejection,
   isValidElevationFt,
@@ -99,7 +99,7 @@ export function parseKml(root: XmlElement): RouteFile {
       }
       const point = pointsByPosition.get(formatPositionKey(vertex));
       if (point) unusedPoints.delete(point);
-      return [createImportedWaypoint(normalizePointName(point?.name ?? '', index + 1), vertex)];
+      return [createPositionPoint(normalizePointName(point?.name ?? '', index + 1), vertex)];
     });
   }
 

@@ -1,7 +1,7 @@
 import { parseCoordinateFields } from '../../domain/coordinates/parseCoordinates';
 import { isValidLatLon, type LatLon } from '../../domain/geodesy/latLon';
-import type { RoutePoint } from '../../domain/mission/mission';
 import { MISSION_RANGES } from '../../domain/mission/missionLimits';
+import { formatPositionName } from '../../domain/route/positionPoint';
 import { METRES_PER_FOOT } from '../../domain/units/conversionFactors';
 import { MAX_POINT_NAME_LENGTH, MAX_USER_POINT_NOTES_LENGTH } from '../../domain/userPoints/userPoint';
 import type { Rejection } from './routeFile';
@@ -51,14 +51,9 @@ export function normalizeName(name: string): string {
 }
 
 export function normalizePointName(name: string, ordinal: number): string {
-  return normalizeName(name) || `WP${ordinal}`;
+  return normalizeName(name) || formatPositionName(ordinal);
 }
 
 export function normalizeNotes(notes: string): string {
   return notes.replace(/\r\n?/g, '\n').trim().slice(0, MAX_USER_POINT_NOTES_LENGTH);
-}
-
-/** `elevationFt` is null because a route point's altitude in a file is often a cruising level, not the ground. */
-export function createImportedWaypoint(name: string, { lat, lon }: LatLon): RoutePoint {
-  return { name, lat, lon, kind: 'position', navRef: null, description: null, elevationFt: null };
 }

@@ -1,6 +1,6 @@
 import type { RoutePoint, Waypoint } from '../../domain/mission/mission';
+import { createPositionPoint } from '../../domain/route/positionPoint';
 import { buildRoutePath } from '../../domain/route/routePath';
-import { createImportedWaypoint } from './importedPoint';
 
 /** Returns the route as plain points. The turn points of a SAR pattern at DATUM are DATUM-1, DATUM-2 and so on. */
 export function listFlownPoints(waypoints: readonly Waypoint[]): RoutePoint[] {
@@ -11,7 +11,7 @@ export function listFlownPoints(waypoints: readonly Waypoint[]): RoutePoint[] {
     if (!waypoint) continue;
     if (kind === 'transit') turnPointCount = 0;
     if (kind === 'pattern') turnPointCount++;
-    points.push(kind === 'pattern' ? createImportedWaypoint(`${waypoint.name}-${turnPointCount}`, to) : waypoint);
+    points.push(kind === 'pattern' ? createPositionPoint(`${waypoint.name}-${turnPointCount}`, to) : waypoint);
   }
   return points;
 }

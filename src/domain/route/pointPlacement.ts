@@ -1,0 +1,45 @@
+import { solveGeodesic } from '../geodesy/geodesic';
+import type { LatLon } from '../geodesy/latLon';
+import type { Mission, RoutePoint } from '../mission/mission';
+import { insertWaypoint, relocateWaypoint } from '../mission/waypointEdits';
+import { assignPointName } from './positionPoint';
+
+/** Where a point goes in the route. `enRoute` splits the leg that gives the shortest detour. */
+export type Placement =
+  | { readonly kind: 'append' | 'enRoute' }
+  | { readonly kind: 'insert'; readonly index: number }
+  | { readonly kind: 'replace'; readonly waypointId: string };
+
+function findShortestDetourIndex(route: readonly LatLon[], position: LatLon): number {
+  const detoursNm = route.map((to, index) => {
+    const from = route[index - 1];
+    if (!from) return Infinity;
+    const viaNm = solveGeodesic(from, position).distanceNm + solveGeodesic(position, to).distanceNm;
+    return viaNm - solveGeodesic(from, to).distanceNm;
+  });
+  return route.length < 2 ? route.length : detoursNm.indexOf(Math.min(...detoursNm));
+}
+
+/** A plain position keeps its name when it moves. A site or a fix does not, because the name would mislead. */
+function replacePoint(mission: Mission, waypointId: string, point: RoutePoint): Mission {
+  const waypoint = mission.waypoints.find(({ id }) => id === waypointId);
+  const name = point.name === '' && waypoint?.kind === 'position' ? waypoint.name : point.name;
+  return relocateWaypoint(mission, waypointId, assignPointName({ ...point, name }, mission.waypoints));
+}
+
+/** `newWaypointId` is unused when the placement replaces a waypoint. */
+export function placePoint(mission: Mission, point: RoutePoint, placement: Placement, newWaypointId: string): Mission {
+  const { waypoints } = mission;
+  const insertAt = (index: number): Mission =>
+    insertWaypoint(mission, newWaypointId, assignPointName(point, waypoints), index);
+  switch (placement.kind) {
+    case 'append':
+      return insertAt(waypoints.length);
+    case 'enRoute':
+      return insertAt(findShortestDetourIndex(waypoints, point));
+    case 'insert':
+      return insertAt(placement.index);
+    case 'replace':
+      return replacePoint(mission, placement.waypointId, point);
+  }
+}
