@@ -1,0 +1,53 @@
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '../../components/overlays/ActionMenu';
+import { useShowToast } from '../../components/overlays/ToastProvider';
+import type { Mission } from '../../domain/mission/mission';
+import { MIN_WAYPOINT_COUNT } from '../../domain/mission/missionLimits';
+import type { ExportDocument } from '../../formats/routeFile/exportDocument';
+import { EXPORT_FORMATS, type ExportFormat } from '../../formats/routeFile/exportFormats';
+import { listFlownPoints } from '../../formats/routeFile/listFlownPoints';
+import { useServices } from '../../hooks/useServices';
+import { createFileName } from '../../services/documents/createFileName';
+import { useRequireSubscription } from '../account';
+
+/** Returns a function that shares a document. It opens the Subscription gate or reports a failure itself. */
+export function useDocumentExport(): (document: ExportDocument, format: ExportFormat) => Promise<void> {
+  const { t } = useTranslation(['importExport', 'common']);
+  const { documentService } = useServices();
+  const requireSubscription = useRequireSubscription();
+  const showToast = useShowToast();
+
+  return async function exportDocument(document, format): Promise<void> {
+    if (!requireSubscription()) return;
+    const { mimeType, serializeDocument } = EXPORT_FORMATS[format];
+    const fileName = createFileName(document.name, format);
+    try {
+      await documentService.shareFile({ fileName, mimeType, content: serializeDocument(document) });
+    } catch {
+      const action = { label: t('common:retry'), onPress: () => void exportDocument(document, format) };
+      showToast({ message: t('export.failed'), tone: 'danger', action });
+    }
+  };
+}
+
+/** Returns the menu actions "Export GPX" and "Export KML". They are disabled when `createDocument` is null. */
+export function useExportActions(createDocument: (() => ExportDocument) | null): MenuAction[] {
+  const { t } = useTranslation('importExport');
+  const exportDocument = useDocumentExport();
+  return (['gpx', 'kml'] as const).map((format) => ({
+    icon: Share,
+    title: t(`export.${format}.title`),
+    subtitle: t(`export.${format}.subtitle`),
+    isDisabled: createDocument === null,
+    onPress: () => void (createDocument && exportDocument(createDocument(), format)),
+  }));
+}
+
+export function useRouteExportActions({ name, waypoints }: Mission): MenuAction[] {
+  const hasRoute = waypoints.length >= MIN_WAYPOINT_COUNT;
+  return useExportActions(
+    hasRoute ? () => ({ name, routes: [{ name, waypoints: listFlownPoints(waypoints) }] }) : null,
+  );
+}
