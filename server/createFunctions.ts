@@ -1,10 +1,13 @@
 import type { HttpsFunction } from 'firebase-functions/https';
 
+import { deleteAccountHandler } from './deleteAccount/deleteAccountHandler';
 import { getSubscriptionHandler } from './getSubscription/getSubscriptionHandler';
 import { createHttpFunction } from './http/createHttpFunction';
 import { packsHandler } from './packs/packsHandler';
 import type { ServerDependencies } from './ServerDependencies';
 import { requestSignInCodeHandler, verifySignInCodeHandler } from './signIn/signInHandlers';
+import { supportHandler } from './support/supportHandler';
+import { syncHandler } from './sync/syncHandler';
 
 /**
  * Returns the functions by their deployed names. `createDependencies` runs at an instance's first request, because
@@ -19,5 +22,9 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
     verifySignInCode: createHttpFunction(verifySignInCodeHandler, getDependencies),
     getSubscription: createHttpFunction(getSubscriptionHandler, getDependencies),
     packs: createHttpFunction(packsHandler, getDependencies),
+    sync: createHttpFunction(syncHandler, getDependencies, { concurrency: 20 }),
+    support: createHttpFunction(supportHandler, getDependencies),
+    // A deletion continues after the app's 20 s timeout.
+    deleteAccount: createHttpFunction(deleteAccountHandler, getDependencies, { timeoutSeconds: 300 }),
   };
 }

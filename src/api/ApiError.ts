@@ -21,3 +21,9 @@ export function isConnectionError(error: unknown): boolean {
   const code = getApiErrorCode(error);
   return code === 'unreachable' || code === 'timeout';
 }
+
+/** Whether the server refused the session or the subscription, so that the cached account state is out of date. */
+export function isAccountError(error: unknown): boolean {
+  const code = getApiErrorCode(error);
+  return code === 'unauthenticated' || code === 'subscriptionRequired';
+}

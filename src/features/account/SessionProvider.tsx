@@ -35,3 +35,7 @@ export function useSessionEmail(): string {
 export function useSessionActions(): SessionActions {
   return useSessionState((state) => state.actions);
 }
+
+export function useIsAuthenticationLost(): boolean {
+  return useSessionState((state) => state.isAuthenticationLost);
+}

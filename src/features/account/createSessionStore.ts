@@ -14,6 +14,8 @@ export interface SessionActions {
   signIn(email: string, code: string): Promise<void>;
   /** Keeps the user's files. */
   signOut(): Promise<void>;
+  /** Signs out and deletes the user's files. */
+  removeFromDevice(userDirectory: string): Promise<void>;
   /** Ignored unless `userId` is still signed in. */
   setSubscription(userId: string, subscription: Subscription): void;
   setAuthenticationLost(userId: string, isAuthenticationLost: boolean): void;
@@ -73,6 +75,13 @@ export function createSessionStore({
         setState({ session: null, isAuthenticationLost: false });
         // Last, because Firebase can block for 60 s while it initializes without a network.
         await authService.signOut();
+      },
+
+      async removeFromDevice(userDirectory) {
+        // The first pass runs while a failure can still be shown; the second removes what was written before unmounting.
+        await fileStore.deleteDirectory(userDirectory);
+        await getState().actions.signOut();
+        await fileStore.deleteDirectory(userDirectory);
       },
 
       setSubscription(userId, subscription) {

@@ -1,6 +1,8 @@
 export { describeApiError } from './describeApiError';
-export { SessionProvider, useSession, useSessionActions } from './SessionProvider';
+export { AccountCard } from './profile/AccountCard';
+export { SessionProvider, useIsAuthenticationLost, useSession, useSessionActions } from './SessionProvider';
 export { writeSession } from './sessionRecord';
+export { SessionLostNotice } from './signIn/SessionLostNotice';
 export { SignIn } from './signIn/SignIn';
 export { ReadOnlyNotice } from './subscription/ReadOnlyNotice';
 export { SubscriptionCard } from './subscription/SubscriptionCard';
@@ -13,3 +15,4 @@ export {
   useRequireSubscription,
   useSubscription,
 } from './subscription/useSubscription';
+export { SupportCard } from './support/SupportCard';

@@ -1,24 +1,12 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DocumentFormat } from '../../services/files/documentFormat';
+import type { RecordFormat } from '../../contract/recordFormats';
+import type { OwnedRecord } from '../../domain/sync/remoteRecord';
+import { applyLocalEdit, type StoredRecord } from '../../domain/sync/storedRecord';
 import type { UserScope } from '../../services/UserScope';
 import { openUserDirectory } from './openUserDirectory';
 import { runReportedWrite } from './storageHealthStore';
-
-export interface IdentifiedRecord {
-  readonly id: string;
-}
-
-/** The content of one record file. */
-export interface StoredRecord<Item> {
-  /** Null is a tombstone. */
-  readonly record: Item | null;
-  /** The server revision that `record` was derived from; 0 before the first sync. */
-  readonly baseRevision: number;
-  readonly isDirty: boolean;
-  readonly pendingMutationId: string | null;
-}
 
 export interface RecordStoreState<Item> {
   readonly status: 'loading' | 'ready' | 'failed';
@@ -27,6 +15,7 @@ export interface RecordStoreState<Item> {
 
 /** Each write updates the state at once, and resolves to whether it reached the disk. */
 export interface RecordStore<Item> extends StoreApi<RecordStoreState<Item>> {
+  readonly format: RecordFormat<Item>;
   /** Resolves when loading has ended. After a failure it loads again. */
   loadRecords(): Promise<void>;
   getRecord(id: string): Item | null;
@@ -42,18 +31,19 @@ export function listLiveRecords<Item>(storedRecords: ReadonlyMap<string, StoredR
   return [...storedRecords.values()].flatMap(({ record }) => (record === null ? [] : [record]));
 }
 
-export function createRecordStore<Item extends IdentifiedRecord>(
+export function createRecordStore<Item extends OwnedRecord>(
   scope: UserScope,
-  collection: string,
-  format: DocumentFormat<Item>,
+  format: RecordFormat<Item>,
 ): RecordStore<Item> {
-  const directory = openUserDirectory<StoredRecord<Item>>(scope, collection, {
+  const directory = openUserDirectory<StoredRecord<Item>>(scope, format.kind, {
     formatVersion: format.formatVersion,
     schema: z.object({
       record: format.schema.nullable(),
       baseRevision: z.int().nonnegative(),
       isDirty: z.boolean(),
       pendingMutationId: z.string().nullable(),
+      isEditedSincePush: z.boolean(),
+      conflictCopy: z.object({ revision: z.int().positive(), record: format.schema.nullable() }).nullable(),
     }),
   });
   const store = createStore<RecordStoreState<Item>>(() => ({ status: 'loading', storedRecords: new Map() }));
@@ -87,21 +77,19 @@ export function createRecordStore<Item extends IdentifiedRecord>(
       return { storedRecords: nextRecords };
     });
     const results = await Promise.all(
-      entries.map(([id]) => runReportedWrite(scope, `${collection}/${id}`, () => writeLatestRecord(id))),
+      entries.map(([id]) => runReportedWrite(scope, `${format.kind}/${id}`, () => writeLatestRecord(id))),
     );
     return results.every(Boolean);
   };
 
   function createDirtyEntry(id: string, record: Item | null): [string, StoredRecord<Item>] {
-    return [
-      id,
-      { baseRevision: 0, pendingMutationId: null, ...store.getState().storedRecords.get(id), record, isDirty: true },
-    ];
+    return [id, applyLocalEdit(store.getState().storedRecords.get(id), record)];
   }
 
   let loadPromise = readAllRecords();
   return {
     ...store,
+    format,
     loadRecords() {
       if (store.getState().status === 'failed') loadPromise = readAllRecords();
       return loadPromise;

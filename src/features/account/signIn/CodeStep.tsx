@@ -20,6 +20,7 @@ const TICK_INTERVAL_MS = 1_000;
 interface CodeStepProps {
   readonly flow: SignInFlow;
   readonly sentCode: SentCode;
+  readonly isEmailFixed?: boolean;
 }
 
 function ResendButton({ flow, sentCode }: CodeStepProps): ReactElement {
@@ -36,7 +37,7 @@ function ResendButton({ flow, sentCode }: CodeStepProps): ReactElement {
   );
 }
 
-export function CodeStep({ flow, sentCode }: CodeStepProps): ReactElement {
+export function CodeStep({ flow, sentCode, isEmailFixed = false }: CodeStepProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const errorCode = getApiErrorCode(flow.error);
   const isCodeIncorrect = errorCode === 'codeIncorrect';
@@ -71,7 +72,7 @@ export function CodeStep({ flow, sentCode }: CodeStepProps): ReactElement {
         />
       )}
       <Columns gap={spacing.xs}>
-        <Button variant="plain" label={t('signIn.changeEmail')} onPress={flow.changeEmail} />
+        {!isEmailFixed && <Button variant="plain" label={t('signIn.changeEmail')} onPress={flow.changeEmail} />}
         {!isCodeExpired && <ResendButton flow={flow} sentCode={sentCode} />}
       </Columns>
     </>

@@ -39,7 +39,6 @@ export function useSignIn(initialEmail = '', onSignedIn?: () => void): SignInFlo
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
 
   const verification = useMutation({
-    networkMode: 'always',
     mutationFn: (credentials: { email: string; code: string }) => signIn(credentials.email, credentials.code),
     onSuccess: onSignedIn,
     onError(error) {
@@ -47,7 +46,6 @@ export function useSignIn(initialEmail = '', onSignedIn?: () => void): SignInFlo
     },
   });
   const codeRequest = useMutation({
-    networkMode: 'always',
     mutationFn: requestCode,
     onMutate: verification.reset,
     onSuccess(_result, email) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import { getApiErrorCode } from '../../../api/ApiError';
+import { getApiErrorCode, isAccountError } from '../../../api/ApiError';
 import type { RootRoutes } from '../../../config/routes';
 import type { Subscription } from '../../../domain/account/subscription';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -43,9 +43,8 @@ export function useHandleApiError(): (error: unknown) => void {
   const refreshSubscription = useRefreshSubscription();
   return useCallback(
     (error) => {
-      const code = getApiErrorCode(error);
-      if (code === 'subscriptionRequired' || code === 'unauthenticated') refreshSubscription();
-      if (code === 'subscriptionRequired' && navigation.isFocused()) openSubscriptionGate();
+      if (isAccountError(error)) refreshSubscription();
+      if (getApiErrorCode(error) === 'subscriptionRequired' && navigation.isFocused()) openSubscriptionGate();
     },
     [navigation, openSubscriptionGate, refreshSubscription],
   );

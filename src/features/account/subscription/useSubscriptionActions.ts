@@ -18,13 +18,11 @@ export function useSubscriptionActions(): SubscriptionActions {
   const refreshSubscription = useRefreshSubscription();
 
   const checkout = useMutation({
-    networkMode: 'always',
     mutationFn: () => services.subscriptionService.startCheckout(),
     // On iOS the portal is a sheet inside the app: closing it resolves the call and causes no foreground event.
     onSettled: refreshSubscription,
   });
   const restore = useMutation({
-    networkMode: 'always',
     mutationFn: () => services.subscriptionService.restore(),
     onSuccess: (subscription) => setSubscription(userId, subscription),
     onError: refreshSubscription,

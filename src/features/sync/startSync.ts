@@ -1,0 +1,59 @@
+import { hasUnsentEdit } from '../../domain/sync/storedRecord';
+import type { UserScope } from '../../services/UserScope';
+import { countRecords, subscribeToRecords } from '../records';
+import { createCursorStorage } from './createCursorStorage';
+import { createPuller } from './engine/createPuller';
+import { createSyncScheduler } from './engine/createSyncScheduler';
+import { pushRecords } from './engine/pushRecords';
+import type { SyncContext } from './engine/syncContext';
+import { getSyncCollections } from './getSyncCollections';
+import { getSyncProgressStore, getSyncStatusStore } from './syncStatusStore';
+
+/** Syncs the loaded record stores after each edit and on request. Returns the function that stops it. */
+export function startSync(scope: UserScope, isSubscribed: () => boolean): () => void {
+  const { apiClient, clock, createId, networkMonitor } = scope.services;
+  const statusStore = getSyncStatusStore(scope);
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const context: SyncContext = {
+    userId: scope.userId,
+    apiClient: { callEndpoint: (endpoint, request) => apiClient.callEndpoint(endpoint, request, { signal }) },
+    collections: getSyncCollections(scope),
+    createId,
+  };
+  const pullChanges = createPuller(context, createCursorStorage(scope));
+
+  async function runPush(): Promise<void> {
+    if (isSubscribed()) statusStore.setState({ pushFailures: await pushRecords(context) });
+  }
+
+  async function runPull(): Promise<void> {
+    statusStore.setState({ skippedChanges: await pullChanges() });
+  }
+
+  async function runCycle(): Promise<boolean> {
+    if (!networkMonitor.isOnline()) return false;
+    statusStore.setState({ isSyncing: true });
+    // The pull runs even after a failed push: a lapsed account may pull but not push.
+    const errors: unknown[] = [];
+    for (const runStep of [runPush, runPull]) await runStep().catch((error: unknown) => errors.push(error));
+
+    statusStore.setState({ isSyncing: false, error: errors[0] ?? null });
+    if (errors.length > 0 || signal.aborted) return false;
+    await getSyncProgressStore(scope).updateValue((progress) => ({ ...progress, lastSyncedAtMs: clock.getEpochMs() }));
+    return true;
+  }
+
+  const scheduler = createSyncScheduler(runCycle);
+  const unsubscribeFromRecords = subscribeToRecords(scope, () => {
+    if (countRecords(scope, hasUnsentEdit) > 0) scheduler.scheduleAfterEdit();
+  });
+  statusStore.setState({ runCycleNow: scheduler.runCycleNow });
+
+  return () => {
+    statusStore.setState({ runCycleNow: null });
+    unsubscribeFromRecords();
+    scheduler.stopScheduler();
+    abortController.abort();
+  };
+}

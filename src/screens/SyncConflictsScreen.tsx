@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { SyncConflicts } from '../features/sync';
+
+export function SyncConflictsScreen(): ReactElement {
+  return <SyncConflicts />;
+}
