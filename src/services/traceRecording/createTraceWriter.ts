@@ -111,8 +111,10 @@ export function createTraceWriter(fileStore: FileStore, clock: Clock): TraceWrit
     openTrace: (pointsPath) =>
       enqueueOperation(async () => {
         if (currentTrace?.pointsPath === pointsPath) return [...currentTrace.points];
+        // Selected first, so that sampling continues in memory when the disk is full.
+        const { points } = await selectTrace(pointsPath);
         await fileStore.writeFile(OPEN_TRACE_POINTER_PATH, pointsPath);
-        return [...(await selectTrace(pointsPath)).points];
+        return [...points];
       }),
 
     async recordFixes(source, fixes) {
