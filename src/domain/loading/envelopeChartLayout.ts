@@ -6,25 +6,18 @@ import { formatNumber } from '../units/formatNumber';
 import type { UnitPreferences } from '../units/unitPreferences';
 import type { Balance } from './assessBalance';
 import { getEnvelopePolygon, getLateralPolygon, type PolygonPoint } from './envelopePolygon';
+import { isOutsideEnvelope, type EnvelopeAxis, type EnvelopeTrace } from './envelopeTrace';
 
 const MARGIN = { left: 48, right: 8, top: 6, bottom: 24 };
 const DOMAIN_PADDING_FRACTION = { x: 0.14, y: 0.07 };
 const TICK_SPACING = { x: 80, y: 55 };
 const LABEL = { width: 58, height: 13, offset: 9 };
 
-export type EnvelopeAxis = 'longitudinal' | 'lateral';
 export type EnvelopeModel = Pick<TypeModel, 'envelope' | 'lateralEnvelope'>;
 export type EnvelopeLabelRole = 'takeOff' | 'landing' | 'zeroFuel';
 
-export interface EnvelopeTrace {
-  /** In the order flown. */
-  readonly points: readonly Balance[];
-  /** One for each load, in the order flown. */
-  readonly zeroFuelPoints: readonly Balance[];
-  readonly selectedPoint?: Balance | null;
-}
-
 export interface EnvelopeChartInput extends EnvelopeTrace {
+  readonly selectedPoint?: Balance | null;
   readonly model: EnvelopeModel;
   readonly axis: EnvelopeAxis;
   readonly units: UnitPreferences;
@@ -95,16 +88,6 @@ function positionLabel(
 function selectPolygon(model: EnvelopeModel, axis: EnvelopeAxis): readonly PolygonPoint[] {
   if (axis === 'longitudinal') return getEnvelopePolygon(model.envelope);
   return model.lateralEnvelope ? getLateralPolygon(model.lateralEnvelope) : [];
-}
-
-function isOutsideEnvelope(balance: Balance, axis: EnvelopeAxis): boolean {
-  return balance[axis] !== 'inside' && balance[axis] !== 'noData';
-}
-
-export function summarizeEnvelopeTrace(trace: EnvelopeTrace, axis: EnvelopeAxis): 'inside' | 'outside' | 'noData' {
-  const balances = [...trace.points, ...trace.zeroFuelPoints];
-  if (balances.some((balance) => isOutsideEnvelope(balance, axis))) return 'outside';
-  return balances.length > 0 && balances.every((balance) => balance[axis] === 'inside') ? 'inside' : 'noData';
 }
 
 /** Formats points for the `points` attribute of an SVG polygon or polyline. */

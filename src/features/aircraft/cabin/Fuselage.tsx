@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
+
+import { colors } from '../../../config/theme';
+import { CELL_HEIGHT, type CabinLayout } from './cabinLayout';
+
+const BOOM_HALF_WIDTH = 17;
+const SPONSON_WIDTH = 30;
+
+/** The airframe seen from above, with the nose up. It is decoration, and not to scale. */
+export function Fuselage({ layout: { width, height, walls } }: { readonly layout: CabinLayout }): ReactElement {
+  const { left, right, top, bottom } = walls;
+  const centre = width / 2;
+  const shoulder = top + 26;
+  const bulkhead = top + CELL_HEIGHT + 6.5;
+  const cabinLength = bottom - bulkhead;
+  const hullPath = [
+    `M${centre - BOOM_HALF_WIDTH},${height}`,
+    `C${centre - BOOM_HALF_WIDTH - 4},${bottom + 14} ${left},${bottom + 40} ${left},${bottom - 8}`,
+    `V${shoulder}`,
+    `C${left},22 ${centre - 62},1 ${centre},1`,
+    `C${centre + 62},1 ${right},22 ${right},${shoulder}`,
+    `V${bottom - 8}`,
+    `C${right},${bottom + 40} ${centre + BOOM_HALF_WIDTH + 4},${bottom + 14} ${centre + BOOM_HALF_WIDTH},${height}`,
+  ].join(' ');
+  const createWindscreenPath = (side: number): string => {
+    const outerX = centre + side * (centre - left - 24);
+    const innerX = centre + side * 3;
+    return `M${innerX},11 C${centre + side * 48},11 ${outerX - side * 18},22 ${outerX},${top - 6} Q${centre + side * 50},${top - 15} ${innerX},${top - 15} Z`;
+  };
+
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      {[left, right].map((wallX) => (
+        <Rect
+          key={wallX}
+          x={wallX - SPONSON_WIDTH / 2}
+          y={bulkhead + cabinLength * 0.4}
+          width={SPONSON_WIDTH}
+          height={cabinLength * 0.45}
+          rx={SPONSON_WIDTH / 2}
+          ry={SPONSON_WIDTH}
+          fill={colors.control}
+          stroke={colors.track}
+        />
+      ))}
+      <Path d={hullPath} fill={colors.panel} stroke={colors.track} strokeWidth={2} />
+      {[-1, 1].map((side) => (
+        <Path key={side} d={createWindscreenPath(side)} fill={colors.infoContainer} />
+      ))}
+      <Line x1={left} x2={right} y1={bulkhead} y2={bulkhead} stroke={colors.outline} />
+    </Svg>
+  );
+}

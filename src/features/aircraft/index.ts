@@ -1,0 +1,1 @@
+export { EnvelopeCard } from './envelope/EnvelopeCard';
