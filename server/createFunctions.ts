@@ -1,9 +1,11 @@
 import type { HttpsFunction } from 'firebase-functions/https';
 
+import { createPortalLinkHandler } from './createPortalLink/createPortalLinkHandler';
 import { deleteAccountHandler } from './deleteAccount/deleteAccountHandler';
 import { getSubscriptionHandler } from './getSubscription/getSubscriptionHandler';
 import { createHttpFunction } from './http/createHttpFunction';
 import { packsHandler } from './packs/packsHandler';
+import { createPortalFunction } from './servePortal/createPortalFunction';
 import type { ServerDependencies } from './ServerDependencies';
 import { requestSignInCodeHandler, verifySignInCodeHandler } from './signIn/signInHandlers';
 import { supportHandler } from './support/supportHandler';
@@ -24,6 +26,8 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
     packs: createHttpFunction(packsHandler, getDependencies),
     sync: createHttpFunction(syncHandler, getDependencies, { concurrency: 20 }),
     support: createHttpFunction(supportHandler, getDependencies),
+    createPortalLink: createHttpFunction(createPortalLinkHandler, getDependencies),
+    servePortal: createPortalFunction(getDependencies),
     // A deletion continues after the app's 20 s timeout.
     deleteAccount: createHttpFunction(deleteAccountHandler, getDependencies, { timeoutSeconds: 300 }),
   };

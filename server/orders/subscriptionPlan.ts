@@ -17,3 +17,7 @@ export function formatPlanPrice({ price, currency }: Pick<SubscriptionPlan, 'pri
     price,
   );
 }
+
+export function formatPlanDuration({ durationMonths }: SubscriptionPlan): string {
+  return new Intl.NumberFormat('en', { style: 'unit', unit: 'month', unitDisplay: 'long' }).format(durationMonths);
+}

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Aircraft } from '../domain/aircraft/aircraft';
+import { findTypeModel } from '../domain/aircraft/typeModels';
 import type { Mission } from '../domain/mission/mission';
 import type { OwnedRecord, RecordKind } from '../domain/sync/remoteRecord';
 import type { Trace } from '../domain/traces/trace';
@@ -26,7 +27,8 @@ export interface RecordFormat<Item> {
 export const aircraftFormat: RecordFormat<Aircraft> = {
   kind: 'aircraft',
   formatVersion: 1,
-  schema: aircraftSchema,
+  // A newer app on another device can add a type model that this version cannot plan with.
+  schema: aircraftSchema.refine(({ typeModelId }) => findTypeModel(typeModelId) !== null),
   listAttachmentNames: () => [],
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { spacing } from '../../../config/theme';
@@ -16,21 +16,24 @@ export function SignIn(): ReactElement {
   const { sentCode } = flow;
   useBackHandler(flow.changeEmail, sentCode !== null);
   return (
-    <WelcomeLayout>
-      <View style={styles.form}>
-        <AppText variant="title" role="heading">
-          {sentCode ? t('signIn.codeTitle') : t('signIn.title')}
-        </AppText>
-        {sentCode ? (
-          <CodeStep flow={flow} sentCode={sentCode} />
-        ) : (
-          <EmailStep flow={flow} message={t('signIn.message')} />
-        )}
-      </View>
-    </WelcomeLayout>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <WelcomeLayout>
+        <View style={styles.form}>
+          <AppText variant="title" role="heading">
+            {sentCode ? t('signIn.codeTitle') : t('signIn.title')}
+          </AppText>
+          {sentCode ? (
+            <CodeStep flow={flow} sentCode={sentCode} />
+          ) : (
+            <EmailStep flow={flow} message={t('signIn.message')} />
+          )}
+        </View>
+      </WelcomeLayout>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   form: { gap: spacing.lg },
 });
