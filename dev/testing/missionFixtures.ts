@@ -75,7 +75,6 @@ export function createMissionFixture(options: MissionFixtureOptions = {}): Missi
     departureAt: FIXTURE_DEPARTURE_AT,
     status: 'draft',
     updatedAt: '2027-01-10T08:00:00.000Z',
-    syncState: 'local',
     waypoints: points.map((point, seq) => ({ ...createWaypoint(`waypoint-${seq}`, missionId, point), seq })),
     loadItems: [
       createLoadItem({ id: 'pilot-1', missionId, kind: 'crew', name: 'Pilot', weightKg: 85, seat: 'pilot' }),

@@ -63,7 +63,6 @@ export const missionSchema = z.object({
   departureAt: z.iso.datetime(),
   status: z.enum(['draft', 'planned', 'flown', 'archived']),
   updatedAt: z.iso.datetime(),
-  syncState: z.enum(['local', 'synced', 'conflict']),
   waypoints: z
     .array(waypointSchema)
     .max(MAX_WAYPOINT_COUNT)

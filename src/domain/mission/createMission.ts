@@ -50,7 +50,6 @@ export function createMission(input: CreateMissionInput): Mission {
     departureAt,
     status: 'draft',
     updatedAt,
-    syncState: 'local',
     waypoints: [],
     loadItems: [...items, createLoadItem({ id: createId(), missionId, kind: 'fuel', name: '', weightKg: fuelKg })],
     settings,

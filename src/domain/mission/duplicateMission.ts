@@ -45,7 +45,6 @@ export function duplicateMission(
     departureAt,
     updatedAt,
     status: 'draft',
-    syncState: 'local',
     waypoints,
     loadItems,
     manualWeather: NO_MANUAL_WEATHER,

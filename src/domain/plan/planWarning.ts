@@ -2,7 +2,7 @@ import type { WarningCause } from './warningCause';
 
 export type WarningSeverity = 'error' | 'warning' | 'caution';
 
-/** Where the cause is fixed: a tab of the mission editor, or the data packs. */
+/** Where the cause is fixed: a tab of the mission editor, the aircraft profile or the data packs. */
 export type WarningTarget = 'route' | 'loading' | 'weather' | 'performance' | 'aircraft' | 'packs';
 
 interface WarningRule {
@@ -48,6 +48,13 @@ const WARNING_RULES: Record<WarningCause['kind'], WarningRule> = {
 
 const KIND_ORDER = Object.keys(WARNING_RULES);
 
+function getTarget(cause: WarningCause): WarningTarget {
+  // The fuel of an uplift is entered in its landing action.
+  if ('refuelAction' in cause && cause.refuelAction !== null) return 'route';
+  if (cause.kind === 'noHoverData' && cause.missing === 'chart') return 'aircraft';
+  return WARNING_RULES[cause.kind].target;
+}
+
 /** Gives each cause its id, severity and target, and sorts the result. */
 export function createPlanWarnings(causes: readonly WarningCause[]): PlanWarning[] {
   const countsByKey = new Map<string, number>();
@@ -55,10 +62,12 @@ export function createPlanWarnings(causes: readonly WarningCause[]): PlanWarning
     const key = `${cause.kind}:${cause.waypointIds[0] ?? 'mission'}`;
     const ordinal = countsByKey.get(key) ?? 0;
     countsByKey.set(key, ordinal + 1);
-    const { severity, target } = WARNING_RULES[cause.kind];
-    // The fuel of an uplift is entered in its landing action.
-    const isAfterUplift = 'refuelAction' in cause && cause.refuelAction !== null;
-    return { ...cause, id: `${key}:${ordinal}`, severity, target: isAfterUplift ? 'route' : target };
+    return {
+      ...cause,
+      id: `${key}:${ordinal}`,
+      severity: WARNING_RULES[cause.kind].severity,
+      target: getTarget(cause),
+    };
   });
   return warnings.sort((first, second) => KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind));
 }

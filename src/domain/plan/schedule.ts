@@ -15,6 +15,11 @@ export interface Schedule {
   readonly missedConstraints: readonly TimeConstraintMissed[];
 }
 
+/** Rounded up to the minute. */
+export function computeDelayMin({ earliestAtMs, requiredAtMs }: TimeConstraintMissed): number {
+  return Math.ceil((earliestAtMs - requiredAtMs - ARRIVAL_TOLERANCE_MS) / MS_PER_MINUTE);
+}
+
 /** Returns the timeline that ends at `requiredAtMs`, or that of the nearest speed in the aircraft's cruise range. */
 function solveArrivalTime(
   computeAtSpeed: (speedKt: number) => Timeline,

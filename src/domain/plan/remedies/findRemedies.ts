@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '../../units/conversionFactors';
 import { computeMissionPlan } from '../computeMissionPlan';
 import type { MissionPlan } from '../missionPlan';
+import { computeDelayMin } from '../schedule';
 import { roundUpMinimumFuelKg } from '../startFuelRange';
 import type {
   FuelAboveCapacity,
@@ -20,11 +21,12 @@ function createFuelRemedy({ refuelAction, onBoardKg }: FuelShortfall | FuelAbove
     kind: 'changeFuel',
     changes: [{ refuelAction, fuelKg, changeKg: fuelKg - onBoardKg }],
     aboveReserveKg: null,
+    isSizedForWorstCase: false,
   };
 }
 
 function listTimeRemedies({ mission }: MissionPlan, warning: TimeConstraintMissed): Remedy[] {
-  const delayMs = Math.ceil((warning.earliestAtMs - warning.requiredAtMs) / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const delayMs = computeDelayMin(warning) * MS_PER_MINUTE;
   const arrivalRemedies = warning.waypointIds.map((waypointId): Remedy => ({
     kind: 'acceptArrival',
     waypointId,

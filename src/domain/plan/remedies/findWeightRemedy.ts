@@ -3,7 +3,7 @@ import { roundLimitDown, WEIGHT_TOLERANCE_KG } from '../../loading/weightRoundin
 import { computeMissionPlan } from '../computeMissionPlan';
 import type { FuelBreakdown, MissionPlan } from '../missionPlan';
 import type { HoverLimit, HoverWorstCaseCause, OverMtow } from '../warningCause';
-import { applyFuelChange, type FuelChange, type Remedy } from './remedy';
+import { applyFuelChange, type FuelChange, type FuelRemedy, type PayloadRemedy, type Remedy } from './remedy';
 import {
   filterByBreakdown,
   findGreatestExcessKg,
@@ -49,7 +49,10 @@ function listFuelReductions({ fuelBreakdowns }: MissionPlan, excesses: readonly 
 }
 
 /** The reduced mission is computed again, so a remedy is offered only when it is known to work. */
-function findFuelReduction(plan: MissionPlan, listExcesses: ExcessLister): Remedy | null {
+function findFuelReduction(
+  plan: MissionPlan,
+  listExcesses: ExcessLister,
+): Omit<FuelRemedy, 'isSizedForWorstCase'> | null {
   const changes = listFuelReductions(plan, listExcesses(plan));
   if (changes.length === 0 || changes.some(({ fuelKg }) => fuelKg <= 0)) return null;
 
@@ -69,7 +72,10 @@ function findFuelReduction(plan: MissionPlan, listExcesses: ExcessLister): Remed
 }
 
 /** Null when the payload on board is less than the weight to remove even with minimum fuel. */
-function findPayloadReduction(plan: MissionPlan, listExcesses: ExcessLister): Remedy | null {
+function findPayloadReduction(
+  plan: MissionPlan,
+  listExcesses: ExcessLister,
+): Omit<PayloadRemedy, 'isSizedForWorstCase'> | null {
   const excesses = listExcesses(plan);
   const excessesAtMinimumFuel = plan.fuelBreakdowns.flatMap((breakdown) =>
     filterByBreakdown(excesses, breakdown).map(({ state, excessKg }) => ({
@@ -91,10 +97,12 @@ function findPayloadReduction(plan: MissionPlan, listExcesses: ExcessLister): Re
  */
 export function findWeightRemedy(plan: MissionPlan, warning: WeightWarning): Remedy | null {
   const weightCases: WeightCase[] = warning.kind === 'hoverWorstCase' ? ['worstCase'] : ['worstCase', 'planned'];
+  const plannedExcessKg = findGreatestExcessKg(createExcessLister(warning, 'planned')(plan));
   for (const weightCase of weightCases) {
     const listExcesses = createExcessLister(warning, weightCase);
     const remedy = findFuelReduction(plan, listExcesses) ?? findPayloadReduction(plan, listExcesses);
-    if (remedy) return remedy;
+    const isSizedForWorstCase = plannedExcessKg > 0 && findGreatestExcessKg(listExcesses(plan)) > plannedExcessKg;
+    if (remedy) return { ...remedy, isSizedForWorstCase };
   }
   return null;
 }

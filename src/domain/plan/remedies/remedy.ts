@@ -14,23 +14,31 @@ export interface FuelChange {
   readonly changeKg: number;
 }
 
+export interface FuelRemedy {
+  readonly kind: 'changeFuel';
+  readonly changes: readonly FuelChange[];
+  /** The least fuel above the reserve after a reduction for weight; null for other changes. */
+  readonly aboveReserveKg: number | null;
+  /** True when the worst case needs a greater reduction than the excess that the warning states. */
+  readonly isSizedForWorstCase: boolean;
+}
+
+export interface PayloadRemedy extends Pick<FuelRemedy, 'isSizedForWorstCase'> {
+  readonly kind: 'reducePayload';
+  readonly payloadKg: number;
+  readonly payloadAtMinimumFuelKg: number;
+}
+
 /** A remedy that is one edit of the mission. */
 export type EditRemedy =
-  | {
-      readonly kind: 'changeFuel';
-      readonly changes: readonly FuelChange[];
-      /** The least fuel above the reserve after a reduction for weight; null for other changes. */
-      readonly aboveReserveKg: number | null;
-    }
+  | FuelRemedy
   | { readonly kind: 'raiseAltitude'; readonly conflict: BelowSafeAltitudeWarning }
   | { readonly kind: 'moveDeparture'; readonly departureAtMs: number }
   | { readonly kind: 'acceptArrival'; readonly waypointId: string; readonly arrivalAtMs: number }
   | { readonly kind: 'reduceSpeed'; readonly waypointIds: readonly string[]; readonly speedKt: number };
 
 /** A remedy that needs the pilot's choice or entry. */
-export type EntryRemedy =
-  | { readonly kind: 'reducePayload'; readonly payloadKg: number; readonly payloadAtMinimumFuelKg: number }
-  | { readonly kind: 'enterTemperature'; readonly waypointIds: readonly string[] };
+type EntryRemedy = PayloadRemedy | { readonly kind: 'enterTemperature'; readonly waypointIds: readonly string[] };
 
 export type Remedy = EditRemedy | EntryRemedy;
 

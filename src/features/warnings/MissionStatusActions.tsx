@@ -1,0 +1,84 @@
+import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../../components/Button';
+import { spacing } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMissionEditor } from '../missionEditor';
+import { AcknowledgementSheet } from './AcknowledgementSheet';
+import { useMarkPlanned } from './useMarkPlanned';
+import { WarningsSheet } from './WarningsSheet';
+
+/** Counts the entries of the highest severity that the plan has. */
+function useSummaryButtonProps(): Omit<ButtonProps, 'onPress'> {
+  const { t } = useTranslation('warnings');
+  const { plan, isPlanLoading } = useMissionEditor();
+  const severity = plan.warnings[0]?.severity;
+  if (!severity)
+    return isPlanLoading
+      ? { label: t('status.checking') }
+      : { label: t('status.allClear'), icon: Check, variant: 'success' };
+
+  const count = plan.warnings.filter((warning) => warning.severity === severity).length;
+  return {
+    label: t(`status.${severity}`, { count }),
+    icon: TriangleAlert,
+    variant: severity === 'caution' ? 'caution' : 'danger',
+  };
+}
+
+/** The warning count, and "Mark planned" for a draft or "Fly" for a planned mission. */
+export function MissionStatusActions({ isStretched = false }: { readonly isStretched?: boolean }): ReactElement {
+  const { t } = useTranslation('warnings');
+  const { storedMission, isReadOnly } = useMissionEditor();
+  const { openFlight } = useAppNavigation();
+  const { readiness, markPlanned } = useMarkPlanned();
+  const summaryButtonProps = useSummaryButtonProps();
+  const [openSheet, setOpenSheet] = useState<'warnings' | 'acknowledgement' | null>(null);
+  const canMarkPlanned = storedMission.status === 'draft' && !isReadOnly;
+  const canFly = storedMission.status === 'planned';
+  const stretchedStyle = isStretched && styles.stretched;
+
+  function handleMarkPlannedPress(): void {
+    if (readiness === 'ready') markPlanned?.();
+    else setOpenSheet('acknowledgement');
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        {...summaryButtonProps}
+        onPress={() => setOpenSheet('warnings')}
+        style={!canMarkPlanned && !canFly && stretchedStyle}
+      />
+      {canMarkPlanned && (
+        <Button
+          variant="primary"
+          label={t('status.markPlanned')}
+          onPress={handleMarkPlannedPress}
+          style={stretchedStyle}
+        />
+      )}
+      {canFly && (
+        <Button
+          variant="primary"
+          icon={Navigation}
+          label={t('status.fly')}
+          onPress={() => openFlight(storedMission.id)}
+          style={stretchedStyle}
+        />
+      )}
+      {openSheet === 'warnings' && <WarningsSheet title={t('list.title')} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'acknowledgement' && <AcknowledgementSheet onClose={() => setOpenSheet(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  stretched: { flex: 1 },
+});
