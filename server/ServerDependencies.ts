@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './mail/Mailer';
 import type { SubscriptionPlan } from './orders/subscriptionPlan';
 import type { PackStore } from './packs/PackStore';
+import type { WeatherSources } from './weather/createWeatherSources';
 
 export interface SignInLimits {
   readonly codesPerAddressPerHour: number;
@@ -28,6 +29,7 @@ export interface ServerDependencies {
   readonly auth: Auth;
   readonly mailer: Mailer;
   readonly packStore: PackStore;
+  readonly weatherSources: WeatherSources;
   readonly settings: ServerSettings;
   readonly getNowMs: () => number;
 }

@@ -10,6 +10,7 @@ import type { ServerDependencies } from './ServerDependencies';
 import { requestSignInCodeHandler, verifySignInCodeHandler } from './signIn/signInHandlers';
 import { supportHandler } from './support/supportHandler';
 import { syncHandler } from './sync/syncHandler';
+import { weatherHandler } from './weather/weatherHandler';
 
 /**
  * Returns the functions by their deployed names. `createDependencies` runs at an instance's first request, because
@@ -23,6 +24,7 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
     requestSignInCode: createHttpFunction(requestSignInCodeHandler, getDependencies),
     verifySignInCode: createHttpFunction(verifySignInCodeHandler, getDependencies),
     getSubscription: createHttpFunction(getSubscriptionHandler, getDependencies),
+    weather: createHttpFunction(weatherHandler, getDependencies),
     packs: createHttpFunction(packsHandler, getDependencies),
     sync: createHttpFunction(syncHandler, getDependencies, { concurrency: 20 }),
     support: createHttpFunction(supportHandler, getDependencies),

@@ -11,6 +11,7 @@ import { createSmtpMailer } from './mail/createSmtpMailer';
 import { subscriptionPlanSchema } from './orders/subscriptionPlan';
 import { createBucketPackStore } from './packs/createBucketPackStore';
 import { DEFAULT_SIGN_IN_LIMITS, type ServerDependencies } from './ServerDependencies';
+import { createWeatherSources, type WeatherSettings } from './weather/createWeatherSources';
 
 const IMPLICIT_TLS_PORT = 465;
 
@@ -24,6 +25,20 @@ const supportEmail = defineString('SUPPORT_EMAIL');
 const salesEmail = defineString('SALES_EMAIL');
 const portalUrl = defineString('PORTAL_URL');
 const subscriptionPlans = defineString('SUBSCRIPTION_PLANS');
+const openMeteoApiKey = defineSecret('OPEN_METEO_API_KEY');
+const openMeteoUrl = defineString('OPEN_METEO_URL', { default: '' });
+const metNorwayUrl = defineString('MET_NORWAY_URL', { default: '' });
+const awcUrl = defineString('AWC_URL');
+const awcSigmetPaths = defineString('AWC_SIGMET_PATHS', { default: 'isigmet,airsigmet' });
+
+function readWeatherSettings(): WeatherSettings {
+  return {
+    openMeteo: openMeteoUrl.value() ? { url: openMeteoUrl.value(), apiKey: openMeteoApiKey.value() } : null,
+    metNorwayUrl: metNorwayUrl.value() || null,
+    awc: { url: awcUrl.value(), sigmetPaths: awcSigmetPaths.value().split(',') },
+    contactEmail: supportEmail.value(),
+  };
+}
 
 function createProductionDependencies(): ServerDependencies {
   const smtpOptions = {
@@ -38,6 +53,7 @@ function createProductionDependencies(): ServerDependencies {
     auth: getAuth(),
     mailer: createSmtpMailer(smtpOptions, senderEmail.value()),
     packStore: createBucketPackStore(getStorage().bucket()),
+    weatherSources: createWeatherSources(readWeatherSettings(), Date.now),
     getNowMs: Date.now,
     settings: {
       hmacSecret: hmacSecret.value(),
@@ -51,6 +67,6 @@ function createProductionDependencies(): ServerDependencies {
 }
 
 initializeApp();
-setGlobalOptions({ secrets: [hmacSecret, smtpPassword] });
+setGlobalOptions({ secrets: [hmacSecret, smtpPassword, openMeteoApiKey] });
 
 export = createFunctions(createProductionDependencies);

@@ -1,4 +1,6 @@
 import { createDevDependencies } from '../functions/createDevDependencies';
+import { createPublishedNavdbLoader } from '../weather/createPublishedNavdbLoader';
+import { createWeatherServer } from '../weather/createWeatherServer';
 import { checkPrerequisites } from './checkPrerequisites';
 import type { InboxMessage } from './controlClient';
 import { createControlServer } from './createControlServer';
@@ -23,6 +25,7 @@ export async function startBackend(supervisor: ProcessSupervisor): Promise<void>
     ...Object.values(TEST_LOGINS).map((account) => seedTestAccount(dependencies, account)),
     startSmtpServer((message) => inbox.unshift(message)),
     startHttpServer('control', createControlServer(dependencies, inbox)),
+    startHttpServer('weather', createWeatherServer(createPublishedNavdbLoader(), Date.now)),
     startHttpServer('packs', createPackServer(getPackStoreDirectory())),
   ]);
 }

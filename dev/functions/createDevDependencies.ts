@@ -4,7 +4,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createSmtpMailer } from '../../server/mail/createSmtpMailer';
 import type { ServerDependencies } from '../../server/ServerDependencies';
-import { getFunctionsUrl, getPort, LOOPBACK_HOST, PROJECT_ID } from '../backend/backendAddresses';
+import { getFunctionsUrl, getPort, getServiceUrl, LOOPBACK_HOST, PROJECT_ID } from '../backend/backendAddresses';
+import { createSimulatedWeatherSources } from '../weather/createSimulatedWeatherSources';
 import { directoryPackStore } from './directoryPackStore';
 
 /** Every browser and test shares one IP address and a few logins. The sign-in tests use the production limits. */
@@ -22,6 +23,7 @@ export function createDevDependencies(): ServerDependencies {
     auth: getAuth(app),
     mailer: createSmtpMailer({ host: LOOPBACK_HOST, port: getPort('smtp') }, 'no-reply@hoverline.test'),
     packStore: directoryPackStore,
+    weatherSources: createSimulatedWeatherSources(getServiceUrl('weather')),
     getNowMs: Date.now,
     settings: {
       hmacSecret: 'development-hmac-secret',

@@ -26,5 +26,5 @@ export interface FlownRoute {
   readonly aircraft: Pick<Aircraft, 'cruiseSpeedKt' | 'climbRateFtPerMin' | 'descentRateFtPerMin'>;
   readonly rows: readonly FlownWaypoint[];
   readonly legs: readonly FlownLeg[];
-  readonly totals: { readonly durationMin: number | null };
+  readonly totals: { readonly distanceNm: number; readonly durationMin: number | null };
 }

@@ -38,6 +38,9 @@ export interface ForecastProviderInfo {
   /** The credit that the data licence requires. */
   readonly attribution: string;
   readonly isSurfaceOnly: boolean;
+  /** How far before and after the present the provider has data. */
+  readonly pastHours: number;
+  readonly forecastHours: number;
 }
 
 /** One download. It is never modified. */
