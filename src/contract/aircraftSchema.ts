@@ -53,7 +53,7 @@ export const standardLoadItemSchema = z.object({
   lateralArmM: lateralArmSchema.nullable(),
 });
 
-export const operatorDataSchema = z.object({
+const operatorDataSchema = z.object({
   stations: stationsSchema.nullable(),
   envelope: envelopeSchema.nullable(),
   lateralEnvelope: lateralEnvelopeSchema.nullable(),

@@ -18,8 +18,7 @@ function checkRange(value: number | null, range: ValueRange, path: PropertyKey[]
   issues.forEach((issue) => context.addIssue({ ...issue, path }));
 }
 
-/** Checks the weights of `operatorData` against the type's size. Issue paths start at `operatorData`. */
-export function checkOperatorWeights(operatorData: OperatorData, typeModel: TypeModel, context: z.RefinementCtx): void {
+function checkOperatorWeights(operatorData: OperatorData, typeModel: TypeModel, context: z.RefinementCtx): void {
   const range = getTypeRanges(typeModel).grossWeightKg;
   const checkWeight = (weightKg: number | null, ...path: PropertyKey[]): void =>
     checkRange(weightKg, range, ['operatorData', ...path], context);

@@ -75,17 +75,17 @@ export const lateralEnvelopeSchema = z
     checkPolygon(getLateralPolygon(envelope), context),
   ) satisfies z.ZodType<LateralEnvelope>;
 
-export const stationsSchema = createRowsSchema(
-  z.object({
-    id: stationIdSchema,
-    name: nameSchema,
-    kind: z.enum(STATION_KINDS),
-    armM: armSchema,
-    lateralArmM: lateralArmSchema.nullable(),
-    maxWeightKg: itemWeightSchema.nullable(),
-    parentStationId: stationIdSchema.nullable(),
-  }),
-).superRefine((stations, context) => {
+export const stationSchema = z.object({
+  id: stationIdSchema,
+  name: nameSchema,
+  kind: z.enum(STATION_KINDS),
+  armM: armSchema,
+  lateralArmM: lateralArmSchema.nullable(),
+  maxWeightKg: itemWeightSchema.nullable(),
+  parentStationId: stationIdSchema.nullable(),
+});
+
+export const stationsSchema = createRowsSchema(stationSchema).superRefine((stations, context) => {
   stations.forEach((station, index) => {
     const firstIndex = stations.findIndex(
       (other) => other.id === station.id || other.name.toLowerCase() === station.name.toLowerCase(),

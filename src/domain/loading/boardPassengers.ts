@@ -9,7 +9,7 @@ import {
   type StopSpan,
 } from './loadStops';
 import { findOccupant, listFreeSeats, type CabinModel } from './seatAssignment';
-import { isSeat, sumWeightKg } from './stations';
+import { findStationByName, isSeat, sumWeightKg } from './stations';
 
 /** One row of a passenger list. A null seat or stop is chosen automatically. */
 export interface ListedPassenger {
@@ -31,9 +31,12 @@ export interface BoardingRequest {
 
 export type BoardingFault = 'unknownFrom' | 'unknownTo' | 'unknownSeat' | 'seatTaken' | 'noFreeSeat';
 
-export type BoardingResult =
-  | { readonly status: 'boarded'; readonly items: readonly LoadItem[] }
-  | { readonly status: BoardingFault; readonly passenger: ListedPassenger };
+export interface BoardingFailure {
+  readonly status: BoardingFault;
+  readonly passenger: ListedPassenger;
+}
+
+export type BoardingResult = { readonly status: 'boarded'; readonly items: readonly LoadItem[] } | BoardingFailure;
 
 function isSameName(left: string | null, right: string | null): boolean {
   return left?.toLowerCase() === right?.toLowerCase();
@@ -98,7 +101,7 @@ export function boardPassengers({
   for (const { passenger, span } of bookings) {
     const { name, weightKg, seatName, baggageKg } = passenger;
     const seat = seatName
-      ? model.stations.find((station) => isSeat(station) && isSameName(station.name, seatName))
+      ? findStationByName(model.stations.filter(isSeat), seatName)
       : listFreeSeats(model, items, stops, span)[0];
     if (!seat && seatName) return { status: 'unknownSeat', passenger };
     if (!seat && hasSeats) return { status: 'noFreeSeat', passenger };

@@ -57,5 +57,5 @@ export function movePerson(
     const occupant = item.seat === null ? null : findOccupant(unmovedItems, stops, getStopSpan(stops, item), item.seat);
     if (occupant) return { status: 'blocked', occupant };
   }
-  return { status: 'moved', items: items.map((item) => movedItems.find(({ id }) => id === item.id) ?? item) };
+  return { status: 'moved', items: movedItems };
 }

@@ -1,5 +1,6 @@
-import type { ValueRange } from '../aircraft/aircraftRanges';
-import type { StationModel } from './stations';
+import { AIRCRAFT_RANGES, type ValueRange } from '../aircraft/aircraftRanges';
+import type { StationKind } from '../aircraft/loadingData';
+import { isSeat, type StationModel } from './stations';
 
 export const PERSON_WEIGHT_RANGE_KG: ValueRange = { min: 2, max: 250 };
 export const MAX_ITEM_NAME_LENGTH = 80;
@@ -16,6 +17,10 @@ const LARGER_CABIN_WEIGHTS_KG = [
   { minSeatCount: 10, male: 86, female: 68 },
   { minSeatCount: 6, male: 90, female: 72 },
 ];
+
+export function getItemWeightRangeKg(kind: StationKind): ValueRange {
+  return isSeat({ kind }) ? PERSON_WEIGHT_RANGE_KG : AIRCRAFT_RANGES.itemWeightKg;
+}
 
 /** The adult weights depend on the number of passenger seats. */
 export function getStandardWeightsKg({ stations }: StationModel): StandardWeights {

@@ -16,6 +16,13 @@ export function findStation(model: StationModel, stationId: string | null): Stat
   return stationId === null ? null : (getStationsById(model.stations).get(stationId) ?? null);
 }
 
+export function findStationByName<Named extends Pick<Station, 'name'>>(
+  stations: readonly Named[],
+  name: string,
+): Named | undefined {
+  return stations.find((station) => station.name.toLowerCase() === name.toLowerCase());
+}
+
 /** The arms are unknown for an item whose station the aircraft does not have. */
 export function getItemArms(model: StationModel, item: Pick<LoadItem, 'seat' | 'armM' | 'lateralArmM'>): ItemArms {
   return item.seat === null ? item : (findStation(model, item.seat) ?? UNKNOWN_ARMS);

@@ -1,5 +1,6 @@
 import { AIRCRAFT_RANGES, MAX_NAME_LENGTH } from '../../domain/aircraft/aircraftRanges';
-import type { EnvelopeVertex, FuelArm, LateralEnvelope, Station, StationKind } from '../../domain/aircraft/loadingData';
+import type { StationFigures } from '../../domain/aircraft/identifyStations';
+import type { EnvelopeVertex, FuelArm, LateralEnvelope, StationKind } from '../../domain/aircraft/loadingData';
 import { parseColumnTable, type TableRecord } from './parseColumnTable';
 import type { CellQuantity, PasteUnits } from './parseQuantityCell';
 import { PastedTableError } from './PastedTableError';
@@ -22,8 +23,6 @@ const STATION_KIND_PATTERNS: readonly (readonly [StationKind, RegExp])[] = [
   ['crew', /crew|pilot|captain/i],
   ['passenger', /passenger|pax|seat|^\d+[a-z]?$/i],
 ];
-
-export type PastedStation = Omit<Station, 'id' | 'parentStationId'>;
 
 export function parseEnvelopeTable(text: string, pasteUnits: PasteUnits): EnvelopeVertex[] {
   return parseColumnTable(text, [ARM_COLUMN, WEIGHT_COLUMN], pasteUnits).map((record) => ({
@@ -76,7 +75,7 @@ function readStationKind(record: TableRecord<'kind' | 'name'>): StationKind {
 }
 
 /** A station with no kind takes it from its name. */
-export function parseStationTable(text: string, pasteUnits: PasteUnits): PastedStation[] {
+export function parseStationTable(text: string, pasteUnits: PasteUnits): StationFigures[] {
   const columns = [
     { key: 'name', heading: /name|station|seat|item/i },
     ARM_COLUMN,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline, Text } from 'react-native-svg';
 
+import { AppText } from '../../../components/AppText';
 import { colors, fontFamilies } from '../../../config/theme';
 import type { Balance } from '../../../domain/loading/assessBalance';
 import {
@@ -127,6 +128,11 @@ export function EnvelopeChart(props: EnvelopeChartProps): ReactElement {
       onLayout={onLayout}
       style={[styles.chart, { minHeight }]}
     >
+      {width > 0 && !layout && (
+        <AppText variant="secondary" align="center">
+          {t('envelope.placeholder')}
+        </AppText>
+      )}
       {layout && (
         <Svg width={width} height={height} style={styles.drawing}>
           <ChartAxes layout={layout} />
@@ -146,6 +152,6 @@ export function EnvelopeChart(props: EnvelopeChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1 },
+  chart: { flexGrow: 1, justifyContent: 'center' },
   drawing: { position: 'absolute' },
 });

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../../components/AppText';
+import { useFormField } from '../../../../components/forms/FormProvider';
+import type { TypeModel } from '../../../../domain/aircraft/typeModel';
+import { parseHoverLimitTable } from '../../../../formats/spreadsheet/parseHoverLimitTable';
+import { OperatorDataCard } from '../OperatorDataCard';
+import { createAddRowAction } from '../tables/createAddRowAction';
+import { HoverGrid } from '../tables/HoverGrid';
+import { addAltitude, INITIAL_HOVER_TABLE, type HoverTableDraft } from '../tables/hoverTableEdits';
+
+interface HoverTableCardProps {
+  readonly typeModel: TypeModel;
+  readonly dataKey: 'hoverIge' | 'hoverOge';
+}
+
+function HoverTableCard({ typeModel, dataKey }: HoverTableCardProps): ReactElement {
+  const { t } = useTranslation('aircraft');
+  const name = `operatorData.${dataKey}`;
+  const label = t(`fields.${dataKey}`);
+  const { value: table, onChange } = useFormField<HoverTableDraft | null>(name);
+  const isUsingOge = dataKey === 'hoverIge' && !table && !typeModel.hoverCharts.ige;
+
+  return (
+    <OperatorDataCard<HoverTableDraft>
+      typeModel={typeModel}
+      dataKey={dataKey}
+      initialTable={INITIAL_HOVER_TABLE}
+      addAction={table && createAddRowAction(label, () => onChange(addAltitude(table)))}
+      parseTable={parseHoverLimitTable}
+      countRows={({ pressureAltsFt }) => pressureAltsFt.length}
+    >
+      {isUsingOge && <AppText variant="secondary">{t('hoverTable.usesOge')}</AppText>}
+      {table && <AppText variant="secondary">{t('hoverTable.hint')}</AppText>}
+      {table && <HoverGrid name={name} label={label} />}
+    </OperatorDataCard>
+  );
+}
+
+export function HoverSection({ typeModel }: { readonly typeModel: TypeModel }): ReactElement {
+  return (
+    <>
+      <HoverTableCard typeModel={typeModel} dataKey="hoverOge" />
+      <HoverTableCard typeModel={typeModel} dataKey="hoverIge" />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ActionLoadEditor } from './ActionLoadEditor';
+export { LoadingTab } from './LoadingTab';
