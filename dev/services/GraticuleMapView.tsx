@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 
 import { anchorCamera, convertWorldToScreen, type Camera } from '../../src/components/map/camera/camera';
-import { projectToWorld, type Point } from '../../src/components/map/camera/mercator';
 import { computeBoxCenter, computeVisibleArea } from '../../src/components/map/camera/visibleArea';
 import { createMapView } from '../../src/components/map/scene/mapView';
 import { fontFamilies, mapColors } from '../../src/config/theme';
 import { normalizeSignedAngleDeg } from '../../src/domain/geodesy/angles';
 import { computeLongitudeSpanDeg } from '../../src/domain/geodesy/boundingBox';
+import { projectToWorld, type Point } from '../../src/domain/geodesy/mercator';
 import type { OnlineMapCamera, OnlineMapViewProps } from '../../src/services/onlineMap/OnlineMapView';
 
 const LINE_SPACING_DP = 170;

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
 
+import { projectToWorld } from '../../domain/geodesy/mercator';
 import { normalizeCamera } from './camera/camera';
 import {
   advanceCamera,
@@ -11,7 +12,6 @@ import {
   type MapPose,
 } from './camera/cameraMotion';
 import { createCameraController } from './camera/createCameraController';
-import { projectToWorld } from './camera/mercator';
 import { NO_PADDING } from './camera/visibleArea';
 import { MapContext, type MapEngine } from './MapContext';
 import { createSceneController } from './scene/createSceneController';

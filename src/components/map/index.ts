@@ -2,7 +2,6 @@ export { applyOpacity } from './applyOpacity';
 export type { Camera } from './camera/camera';
 export type { FollowMode } from './camera/cameraMotion';
 export type { MapCamera } from './camera/createCameraController';
-export { computeDpPerNm, projectBounds, type Box, type Point } from './camera/mercator';
 export { computeBoxCenter, computeVisibleArea, type MapPadding } from './camera/visibleArea';
 export type {
   MapDragEvent,

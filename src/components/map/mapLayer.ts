@@ -1,7 +1,7 @@
 import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
 
 import type { LatLon } from '../../domain/geodesy/latLon';
-import type { Box } from './camera/mercator';
+import type { Box } from '../../domain/geodesy/mercator';
 import type { MapVehicle } from './scene/drawVehicle';
 import type { MapView } from './scene/mapView';
 

@@ -4,8 +4,8 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { normalizeSignedAngleDeg } from '../../domain/geodesy/angles';
 import type { LatLon } from '../../domain/geodesy/latLon';
+import { projectToWorld, unwrapWorldX } from '../../domain/geodesy/mercator';
 import { setFollowMode, setVehiclePose, type FollowMode, type MapPose } from './camera/cameraMotion';
-import { projectToWorld, unwrapWorldX } from './camera/mercator';
 import { useMapEngine } from './MapContext';
 import { useEffectWhileFocused } from './useEffectWhileFocused';
 

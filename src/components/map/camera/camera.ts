@@ -1,5 +1,5 @@
 import { normalizeBearingDeg, normalizeSignedAngleDeg, RADIANS_PER_DEGREE } from '../../../domain/geodesy/angles';
-import { computeWorldSizeDp, TILE_SIZE_DP, unwrapWorldX, type Point } from './mercator';
+import { computeWorldSizeDp, TILE_SIZE_DP, unwrapWorldX, type Point } from '../../../domain/geodesy/mercator';
 
 /** `x` and `y` are the world coordinates at the centre of a canvas of `width` by `height` dp. */
 export interface Camera extends Point {

@@ -1,7 +1,7 @@
 import { cancelAnimation, Easing, withTiming, type SharedValue } from 'react-native-reanimated';
 
+import { computeWorldSizeDp, type Point } from '../../../domain/geodesy/mercator';
 import { anchorCamera, interpolateCamera, normalizeCamera, type Camera } from './camera';
-import { computeWorldSizeDp, type Point } from './mercator';
 import { computeBoxCenter, computeVisibleArea, type MapPadding } from './visibleArea';
 
 /** A moving object's world coordinates and true track. */

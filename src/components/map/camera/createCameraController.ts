@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BoundingBox } from '../../../domain/geodesy/boundingBox';
 import type { LatLon } from '../../../domain/geodesy/latLon';
+import { projectToWorld, unprojectFromWorld, type Point } from '../../../domain/geodesy/mercator';
 import { containsPoint, expandBox } from '../scene/boxGeometry';
 import {
   anchorCamera,
@@ -22,7 +23,6 @@ import {
   TRANSITION_DURATION_MS,
   type CameraState,
 } from './cameraMotion';
-import { projectToWorld, unprojectFromWorld, type Point } from './mercator';
 import { computeVisibleArea, fitCamera, mergePaddings, NO_PADDING, type MapPadding } from './visibleArea';
 
 /** "Centre" is the centre of the visible area: the canvas minus its padding. Call these from effects and handlers. */

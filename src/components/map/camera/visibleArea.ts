@@ -1,6 +1,6 @@
 import type { BoundingBox } from '../../../domain/geodesy/boundingBox';
+import { projectBounds, TILE_SIZE_DP, type Box, type Point } from '../../../domain/geodesy/mercator';
 import { anchorCamera, clampZoom, type Camera } from './camera';
-import { projectBounds, TILE_SIZE_DP, type Box, type Point } from './mercator';
 
 /** Distance in dp from each edge of the window to the part of the map that no panel covers. */
 export interface MapPadding {

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../domain/geodesy/latLon';
-import type { Point } from '../camera/mercator';
+import type { Point } from '../../../domain/geodesy/mercator';
 import type { MapEngine } from '../MapContext';
 import type { MapTarget } from '../mapLayer';
 import { unprojectFromScreen } from '../scene/mapView';

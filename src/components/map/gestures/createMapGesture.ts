@@ -3,6 +3,7 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIANS_PER_DEGREE } from '../../../domain/geodesy/angles';
+import { computeWorldSizeDp, type Point } from '../../../domain/geodesy/mercator';
 import { panCamera, rotateCamera, zoomCamera } from '../camera/camera';
 import {
   cancelTransition,
@@ -12,7 +13,6 @@ import {
   startTransition,
   type CameraState,
 } from '../camera/cameraMotion';
-import { computeWorldSizeDp, type Point } from '../camera/mercator';
 import { convertScreenToScene, findHitIndexes } from '../scene/hitTest';
 import type { Scene } from '../scene/scene';
 import type { GestureMessage } from './gestureMessage';

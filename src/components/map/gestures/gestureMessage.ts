@@ -1,5 +1,5 @@
+import type { Point } from '../../../domain/geodesy/mercator';
 import type { Camera } from '../camera/camera';
-import type { Point } from '../camera/mercator';
 
 export interface PointerMessage {
   readonly type: 'tap' | 'longPress' | 'dragStart' | 'dragMove' | 'dragEnd';

@@ -1,6 +1,6 @@
 import { Skia, type SkPath, type SkPicture } from '@shopify/react-native-skia';
 
-import { computeWorldSizeDp } from '../camera/mercator';
+import { computeWorldSizeDp } from '../../../domain/geodesy/mercator';
 import type { MapStroke, RasterDrawer } from '../mapLayer';
 import type { MapView } from './mapView';
 import { createFillPaint, createStrokePaint } from './paints';

@@ -1,4 +1,4 @@
-import type { Box } from '../camera/mercator';
+import type { Box } from '../../../domain/geodesy/mercator';
 import { overlapsBox } from './boxGeometry';
 
 export interface CollisionGrid {

@@ -2,8 +2,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Point } from '../../../domain/geodesy/mercator';
 import type { Camera } from '../camera/camera';
-import type { Point } from '../camera/mercator';
 import { MAP_LAYER_LEVELS, type MapLayerLevel, type MapLayerSource, type MapTarget } from '../mapLayer';
 import { disposeSceneLayers } from './compileLayer';
 import { buildLayer, composeScene, type BuiltLayer, type Composition } from './composeScene';

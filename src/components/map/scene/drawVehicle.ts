@@ -1,8 +1,8 @@
 import { StrokeCap, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 
+import { computeDpPerNm } from '../../../domain/geodesy/mercator';
 import { convertWorldToScreen, type Camera } from '../camera/camera';
 import type { MapPose } from '../camera/cameraMotion';
-import { computeDpPerNm } from '../camera/mercator';
 import type { MapLabel, MapStroke, MapSymbol } from '../mapLayer';
 import { createStrokePaint } from './paints';
 

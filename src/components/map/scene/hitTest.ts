@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
+import type { Point } from '../../../domain/geodesy/mercator';
 import { convertScreenToWorld, convertWorldToScreen, type Camera } from '../camera/camera';
-import type { Point } from '../camera/mercator';
 import type { MapTarget } from '../mapLayer';
 import type { Placement } from './placeMarkers';
 import type { ProjectedLine, ProjectedPolygon } from './projectShapes';

@@ -1,7 +1,7 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '../../../domain/geodesy/angles';
 import type { LatLon } from '../../../domain/geodesy/latLon';
+import { computeWorldSizeDp, unprojectFromWorld } from '../../../domain/geodesy/mercator';
 import { convertWorldToScreen } from '../camera/camera';
-import { computeWorldSizeDp, unprojectFromWorld } from '../camera/mercator';
 import type { LabelSide } from '../mapLayer';
 import { containsPoint } from './boxGeometry';
 import type { MapView } from './mapView';

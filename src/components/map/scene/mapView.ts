@@ -1,8 +1,14 @@
 import { normalizeSignedAngleDeg } from '../../../domain/geodesy/angles';
 import type { BoundingBox } from '../../../domain/geodesy/boundingBox';
 import type { LatLon } from '../../../domain/geodesy/latLon';
+import {
+  computeDpPerNm,
+  projectToWorld,
+  unprojectFromWorld,
+  type Box,
+  type Point,
+} from '../../../domain/geodesy/mercator';
 import { convertScreenToWorld, convertWorldToScreen, type Camera } from '../camera/camera';
-import { computeDpPerNm, projectToWorld, unprojectFromWorld, type Box, type Point } from '../camera/mercator';
 import { computePointsBox, expandBox } from './boxGeometry';
 
 /**

@@ -1,4 +1,4 @@
-import type { Box, Point } from '../camera/mercator';
+import type { Box, Point } from '../../../domain/geodesy/mercator';
 import type { LabelSide, MapLabel, MapMarker } from '../mapLayer';
 import { containsPoint, createCenteredBox, expandBox } from './boxGeometry';
 import { createCollisionGrid, type CollisionGrid } from './createCollisionGrid';

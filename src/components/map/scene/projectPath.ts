@@ -2,8 +2,14 @@ import { LRUCache } from 'lru-cache';
 
 import { computeDestination, solveGeodesic } from '../../../domain/geodesy/geodesic';
 import type { LatLon } from '../../../domain/geodesy/latLon';
+import {
+  computeWorldSizeDp,
+  projectToWorld,
+  unwrapWorldX,
+  type Box,
+  type Point,
+} from '../../../domain/geodesy/mercator';
 import { rotatePoint } from '../camera/camera';
-import { computeWorldSizeDp, projectToWorld, unwrapWorldX, type Box, type Point } from '../camera/mercator';
 import { computePointsBox, listWorldCopies } from './boxGeometry';
 import type { MapView } from './mapView';
 

@@ -1,6 +1,6 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
 
-import type { Box, Point } from '../camera/mercator';
+import type { Box, Point } from '../../../domain/geodesy/mercator';
 import type { MapLayerContent, MapLine, MapPolygon } from '../mapLayer';
 import { containsPoint } from './boxGeometry';
 import type { MapView } from './mapView';

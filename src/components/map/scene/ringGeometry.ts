@@ -1,4 +1,4 @@
-import type { Point } from '../camera/mercator';
+import type { Point } from '../../../domain/geodesy/mercator';
 
 const MIN_MITER_DIVISOR = 0.5;
 

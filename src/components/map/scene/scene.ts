@@ -1,7 +1,7 @@
 import type { SkPaint, SkPath, SkPicture } from '@shopify/react-native-skia';
 
+import type { Point } from '../../../domain/geodesy/mercator';
 import type { Camera } from '../camera/camera';
-import type { Point } from '../camera/mercator';
 import type { SceneVehicle } from './drawVehicle';
 
 export interface ScenePath {

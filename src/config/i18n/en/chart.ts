@@ -58,8 +58,6 @@ export const chart = {
     meaTowards: 'MEA towards {{fix}}',
     maximumAltitude: 'Maximum altitude',
     length: 'Length',
-    upperLimit: 'Upper limit',
-    lowerLimit: 'Lower limit',
   },
   surfaces: {
     paved: 'Paved',
@@ -69,26 +67,6 @@ export const chart = {
     deck: 'Deck',
     water: 'Water',
     snow: 'Snow',
-  },
-  obstacleTypes: {
-    tower: 'Tower',
-    windTurbine: 'Wind turbine',
-    powerLine: 'Power line',
-    building: 'Building',
-    stack: 'Stack',
-    pole: 'Pole',
-    other: 'Structure',
-  },
-  airspaceTypes: {
-    classB: 'Class B',
-    classC: 'Class C',
-    classD: 'Class D',
-    prohibited: 'Prohibited area',
-    restricted: 'Restricted area',
-    warning: 'Warning area',
-    alert: 'Alert area',
-    militaryOperations: 'Military operations area',
-    specialRules: 'Special flight rules area',
   },
   airspaceCodes: {
     classB: 'B',
@@ -101,5 +79,4 @@ export const chart = {
     militaryOperations: 'MOA',
     specialRules: 'SFRA',
   },
-  limits: { surface: 'SFC', unlimited: 'UNL', aboveGround: '{{altitude}} AGL' },
 } as const;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { computeDpPerNm, useLiveCamera, useMapView } from '../../../components/map';
+import { useLiveCamera, useMapView } from '../../../components/map';
+import { computeDpPerNm } from '../../../domain/geodesy/mercator';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useChartSettings } from '../chartSettingsStore';
 import { getChartPalette } from '../layers/chartPalette';

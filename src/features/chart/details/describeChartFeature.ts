@@ -6,10 +6,10 @@ import type { Airspace } from '../../../domain/navdb/airspace';
 import type { AirwaySegment } from '../../../domain/navdb/airway';
 import { isSite, type Navaid, type NavPoint, type Runway, type Site } from '../../../domain/navdb/navPoint';
 import type { Obstacle } from '../../../domain/navdb/obstacle';
+import { formatVerticalLimits } from '../../terrain';
 import type { ChartFeature } from '../chartFeature';
-import { formatAirspaceLimit, formatAirspaceLimits } from '../formatAirspaceLimits';
 
-export interface DetailRow {
+interface DetailRow {
   readonly label: string;
   readonly value: string;
 }
@@ -19,7 +19,7 @@ export interface DetailSection {
   readonly rows: readonly DetailRow[];
 }
 
-export interface FeatureDescription {
+interface FeatureDescription {
   readonly title: string;
   readonly subtitle: string;
   /** A section without rows is not shown. */
@@ -108,7 +108,7 @@ function describeObstacle(obstacle: Obstacle, formatters: Formatters): FeatureDe
     createPositionRow(obstacle, formatters),
   ];
   return {
-    title: t(`obstacleTypes.${type}`),
+    title: i18n.t(`terrain:obstacleTypes.${type}`),
     subtitle: joinParts(t('kinds.obstacle'), !isVerified && t('details.unverified')),
     sections: [{ title: null, rows }],
   };
@@ -137,15 +137,11 @@ function describeAirway(segment: AirwaySegment, formatters: Formatters): Feature
 }
 
 function describeAirspace(airspace: Airspace, formatters: Formatters): FeatureDescription {
-  const rows = [
-    { label: t('details.upperLimit'), value: formatAirspaceLimit(airspace.upperLimit, formatters) },
-    { label: t('details.lowerLimit'), value: formatAirspaceLimit(airspace.lowerLimit, formatters) },
-  ];
-  return {
-    title: airspace.name,
-    subtitle: joinParts(t(`airspaceTypes.${airspace.type}`), formatAirspaceLimits(airspace, formatters)),
-    sections: [{ title: null, rows }],
-  };
+  const subtitle = joinParts(
+    i18n.t(`terrain:airspaceTypes.${airspace.type}`),
+    formatVerticalLimits(airspace, formatters),
+  );
+  return { title: airspace.name, subtitle, sections: [] };
 }
 
 export function describeChartFeature(feature: ChartFeature, formatters: Formatters): FeatureDescription {

@@ -10,8 +10,8 @@ import type { Formatters } from '../../../config/createFormatters';
 import { i18n } from '../../../config/i18n/i18n';
 import { isControlledAirspace, type Airspace, type AirspaceType } from '../../../domain/navdb/airspace';
 import type { Navdb } from '../../../domain/navdb/navdb';
+import { formatVerticalLimits } from '../../terrain';
 import type { ChartFeature } from '../chartFeature';
-import { formatAirspaceLimits } from '../formatAirspaceLimits';
 import { getChartPalette } from './chartPalette';
 
 interface AirspaceStyle {
@@ -67,7 +67,7 @@ function createLimitMarkers(airspace: Airspace, view: MapView, formatters: Forma
   const anchors = listBoundaryAnchors(airspace.boundary, view, LABEL_SPACING_DP);
   if (anchors.length === 0) return [];
 
-  const text = `${i18n.t(`chart:airspaceCodes.${airspace.type}`)} · ${formatAirspaceLimits(airspace, formatters)}`;
+  const text = `${i18n.t(`chart:airspaceCodes.${airspace.type}`)} · ${formatVerticalLimits(airspace, formatters)}`;
   const color = getAirspaceColor(airspace, view.isNight);
   return anchors.map(({ position, innerSide }) => ({
     position,

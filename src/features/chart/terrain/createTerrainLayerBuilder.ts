@@ -15,11 +15,10 @@ import {
   applyOpacity,
   computeBoxCenter,
   listWorldCopies,
-  projectBounds,
-  type Box,
   type MapLayerBuilder,
   type MapView,
 } from '../../../components/map';
+import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
 import { colors, mapColors } from '../../../config/theme';
 import type { ElevationBlock, ElevationReader } from '../../../domain/elevation/elevationReader';
 import { METRES_PER_FOOT } from '../../../domain/units/conversionFactors';

@@ -4,11 +4,10 @@ import {
   containsBox,
   intersectBoxes,
   listWorldCopies,
-  projectBounds,
-  type Box,
   type MapLayerBuilder,
   type MapView,
 } from '../../../components/map';
+import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
 import { TILE_IMAGE_SIZE_PX, type TileSource } from '../../../domain/packs/tileSource';
 import type { ImageCache } from './createImageCache';
 import { createSkiaData } from './createSkiaData';

@@ -1,4 +1,4 @@
-import type { Box } from '../../../components/map';
+import type { Box } from '../../../domain/geodesy/mercator';
 
 export interface TileAddress {
   readonly zoom: number;
