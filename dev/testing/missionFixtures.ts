@@ -74,6 +74,7 @@ export function createMissionFixture(options: MissionFixtureOptions = {}): Missi
     aircraftId: 'aircraft-1',
     departureAt: FIXTURE_DEPARTURE_AT,
     status: 'draft',
+    syncState: 'local',
     updatedAt: '2027-01-10T08:00:00.000Z',
     waypoints: points.map((point, seq) => ({ ...createWaypoint(`waypoint-${seq}`, missionId, point), seq })),
     loadItems: [

@@ -63,6 +63,7 @@ export const missionSchema = z.object({
   departureAt: z.iso.datetime(),
   status: z.enum(['draft', 'planned', 'flown', 'archived']),
   updatedAt: z.iso.datetime(),
+  syncState: z.enum(['local', 'synced', 'conflict']),
   waypoints: z
     .array(waypointSchema)
     .max(MAX_WAYPOINT_COUNT)

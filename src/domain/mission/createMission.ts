@@ -49,6 +49,7 @@ export function createMission(input: CreateMissionInput): Mission {
     aircraftId: aircraft.id,
     departureAt,
     status: 'draft',
+    syncState: 'local',
     updatedAt,
     waypoints: [],
     loadItems: [...items, createLoadItem({ id: createId(), missionId, kind: 'fuel', name: '', weightKg: fuelKg })],

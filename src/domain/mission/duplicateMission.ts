@@ -45,6 +45,7 @@ export function duplicateMission(
     departureAt,
     updatedAt,
     status: 'draft',
+    syncState: 'local',
     waypoints,
     loadItems,
     manualWeather: NO_MANUAL_WEATHER,

@@ -3,6 +3,7 @@ import type { LatLon } from '../geodesy/latLon';
 import type { LegAction, MarginBasis } from './legAction';
 
 export type MissionStatus = 'draft' | 'planned' | 'flown' | 'archived';
+export type SyncState = 'local' | 'synced' | 'conflict';
 export type WaypointKind = 'airport' | 'heliport' | 'userSite' | 'navaid' | 'fix' | 'town' | 'userPoint' | 'position';
 export type LoadItemKind = 'crew' | 'passenger' | 'baggage' | 'cargo' | 'fuel';
 
@@ -102,7 +103,6 @@ export interface Acknowledgement {
   readonly warnings: readonly { readonly id: string; readonly title: string; readonly detail: string }[];
 }
 
-/** The sync state is derived from the stored record by `getSyncState`. */
 export interface Mission {
   readonly id: string;
   readonly userId: string;
@@ -112,6 +112,7 @@ export interface Mission {
   readonly departureAt: string;
   readonly status: MissionStatus;
   readonly updatedAt: string;
+  readonly syncState: SyncState;
   readonly waypoints: readonly Waypoint[];
   /** Contains exactly one item of kind `fuel`: the fuel on board at engine start. */
   readonly loadItems: readonly LoadItem[];
