@@ -5,12 +5,13 @@ import type {
   HoverAction,
   LandingAction,
   LegAction,
+  MarginBasis,
   SarPatternAction,
   SarPatternParams,
 } from './legAction';
 import type { Mission } from './mission';
 import { upsertById } from './upsertById';
-import { mapWaypoint } from './waypointEdits';
+import { mapWaypoint, updateWaypoint } from './waypointEdits';
 
 type ActionReference = Pick<LegAction, 'id' | 'waypointId'>;
 
@@ -74,4 +75,16 @@ export function moveAction(mission: Mission, action: ActionReference, toIndex: n
     actions.splice(toIndex, 0, ...waypoint.actions.filter(({ id }) => id === action.id));
     return { ...waypoint, actions };
   });
+}
+
+/** `action` is null for the first take-off and the final landing. A hover has no Category A basis. */
+export function setMarginBasis(
+  mission: Mission,
+  waypointId: string,
+  action: HoverAction | LandingAction | null,
+  basis: MarginBasis,
+): Mission {
+  if (!action) return updateWaypoint(mission, waypointId, { marginBasis: basis });
+  if (action.kind === 'landing') return saveAction(mission, { ...action, params: { ...action.params, basis } });
+  return basis === 'categoryA' ? mission : saveAction(mission, { ...action, params: { ...action.params, basis } });
 }

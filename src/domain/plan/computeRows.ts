@@ -1,10 +1,11 @@
-import { assessCruisePower, computeHoverPower, type Power } from '../performance/power';
+import { assessCruisePower } from '../performance/power';
 import { assessVne } from '../performance/vne';
 import { computeSunTimes } from '../route/sunTimes';
 import { isSiteRole } from '../route/waypointRole';
 import { isInboundKind } from './activities';
 import { listStates } from './computeSteps';
 import { computeHoverCheck, selectWorseHoverCheck, type HoverEvent } from './hoverChecks';
+import { computeCheckPower } from './hoverDetails';
 import { indexByWaypoint } from './indexByWaypoint';
 import { computeMinimumFuelBeforeKg } from './minimumFuel';
 import type { MissionPlan } from './missionPlan';
@@ -60,12 +61,6 @@ function listCruiseChecks(
   return checks;
 }
 
-function computeCheckPower({ air, state }: HoverCheck, { model }: PlanContext): Power | null {
-  return (
-    air && computeHoverPower(model, { pressureAltFt: air.pressureAltFt, tempC: air.tempC, weightKg: state.weightKg })
-  );
-}
-
 /** The state and the minimum fuel on arrival; null when the waypoint is not reached. */
 function findArrival(
   waypointIndex: number,
@@ -112,7 +107,7 @@ function computeEstimate(
     hoverChecks,
     governingHover,
     cruiseChecks,
-    power: isSite ? computeCheckPower(governingHover, context) : (cruiseChecks[0]?.power ?? null),
+    power: isSite ? computeCheckPower(context.model, governingHover) : (cruiseChecks[0]?.power ?? null),
     alternateLeg: steps.find((step) => step.alternateLeg !== null)?.alternateLeg ?? null,
     sunTimes: role === 'takeOff' || role === 'landing' ? computeSunTimes(waypoint, arrival.timeMs) : null,
   };

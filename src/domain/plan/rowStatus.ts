@@ -2,6 +2,7 @@ import { isSiteRole } from '../route/waypointRole';
 import type { RowDraft } from './computeRows';
 import { selectWorseStatus } from './hoverChecks';
 import type { CheckStatus } from './planRow';
+import type { PlanWarning } from './planWarning';
 import type { WarningCause } from './warningCause';
 
 /** The status that a warning gives to the rows it names. Terrain, time and weather warnings give none. */
@@ -36,4 +37,12 @@ export function assignRowStatuses(rows: readonly RowDraft[], warnings: readonly 
     const hoverStatus = row.estimate && isSiteRole(row.role) ? row.estimate.governingHover.status : row.status;
     row.status = selectWorseStatus(hoverStatus, statusByWaypointId.get(row.waypoint.id) ?? hoverStatus);
   }
+}
+
+/** Keeps the warnings that affect the status of a row: any row, or that of `waypointId`. */
+export function listRowWarnings(warnings: readonly PlanWarning[], waypointId?: string): PlanWarning[] {
+  return warnings.filter(
+    ({ kind, waypointIds }) =>
+      kind in ROW_STATUS_BY_WARNING_KIND && (!waypointId || waypointIds.some((id) => id === waypointId)),
+  );
 }

@@ -1,6 +1,7 @@
 import type { PlanWarning } from '../../domain/plan/planWarning';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMissionEditor } from '../missionEditor';
+import { useOpenPerformanceRow } from './useOpenPerformanceRow';
 
 const TABS_BY_TARGET = { route: 'Route', loading: 'Loading', weather: 'Weather', performance: 'Performance' } as const;
 
@@ -8,9 +9,12 @@ const TABS_BY_TARGET = { route: 'Route', loading: 'Loading', weather: 'Weather',
 export function useOpenWarningCause(): (warning: PlanWarning) => void {
   const { mission, selectWaypoint, openTab } = useMissionEditor();
   const { openAircraftEditor, openDataPacks } = useAppNavigation();
+  const { setOpenWaypointId } = useOpenPerformanceRow();
 
   return ({ target, waypointIds }) => {
-    selectWaypoint(waypointIds[0] ?? null);
+    const waypointId = waypointIds[0] ?? null;
+    selectWaypoint(waypointId);
+    setOpenWaypointId(target === 'performance' ? waypointId : null);
     if (target === 'aircraft') openAircraftEditor(mission.aircraftId);
     else if (target === 'packs') openDataPacks();
     else openTab(TABS_BY_TARGET[target]);

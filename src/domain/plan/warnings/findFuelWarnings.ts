@@ -1,14 +1,10 @@
 import { computeExcessKg, WEIGHT_TOLERANCE_KG } from '../../loading/weightRounding';
 import type { LandingAction } from '../../mission/legAction';
 import { getStartFuelKg } from '../../mission/loadEdits';
+import { getFuelBeforeUpliftKg } from '../fuelTrace';
 import type { FuelBreakdown } from '../missionPlan';
 import type { PlanContext } from '../planContext';
-import type { PlanStep } from '../planStep';
 import type { FuelAboveCapacity, FuelShortfall, WarningCause } from '../warningCause';
-
-export function getFuelBeforeUpliftKg({ end, upliftKg }: PlanStep): number {
-  return end.fuelKg - upliftKg;
-}
 
 /** Reports only the most severe of the three shortfalls, because the same fuel clears them all. */
 function findShortfall(breakdown: FuelBreakdown, { mission }: PlanContext): FuelShortfall[] {

@@ -9,7 +9,7 @@ function isWindAssumed({ steps, estimate }: PlanRow): boolean {
   return steps.some(({ flights }) => flights.some(({ wind }) => wind.source === 'standard'));
 }
 
-function isSiteTemperatureAssumed({ role, estimate }: PlanRow): boolean {
+export function isSiteTemperatureAssumed({ role, estimate }: PlanRow): boolean {
   return isSiteRole(role) && estimate?.governingHover.air?.tempSource === 'standard';
 }
 

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '../../components/layout/Columns';
+import { ValueTile } from '../../components/ValueTile';
+import { spacing, type Tone } from '../../config/theme';
+import type { MissionPlan } from '../../domain/plan/missionPlan';
+import { useFormatters } from '../../hooks/useFormatters';
+import { CHECK_STATUS_TONES } from '../warnings';
+import { getShortfallTone } from './fuel/getShortfallTone';
+
+function getTakeOffTone({ sectors }: MissionPlan): Tone | undefined {
+  return sectors[0]?.takeOff.balance.overweightKg ? 'danger' : undefined;
+}
+
+export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): ReactElement {
+  const { t } = useTranslation(['performance', 'common']);
+  const { formatQuantityParts } = useFormatters();
+  const { takeOffWeightKg, landingFuelKg, reserveFuelKg, extraTimeOnSceneMin, hoverMarginKg, hoverStatus } =
+    plan.totals;
+  const extraFuelKg = landingFuelKg === null ? null : Math.min(...plan.fuelBreakdowns.map(({ extraKg }) => extraKg));
+  const extra =
+    extraTimeOnSceneMin === null
+      ? { label: t('totals.extraFuel'), ...formatQuantityParts('fuel', extraFuelKg, { rounding: 'down' }) }
+      : {
+          label: t('totals.extraTimeOnScene'),
+          ...formatQuantityParts('duration', extraTimeOnSceneMin, { rounding: 'down' }),
+        };
+  const margin = formatQuantityParts('weight', hoverMarginKg, { isSigned: true, rounding: 'down' });
+
+  return (
+    <Columns minColumnWidth={150} gap={spacing.sm}>
+      <ValueTile
+        variant="card"
+        label={t('totals.takeOffWeight')}
+        tone={getTakeOffTone(plan)}
+        {...formatQuantityParts('weight', takeOffWeightKg, { rounding: 'up' })}
+      />
+      <ValueTile
+        variant="card"
+        label={t('totals.landingFuel')}
+        tone={getShortfallTone(landingFuelKg === null ? null : landingFuelKg - reserveFuelKg)}
+        {...formatQuantityParts('fuel', landingFuelKg, { rounding: 'down' })}
+      />
+      <ValueTile variant="card" tone={getShortfallTone(extraTimeOnSceneMin ?? extraFuelKg)} {...extra} />
+      <ValueTile
+        variant="card"
+        label={t('totals.hoverMargin')}
+        tone={CHECK_STATUS_TONES[hoverStatus]}
+        {...(hoverMarginKg === null ? { value: t('common:noData') } : margin)}
+      />
+    </Columns>
+  );
+}
