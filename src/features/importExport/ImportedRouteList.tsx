@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
-import { spacing } from '../../config/theme';
+import { PathThumbnail } from '../../components/PathThumbnail';
+import { colors, spacing } from '../../config/theme';
 import { solveGeodesic } from '../../domain/geodesy/geodesic';
 import type { LatLon } from '../../domain/geodesy/latLon';
 import type { NamedRoute } from '../../formats/routeFile/routeFile';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PagedItems } from './PagedItems';
-import { RouteOutline } from './RouteOutline';
 
 const INITIAL_ROUTE_COUNT = 5;
 
@@ -41,7 +41,7 @@ const ImportedRouteRow = memo(function ImportedRouteRow({
       tone={isSelected ? 'success' : 'neutral'}
       title={name}
       subtitle={`${waypoints[0]?.name} → ${waypoints.at(-1)?.name}\n${t('preview.waypointCount', { count: waypoints.length })} · ${length}`}
-      trailing={<RouteOutline path={waypoints} />}
+      trailing={<PathThumbnail path={waypoints} size={52} color={colors.routeOnDark} />}
       isSelected={isSelected}
       onPress={() => onSelect(isSelected ? null : route)}
     />

@@ -10,7 +10,7 @@ import type { UserPoint, UserPointFields } from '../../domain/userPoints/userPoi
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function formatUserPointLocation(
-  point: UserPointFields,
+  point: Pick<UserPointFields, 'lat' | 'lon' | 'elevationFt'>,
   { formatPosition, formatQuantity }: Formatters,
 ): string {
   const position = formatPosition(point);

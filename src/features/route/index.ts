@@ -1,0 +1,3 @@
+export { SarPatternFields } from './actions/SarPatternFields';
+export { RouteEditor } from './RouteEditor';
+export { PointSearchSheet } from './search/PointSearchSheet';

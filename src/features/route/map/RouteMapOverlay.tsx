@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HintPill } from '../../../components/HintPill';
+import { useMapPadding } from '../../../components/map';
+import { sizes, spacing } from '../../../config/theme';
+import { useBackHandler } from '../../../hooks/useBackHandler';
+import { useLayout } from '../../../hooks/useLayout';
+import { EditorMapOverlay, useEditorFrame, useMissionEditor } from '../../missionEditor';
+import type { RouteTool, RouteToolProps } from '../routeTool';
+import { MapSearchBox, MapSearchButton } from '../search/MapSearchBox';
+import { MapFooter } from './MapFooter';
+import { MapSelectionCard } from './MapSelectionCard';
+import { RouteGestureSurface } from './RouteGestureSurface';
+import { RouteToolbar } from './RouteToolbar';
+import { useRouteCamera } from './useRouteCamera';
+
+function PlacementHint({
+  waypointId,
+  onOpenTool,
+}: RouteToolProps & { readonly waypointId: string | null }): ReactElement {
+  const { t } = useTranslation(['route', 'common']);
+  const { waypoints } = useMissionEditor().storedMission;
+  const movedWaypoint = waypoints.find(({ id }) => id === waypointId);
+  const endPlacement = (): void => onOpenTool(null);
+  useBackHandler(endPlacement);
+
+  return (
+    <HintPill
+      hint={
+        movedWaypoint
+          ? t('map.moveHint', { name: movedWaypoint.name })
+          : t('map.addHint', { number: waypoints.length + 1 })
+      }
+      action={{ label: t(movedWaypoint ? 'common:cancel' : 'common:done'), onPress: endPlacement }}
+    />
+  );
+}
+
+export function RouteMapOverlay({
+  tool,
+  onOpenTool,
+}: RouteToolProps & { readonly tool: RouteTool | null }): ReactElement {
+  const { isWide } = useLayout();
+  const { mapInsets } = useEditorFrame();
+  const { isReadOnly } = useMissionEditor();
+  const fitRoute = useRouteCamera();
+  // Keeps a fitted route clear of the search box, or on a phone of the toolbar.
+  useMapPadding(isWide ? { top: mapInsets.top + sizes.touchTarget } : { right: mapInsets.right + sizes.touchTarget });
+
+  return (
+    <EditorMapOverlay gestures={<RouteGestureSurface tool={tool} onOpenTool={onOpenTool} />}>
+      <View style={styles.footer}>
+        <MapFooter />
+      </View>
+      <View style={styles.header}>
+        <View style={styles.messages}>
+          <View style={styles.pills}>{isWide && !isReadOnly && <MapSearchButton onOpenTool={onOpenTool} />}</View>
+          {tool?.kind === 'mapPlacement' && <PlacementHint waypointId={tool.waypointId} onOpenTool={onOpenTool} />}
+        </View>
+        <RouteToolbar onOpenTool={onOpenTool} onFitRoute={fitRoute} />
+      </View>
+      {tool?.kind === 'mapSelection' && <MapSelectionCard event={tool.event} onOpenTool={onOpenTool} />}
+      {tool?.kind === 'search' && tool.waypointId === null && isWide && <MapSearchBox onOpenTool={onOpenTool} />}
+    </EditorMapOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  messages: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  pills: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0, gap: 6, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,55 @@
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '../../../components/Button';
+import type { RoutePoint } from '../../../domain/mission/mission';
+import { MIN_WAYPOINT_COUNT } from '../../../domain/mission/missionLimits';
+import type { Placement } from '../../../domain/route/pointPlacement';
+import { useMissionEditor } from '../../missionEditor';
+import type { RouteToolProps } from '../routeTool';
+import { useRouteEdits } from '../useRouteEdits';
+import type { SearchActionProps } from './SearchResultList';
+
+/** The actions of a search that adds a waypoint, or that moves the waypoint `waypointId`. Each one ends the search. */
+export function useWaypointSearchActions(
+  waypointId: string | null,
+  onOpenTool: RouteToolProps['onOpenTool'],
+): SearchActionProps {
+  const { t } = useTranslation('route');
+  const { waypoints } = useMissionEditor().storedMission;
+  const { placeSearchResult } = useRouteEdits();
+
+  function selectPoint(point: RoutePoint, placement: Placement): void {
+    placeSearchResult(point, placement);
+    onOpenTool(null);
+  }
+
+  const shortcuts: ButtonProps[] = [
+    {
+      icon: Crosshair,
+      label: t('search.chooseOnMap'),
+      onPress: () => onOpenTool({ kind: 'mapPlacement', waypointId }),
+    },
+  ];
+  if (waypointId !== null)
+    return { shortcuts, onSelect: (point) => selectPoint(point, { kind: 'replace', waypointId }) };
+
+  const appendPoint = (point: RoutePoint): void => selectPoint(point, { kind: 'append' });
+  const [departure] = waypoints;
+  const destination = waypoints.at(-1);
+  if (departure && (departure.lat !== destination?.lat || departure.lon !== destination.lon)) {
+    const base = { ...departure, elevationFt: departure.altFt ?? departure.elevationFt };
+    shortcuts.push({
+      icon: CornerUpLeft,
+      label: t('search.returnTo', { name: base.name }),
+      onPress: () => appendPoint(base),
+    });
+  }
+  return {
+    shortcuts,
+    onSelect: appendPoint,
+    onInsertEnRoute:
+      waypoints.length >= MIN_WAYPOINT_COUNT ? (point) => selectPoint(point, { kind: 'enRoute' }) : undefined,
+  };
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '../../../components/fields/SegmentedControl';
+import { saveAction } from '../../../domain/mission/actionEdits';
+import type { LandingAction, MarginBasis } from '../../../domain/mission/legAction';
+import type { Waypoint } from '../../../domain/mission/mission';
+import { updateWaypoint } from '../../../domain/mission/waypointEdits';
+import { hasCategoryACharts } from '../../../domain/performance/hoverLimit';
+import { getDefaultMarginBasis } from '../../../domain/route/waypointRole';
+import { useMissionEditor } from '../../missionEditor';
+
+interface MarginBasisFieldProps {
+  readonly phase: 'takeOff' | 'landing';
+  readonly waypoint: Waypoint;
+  /** Holds the basis when there is one; otherwise the waypoint does. */
+  readonly landing: LandingAction | undefined;
+}
+
+export function MarginBasisField({ phase, waypoint, landing }: MarginBasisFieldProps): ReactElement {
+  const { t } = useTranslation('route');
+  const { plan, isReadOnly, editMission } = useMissionEditor();
+  const selectedBasis = (landing ? landing.params.basis : waypoint.marginBasis) ?? getDefaultMarginBasis(waypoint.kind);
+  const bases: MarginBasis[] = ['ige', 'oge'];
+  if (hasCategoryACharts(plan.model) || selectedBasis === 'categoryA') bases.push('categoryA');
+
+  function changeBasis(basis: MarginBasis): void {
+    editMission((mission) =>
+      landing
+        ? saveAction(mission, { ...landing, params: { ...landing.params, basis } })
+        : updateWaypoint(mission, waypoint.id, { marginBasis: basis }),
+    );
+  }
+
+  return (
+    <SegmentedControl
+      label={t(`site.marginBasis.${phase}`)}
+      options={bases.map((value) => ({ value, label: t(`site.bases.${value}`) }))}
+      value={selectedBasis}
+      onChange={changeBasis}
+      isDisabled={isReadOnly}
+    />
+  );
+}
