@@ -8,10 +8,9 @@ import { spacing } from '../../config/theme';
 import type { Balance } from '../../domain/loading/assessBalance';
 import { listCabinSpans, listItemsInSpan } from '../../domain/loading/loadStops';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
-import { useFormatters } from '../../hooks/useFormatters';
 import { EnvelopeCard } from '../aircraft';
 import { useMissionEditor } from '../missionEditor';
-import { describeWarning, getWarningTone } from '../warnings';
+import { WarningCard } from '../warnings';
 import { CabinCard } from './CabinCard';
 import { FuelCard } from './FuelCard';
 import type { LoadItemValues } from './item/loadItemForm';
@@ -32,7 +31,6 @@ function findBalanceAfter(plan: MissionPlan, actionId: string | null): Balance |
 
 export function LoadingTab(): ReactElement {
   const { t } = useTranslation(['loading', 'common']);
-  const formatters = useFormatters();
   const { plan } = useMissionEditor();
   const { mission, stops } = useLoadEditor();
   const [selectedStopIndex, setSelectedStopIndex] = useState(0);
@@ -53,10 +51,7 @@ export function LoadingTab(): ReactElement {
 
   const warnings = plan.warnings
     .filter((warning) => warning.target === 'loading')
-    .map((warning) => {
-      const { title, detail } = describeWarning(warning, plan, formatters);
-      return <Notice key={warning.id} tone={getWarningTone(warning)} title={title} message={detail} />;
-    });
+    .map((warning) => <WarningCard key={warning.id} warning={warning} currentTarget="loading" />);
 
   return (
     <View style={styles.tab}>

@@ -10,6 +10,7 @@ export type PastedTableFault =
   | 'outOfRange'
   | 'textTooLong'
   | 'unknownStationKind'
+  | 'noAltitudeColumn'
   | 'noTemperatureRow';
 
 export interface CellLocation {

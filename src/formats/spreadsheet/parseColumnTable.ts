@@ -1,8 +1,9 @@
 import { checkDataRowCount, parsePastedRows, type PastedRow } from './parsePastedRows';
-import { isNumberCell, parseQuantityCell, type CellQuantity, type PasteUnits } from './parseQuantityCell';
+import { isNumberCell, isUnitCell, parseQuantityCell, type CellQuantity, type PasteUnits } from './parseQuantityCell';
 import { PastedTableError } from './PastedTableError';
 
 const TOTAL_CELL = /^(grand |sub ?)?(totals?|sum):?$/i;
+const BLANK_CELL = /^[-–—]?$/;
 const DERIVED_HEADING = /moment|total/i;
 
 export interface TableColumn<Key extends string> {
@@ -32,6 +33,10 @@ function matchHeadings<Key extends string>(row: PastedRow, columns: readonly Tab
 function isHeaderRow(row: PastedRow, columns: readonly TableColumn<string>[]): boolean {
   const matches = matchHeadings(row, columns);
   return !row.cells.some(isNumberCell) && columns.every((column) => column.isOptional || matches.includes(column));
+}
+
+function isUnitRow({ cells }: PastedRow): boolean {
+  return cells.every((text) => BLANK_CELL.test(text) || isUnitCell(text));
 }
 
 function checkHeadings({ rowNumber, cells }: PastedRow, columnsByIndex: ColumnsByIndex<string>): void {
@@ -64,7 +69,7 @@ function createRecord<Key extends string>(
     rowNumber,
     readQuantity,
     readOptionalQuantity: (key, quantity) =>
-      /^[-–—]?$/.test(joinCells(cells, key)) ? null : readQuantity(key, quantity),
+      BLANK_CELL.test(joinCells(cells, key)) ? null : readQuantity(key, quantity),
     readText: (key, maxLength = Infinity) => {
       const text = joinCells(cells, key);
       if (text.length > maxLength) throw new PastedTableError('textTooLong', { rowNumber, text });
@@ -88,7 +93,12 @@ export function parseColumnTable<Key extends string>(
   const columnsByIndex = header ? matchHeadings(header, columns) : columns;
   if (header) checkHeadings(header, columnsByIndex);
 
-  const dataRows = rows.slice(headerIndex + 1).filter((row) => !TOTAL_CELL.test(row.cells.find(Boolean) ?? ''));
+  const unitRow = header && rows.slice(headerIndex + 1, headerIndex + 2).find(isUnitRow);
+  const headings = header?.cells.map((heading, index) => `${heading} ${unitRow?.cells[index] ?? ''}`) ?? [];
+
+  const dataRows = rows
+    .slice(headerIndex + 1)
+    .filter((row) => row !== unitRow && !TOTAL_CELL.test(row.cells.find(Boolean) ?? ''));
   checkDataRowCount(dataRows);
-  return dataRows.map((row) => createRecord(row, header?.cells ?? [], columnsByIndex, pasteUnits));
+  return dataRows.map((row) => createRecord(row, headings, columnsByIndex, pasteUnits));
 }

@@ -25,14 +25,27 @@ export function parseHoverLimitTable(text: string, pasteUnits: PasteUnits): Hove
   if (!header) throw new PastedTableError('noTemperatureRow');
 
   // An empty corner cell is lost when the text is trimmed on its way through the clipboard.
-  const [cornerText = '', ...tempTexts] = isNumberCell(header.cells[0] ?? '') ? ['', ...header.cells] : header.cells;
-  const heading = [...rows.slice(0, headerIndex).flatMap((row) => row.cells), cornerText].join(' ');
-  const readCell = (rowNumber: number, cellText: string, quantity: CellQuantity): number =>
-    parseQuantityCell({ rowNumber, text: cellText }, heading, quantity, pasteUnits);
+  const hasCorner = !isNumberCell(header.cells[0] ?? '');
+  if (!hasCorner && rows.every((row) => row.cells.length <= header.cells.length))
+    throw new PastedTableError('noAltitudeColumn');
+  const [cornerText = '', ...tempTexts] = hasCorner ? header.cells : ['', ...header.cells];
+
+  const titles = rows.slice(0, headerIndex).flatMap((row) => row.cells);
+  const readCell = (rowNumber: number, cellText: string, quantity: CellQuantity): number => {
+    // A title such as "Hover at 3 m" names a unit of length that is not the altitude's.
+    const relevantTitles = quantity === ALTITUDE ? titles.filter((title) => /altitude/i.test(title)) : titles;
+    return parseQuantityCell(
+      { rowNumber, text: cellText },
+      [...relevantTitles, cornerText].join(' '),
+      quantity,
+      pasteUnits,
+    );
+  };
 
   const columns = tempTexts
     .flatMap((tempText, index) => (tempText ? { index, tempC: readCell(header.rowNumber, tempText, TEMPERATURE) } : []))
     .sort((left, right) => left.tempC - right.tempC);
+  if (columns.length > MAX_TABLE_COLUMN_COUNT) throw new PastedTableError('tooLarge');
 
   const dataRows = rows.slice(headerIndex + 1);
   checkDataRowCount(dataRows);

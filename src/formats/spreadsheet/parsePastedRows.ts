@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { MAX_TABLE_ROW_COUNT } from '../../domain/aircraft/aircraftRanges';
 import { PastedTableError } from './PastedTableError';
 
-export const MAX_PASTED_ROW_COUNT = 100;
 const MAX_TITLE_ROW_COUNT = 10;
 const MAX_TEXT_LENGTH = 100_000;
 /** In order of precedence: names and decimal numbers can contain commas. */
@@ -32,7 +32,7 @@ export function parsePastedRows(text: string): PastedRow[] {
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()) }))
     .filter((row) => row.cells.some(Boolean));
   if (rows.length === 0) throw new PastedTableError('empty');
-  if (rows.length > MAX_PASTED_ROW_COUNT + MAX_TITLE_ROW_COUNT) throw new PastedTableError('tooLarge');
+  if (rows.length > MAX_TABLE_ROW_COUNT + MAX_TITLE_ROW_COUNT) throw new PastedTableError('tooLarge');
 
   const firstColumnIndex = Math.min(...rows.map((row) => row.cells.findIndex(Boolean)));
   return rows.map((row) => ({ ...row, cells: row.cells.slice(firstColumnIndex) }));
@@ -40,5 +40,5 @@ export function parsePastedRows(text: string): PastedRow[] {
 
 export function checkDataRowCount(rows: readonly PastedRow[]): void {
   if (rows.length === 0) throw new PastedTableError('empty');
-  if (rows.length > MAX_PASTED_ROW_COUNT) throw new PastedTableError('tooLarge');
+  if (rows.length > MAX_TABLE_ROW_COUNT) throw new PastedTableError('tooLarge');
 }

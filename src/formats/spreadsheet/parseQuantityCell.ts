@@ -26,6 +26,7 @@ const UNIT_WORDS: { readonly [Kind in CellKind]: Record<UnitPreferences[Kind], R
   altitude: { ft: /^(ft|feet)$/, m: METRE_WORD },
   temperature: { c: /^(c|celsius)$/, f: /^(f|fahrenheit)$/ },
 };
+const WORD_SEPARATOR = /[\s()[\]/\\,.:;_°º-]+/;
 const NUMBER_WITH_SUFFIX = /^(.*?)[ °º]*([a-z]*)$/i;
 
 /** Returns the last unit that `text` names, so that "Arm in m" is in metres. */
@@ -33,9 +34,14 @@ function findUnitId(kind: CellKind, text: string): string | undefined {
   const words = text
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
-    .split(/[^a-z]+/);
+    .split(WORD_SEPARATOR);
   const patterns = Object.entries<RegExp>(UNIT_WORDS[kind]);
   return words.flatMap((word) => patterns.filter(([, pattern]) => pattern.test(word))).at(-1)?.[0];
+}
+
+export function isUnitCell(text: string): boolean {
+  const word = text.toLowerCase().split(WORD_SEPARATOR).join('');
+  return Object.values(UNIT_WORDS).some((patterns) => Object.values(patterns).some((pattern) => pattern.test(word)));
 }
 
 export function isNumberCell(text: string): boolean {

@@ -248,7 +248,7 @@ export const aircraft = {
     clipboardFailed: 'The clipboard could not be read. Touch and hold the field, then choose Paste.',
     faults: {
       empty: 'There are no rows of figures in this text.',
-      tooLarge: 'That is too long. Paste at most {{limit}} rows.',
+      tooLarge: 'That is too large. Paste at most {{rowLimit}} rows and {{columnLimit}} columns.',
       unclosedQuote: 'Row {{row}} has a quotation mark that is not closed.',
       duplicateColumn: 'Row {{row}}: “{{text}}” is a second column for the same figure. Copy only one of them.',
       extraCell: 'Row {{row}} has a cell too many: “{{text}}”. Copy the headings too, or leave that column out.',
@@ -259,6 +259,7 @@ export const aircraft = {
       textTooLong: 'Row {{row}}: the name “{{text}}” is too long.',
       unknownStationKind:
         'Row {{row}}: what kind of station is “{{text}}”? Add a Kind column with crew, passenger, baggage, cargo or hook.',
+      noAltitudeColumn: 'The column of pressure altitudes is missing on the left of the weights.',
       noTemperatureRow: 'No row of temperatures was found above the weights.',
     },
   },

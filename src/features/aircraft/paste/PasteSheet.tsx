@@ -10,7 +10,7 @@ import { FormSheet } from '../../../components/forms/FormSheet';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useShowToast } from '../../../components/overlays/ToastProvider';
 import { i18n } from '../../../config/i18n/i18n';
-import { MAX_PASTED_ROW_COUNT } from '../../../formats/spreadsheet/parsePastedRows';
+import { MAX_TABLE_COLUMN_COUNT, MAX_TABLE_ROW_COUNT } from '../../../domain/aircraft/aircraftRanges';
 import type { PasteUnits } from '../../../formats/spreadsheet/parseQuantityCell';
 import { PastedTableError } from '../../../formats/spreadsheet/PastedTableError';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -43,7 +43,8 @@ function readTable<Table>(
     const values = {
       row: error.cell?.rowNumber ?? '',
       text: error.cell?.text.slice(0, MAX_QUOTED_LENGTH) ?? '',
-      limit: MAX_PASTED_ROW_COUNT,
+      rowLimit: MAX_TABLE_ROW_COUNT,
+      columnLimit: MAX_TABLE_COLUMN_COUNT,
     };
     return { error: i18n.t(`paste.faults.${error.fault}`, { ns: 'aircraft', ...values }) };
   }
