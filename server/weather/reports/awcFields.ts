@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { positionShape } from '../../../src/contract/missionFieldSchemas';
-import { METRES_PER_STATUTE_MILE } from '../../../src/domain/units/conversionFactors';
 import type { ReportedConditions, ReportedVisibility } from '../../../src/domain/weather/aeroReport';
+import { convertStatuteMilesToKm } from '../../../src/domain/weather/flightCategory';
 
 const CEILING_COVERS = ['BKN', 'OVC', 'OVX', 'VV'];
 const NO_CEILING_COVERS = ['FEW', 'SCT', 'CLR', 'SKC', 'NSC', 'NCD', 'CAVOK'];
@@ -45,7 +45,7 @@ export function parseRecords<Parsed>(json: unknown, schema: z.ZodType<Parsed>): 
 
 function parseVisibility(visib: ConditionFields['visib']): ReportedVisibility | null {
   if (visib === null) return null;
-  const visKm = (Number.parseFloat(String(visib)) * METRES_PER_STATUTE_MILE) / 1000;
+  const visKm = convertStatuteMilesToKm(Number.parseFloat(String(visib)));
   return { visKm, isLowerBound: String(visib).endsWith('+') };
 }
 

@@ -1,0 +1,4 @@
+export { WeatherQueueRunner } from './download/WeatherQueueRunner';
+export { WeatherOverlay } from './overlay/WeatherOverlay';
+export { WeatherPanel } from './panel/WeatherPanel';
+export { WeatherMap } from './WeatherMap';

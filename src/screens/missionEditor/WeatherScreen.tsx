@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { WeatherMap, WeatherPanel } from '../../features/weather';
+
+export function WeatherScreen(): ReactElement {
+  return (
+    <>
+      <WeatherMap />
+      <WeatherPanel />
+    </>
+  );
+}
