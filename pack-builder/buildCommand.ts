@@ -1,0 +1,30 @@
+import { parseArgs } from 'node:util';
+
+import { buildRegion } from './buildRegion';
+import { createSourceOptions, DEFAULT_STORE_DIRECTORY, reportCommandError } from './commandOptions';
+import { getRegionDefinition, listRegionDefinitions } from './regionDefinitions';
+
+async function runBuildCommand(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      store: { type: 'string', default: DEFAULT_STORE_DIRECTORY },
+      offline: { type: 'boolean', default: false },
+    },
+  });
+  if (positionals.length === 0) {
+    const regionIds = listRegionDefinitions().map(({ id }) => id);
+    throw new Error(`Usage: npm run packs:build -- <${regionIds.join('|')}>... [--store <directory>] [--offline]`);
+  }
+
+  for (const region of positionals.map(getRegionDefinition)) {
+    const options = createSourceOptions(region.id, { isOffline: values.offline });
+    const { packs } = await buildRegion(region, values.store, options);
+    for (const { kind, version, sizeMb, expiresAt } of packs) {
+      const expiry = expiresAt === null ? 'no expiry' : `valid until ${expiresAt.slice(0, 10)}`;
+      options.reportProgress(`built ${kind}, version ${version}, ${sizeMb.toFixed(1)} MB, ${expiry}`);
+    }
+  }
+}
+
+runBuildCommand().catch(reportCommandError);
