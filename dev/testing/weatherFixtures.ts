@@ -1,9 +1,10 @@
+import type { WeatherDownload } from '../../src/contract/weatherEndpoint';
 import { computeIsaTempC, STANDARD_QNH_HPA } from '../../src/domain/atmosphere/atmosphere';
 import type { BoundingBox } from '../../src/domain/geodesy/boundingBox';
 import type { LatLon } from '../../src/domain/geodesy/latLon';
 import type { Metar, ReportedConditions, Sigmet, Taf, TafPeriod } from '../../src/domain/weather/aeroReport';
 import { createForecastGrid } from '../../src/domain/weather/sounding';
-import type { WeatherSet } from '../../src/domain/weather/weatherSet';
+import type { ForecastProviderInfo, WeatherSet } from '../../src/domain/weather/weatherSet';
 
 const FIXTURE_VALIDITY = { validFrom: '2027-01-10T12:00:00.000Z', validTo: '2027-01-11T12:00:00.000Z' };
 const FIXTURE_STATION = { station: 'KAPA', stationName: 'Centennial', lat: 39.57, lon: -104.849, polygon: null };
@@ -49,6 +50,31 @@ export function createWeatherSetFixture({
     grid: createForecastGrid(axes, soundings),
     reports: [],
     incompleteReportTypes: [],
+    ...overrides,
+  };
+}
+
+export function createProviderInfoFixture(overrides: Partial<ForecastProviderInfo> = {}): ForecastProviderInfo {
+  return {
+    id: 'gfs',
+    name: 'GFS',
+    attribution: 'Test fixture',
+    isSurfaceOnly: false,
+    pastHours: 168,
+    forecastHours: 360,
+    ...overrides,
+  };
+}
+
+/** One hour from Centennial to Colorado Springs. */
+export function createWeatherDownloadFixture(overrides: Partial<WeatherDownload> = {}): WeatherDownload {
+  return {
+    missionId: 'mission-1',
+    provider: 'gfs',
+    bounds: { west: -104.849, south: 38.806, east: -104.701, north: 39.57 },
+    startAt: '2027-01-10T16:00:00.000Z',
+    endAt: '2027-01-10T17:00:00.000Z',
+    sites: [{ lat: 39.57, lon: -104.849, station: 'KAPA' }],
     ...overrides,
   };
 }

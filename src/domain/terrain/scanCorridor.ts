@@ -71,7 +71,7 @@ export async function scanCorridor(
   halfWidthNm: number,
 ): Promise<CorridorScan> {
   const sectionCount = Math.min(
-    Math.max(Math.ceil(leg.distanceNm / SECTION_LENGTH_NM), MIN_SECTION_COUNT),
+    Math.max(Math.round(leg.distanceNm / SECTION_LENGTH_NM), MIN_SECTION_COUNT),
     MAX_SECTION_COUNT,
   );
   const chords = splitIntoChords(leg);

@@ -35,16 +35,16 @@ export const STATION_PATTERN = /^[A-Z][A-Z0-9]{3}$/;
 
 /** Returns null for a route without legs. A route that cannot be flown in its present wind is timed in still air. */
 export function createWeatherQuery({ legs, rows, mission, aircraft, totals }: FlownRoute): WeatherQuery | null {
-  const bounds = computePathBounds(legs.flatMap((leg) => [...splitIntoChords(leg), leg.to]));
-  if (!bounds) return null;
+  const sites = listRouteSites(rows);
+  const bounds = computePathBounds([...legs.flatMap(splitIntoChords), ...sites]);
+  if (!bounds || legs.length === 0) return null;
 
   const durationMin = totals.durationMin ?? (totals.distanceNm / aircraft.cruiseSpeedKt) * MINUTES_PER_HOUR;
-  const sites = listRouteSites(rows).slice(0, MAX_QUERY_SITE_COUNT);
   return {
     bounds,
     startAt: mission.departureAt,
     endAt: new Date(Date.parse(mission.departureAt) + durationMin * MS_PER_MINUTE).toISOString(),
-    sites: sites.map(({ lat, lon, navRef }) => ({
+    sites: sites.slice(0, MAX_QUERY_SITE_COUNT).map(({ lat, lon, navRef }) => ({
       lat,
       lon,
       station: STATION_PATTERN.test(navRef ?? '') ? navRef : null,
