@@ -1,4 +1,4 @@
 export { RouteImportSheet } from './RouteImportSheet';
-export { useDocumentExport, useExportActions, useRouteExportActions } from './useDocumentExport';
+export { useDocumentExport, useExportActions, useFileExport, useRouteExportActions } from './useDocumentExport';
 export { useRouteImport } from './useRouteImport';
 export { UserPointTransferButton } from './UserPointTransferButton';

@@ -10,25 +10,36 @@ import { EXPORT_FORMATS, type ExportFormat } from '../../formats/routeFile/expor
 import { listFlownPoints } from '../../formats/routeFile/listFlownPoints';
 import { useServices } from '../../hooks/useServices';
 import { createFileName } from '../../services/documents/createFileName';
+import type { SharedFile } from '../../services/documents/DocumentService';
 import { useRequireSubscription } from '../account';
 
-/** Returns a function that shares a document. It opens the Subscription gate or reports a failure itself. */
-export function useDocumentExport(): (document: ExportDocument, format: ExportFormat) => Promise<void> {
+/** Returns a function that shares a file. It opens the Subscription gate or reports a failure itself. */
+export function useFileExport(): (file: SharedFile) => Promise<void> {
   const { t } = useTranslation(['importExport', 'common']);
   const { documentService } = useServices();
   const requireSubscription = useRequireSubscription();
   const showToast = useShowToast();
 
-  return async function exportDocument(document, format): Promise<void> {
+  return async function exportFile(file): Promise<void> {
     if (!requireSubscription()) return;
-    const { mimeType, serializeDocument } = EXPORT_FORMATS[format];
-    const fileName = createFileName(document.name, format);
     try {
-      await documentService.shareFile({ fileName, mimeType, content: serializeDocument(document) });
+      await documentService.shareFile(file);
     } catch {
-      const action = { label: t('common:retry'), onPress: () => void exportDocument(document, format) };
+      const action = { label: t('common:retry'), onPress: () => void exportFile(file) };
       showToast({ message: t('export.failed'), tone: 'danger', action });
     }
+  };
+}
+
+export function useDocumentExport(): (document: ExportDocument, format: ExportFormat) => Promise<void> {
+  const exportFile = useFileExport();
+  return (document, format) => {
+    const { mimeType, serializeDocument } = EXPORT_FORMATS[format];
+    return exportFile({
+      fileName: createFileName(document.name, format),
+      mimeType,
+      content: serializeDocument(document),
+    });
   };
 }
 
