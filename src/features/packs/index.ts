@@ -1,5 +1,5 @@
-export { downloadPacks } from './packDownloader';
-export { loadInstalledPacks } from './packLibrary';
+export { downloadPacks } from './downloads/packDownloader';
+export { loadInstalledPacks } from './library/packLibrary';
 export {
   useArePacksLoaded,
   useElevationReader,
@@ -7,4 +7,7 @@ export {
   useInstalledPacks,
   useNavdb,
   useTileSources,
-} from './usePackLibrary';
+} from './library/usePackLibrary';
+export { DataPackManager } from './list/DataPackManager';
+export { MissingRegionOffer } from './MissingRegionOffer';
+export { NotCurrentBanner } from './NotCurrentBanner';

@@ -1,9 +1,9 @@
-import { ApiError, isConnectionError } from '../../api/ApiError';
-import { packsEndpoint, type PacksResponse } from '../../contract/packsEndpoint';
-import { BYTES_PER_MB, computePackSizeBytes, type PublishedPack } from '../../domain/packs/dataPack';
-import type { DownloadFailure } from '../../domain/packs/packDownload';
-import type { UserScope } from '../../services/UserScope';
-import { getPackStorage, type PackPart } from './packStorage';
+import { ApiError, isConnectionError } from '../../../api/ApiError';
+import { packsEndpoint, type PacksResponse } from '../../../contract/packsEndpoint';
+import { BYTES_PER_MB, computePackSizeBytes, type PublishedPack } from '../../../domain/packs/dataPack';
+import type { DownloadFailure } from '../../../domain/packs/packDownload';
+import type { UserScope } from '../../../services/UserScope';
+import { getPackStorage, type PackPart } from '../library/packStorage';
 
 const MAX_ATTEMPTS_PER_PART = 3;
 /** Left free, so that missions and traces can still be saved. */

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ElevationReader } from '../../domain/elevation/elevationReader';
-import { mergeElevationReaders } from '../../domain/elevation/mergeElevationReaders';
-import { compareBoxAreas } from '../../domain/geodesy/boxIntersection';
-import { mergeRegionalNavdbs } from '../../domain/navdb/mergeNavdbs';
-import type { Navdb } from '../../domain/navdb/navdb';
+import type { ElevationReader } from '../../../domain/elevation/elevationReader';
+import { mergeElevationReaders } from '../../../domain/elevation/mergeElevationReaders';
+import { compareBoxAreas } from '../../../domain/geodesy/boxIntersection';
+import { mergeRegionalNavdbs } from '../../../domain/navdb/mergeNavdbs';
+import type { Navdb } from '../../../domain/navdb/navdb';
 import {
   computePackSizeBytes,
   getPackKey,
@@ -12,10 +12,10 @@ import {
   type PackKind,
   type PublishedPack,
   type RegionPack,
-} from '../../domain/packs/dataPack';
-import type { TileSource } from '../../domain/packs/tileSource';
-import { openElevationPack, openMapPack, openNavdbPack } from '../../formats/packs/openPack';
-import { memoizeByScope, type UserScope } from '../../services/UserScope';
+} from '../../../domain/packs/dataPack';
+import type { TileSource } from '../../../domain/packs/tileSource';
+import { openElevationPack, openMapPack, openNavdbPack } from '../../../formats/packs/openPack';
+import { memoizeByScope, type UserScope } from '../../../services/UserScope';
 import { getPackStorage, type PackStorage, readManifests } from './packStorage';
 
 export interface PackLibraryState {

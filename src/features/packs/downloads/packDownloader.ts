@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getPackKey, type PublishedPack, type RegionPack } from '../../domain/packs/dataPack';
-import type { DownloadFailure, PackDownload } from '../../domain/packs/packDownload';
-import { memoizeByScope, type UserScope } from '../../services/UserScope';
-import { getPackLibrary } from './packLibrary';
-import { getPackStorage, readManifests } from './packStorage';
+import { getPackKey, type PublishedPack, type RegionPack } from '../../../domain/packs/dataPack';
+import type { DownloadFailure, PackDownload } from '../../../domain/packs/packDownload';
+import { memoizeByScope, type UserScope } from '../../../services/UserScope';
+import { getPackLibrary } from '../library/packLibrary';
+import { getPackStorage, readManifests } from '../library/packStorage';
 import { assertFreeSpace, classifyDownloadError, transferPack } from './transferPack';
 
 /** Limits the renders that progress causes. */
@@ -141,4 +141,12 @@ export async function downloadPacks(
 ): Promise<DownloadFailure | null> {
   const failures = await Promise.all(regionPacks.map(getPackDownloader(scope).downloadPack));
   return failures.find((failure) => failure !== null) ?? null;
+}
+
+/** Deletes installed packs together with any download of their updates. */
+export async function deletePacks(scope: UserScope, packs: readonly PublishedPack[]): Promise<void> {
+  for (const pack of packs) {
+    await getPackDownloader(scope).cancelDownload(pack);
+    await getPackLibrary(scope).uninstallPack(pack);
+  }
 }

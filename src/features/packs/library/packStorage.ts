@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { publishedPackSchema, regionSchema } from '../../contract/packCatalogueSchema';
+import { publishedPackSchema, regionSchema } from '../../../contract/packCatalogueSchema';
 import {
   getPackKey,
   PACK_KINDS,
@@ -8,12 +8,12 @@ import {
   PART_SIZE_BYTES,
   type PublishedPack,
   type RegionPack,
-} from '../../domain/packs/dataPack';
-import { getPackFilePath } from '../../domain/packs/packPaths';
-import type { PackFileOpener } from '../../formats/packs/openPack';
-import { concatenateBytes } from '../../formats/packs/rangeReader';
-import { createDocumentDirectory, type DocumentDirectory } from '../../services/files/createDocumentDirectory';
-import { memoizeByScope, type UserScope } from '../../services/UserScope';
+} from '../../../domain/packs/dataPack';
+import { getPackFilePath } from '../../../domain/packs/packPaths';
+import type { PackFileOpener } from '../../../formats/packs/openPack';
+import { concatenateBytes } from '../../../formats/packs/rangeReader';
+import { createDocumentDirectory, type DocumentDirectory } from '../../../services/files/createDocumentDirectory';
+import { memoizeByScope, type UserScope } from '../../../services/UserScope';
 
 const MANIFEST_FORMAT = { formatVersion: 1, schema: z.object({ region: regionSchema, pack: publishedPackSchema }) };
 

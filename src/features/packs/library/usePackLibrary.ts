@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ElevationReader } from '../../domain/elevation/elevationReader';
-import type { Navdb } from '../../domain/navdb/navdb';
-import { isPackExpired, type RegionPack } from '../../domain/packs/dataPack';
-import type { TileSource } from '../../domain/packs/tileSource';
-import { MS_PER_MINUTE } from '../../domain/units/conversionFactors';
-import { useNow } from '../../hooks/useNow';
-import { useUserScope } from '../../hooks/useUserScope';
+import type { ElevationReader } from '../../../domain/elevation/elevationReader';
+import type { Navdb } from '../../../domain/navdb/navdb';
+import { isPackExpired, type RegionPack } from '../../../domain/packs/dataPack';
+import type { TileSource } from '../../../domain/packs/tileSource';
+import { MS_PER_MINUTE } from '../../../domain/units/conversionFactors';
+import { useNow } from '../../../hooks/useNow';
+import { useUserScope } from '../../../hooks/useUserScope';
 import { getPackLibrary, type PackLibraryState } from './packLibrary';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5 * MS_PER_MINUTE;
