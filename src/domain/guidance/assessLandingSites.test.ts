@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   createOffsetMission,
+  createOwnshipAt,
   FLIGHT_START_MS,
   getOffsetPosition,
   startFlightFixture,
@@ -32,7 +33,7 @@ function assessSite(context: FlightContext, overrides: Partial<LandingSite> = {}
   return assessLandingSites(
     [{ site: { ...SITE, ...overrides }, distanceNm: 35, bearingTrueDeg: 0 }],
     context,
-    gsKt,
+    createOwnshipAt([0, 0], { gsKt }),
     FLIGHT_START_MS,
   )[0];
 }

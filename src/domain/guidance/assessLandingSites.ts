@@ -1,3 +1,4 @@
+import { computeMagneticVariationDeg, convertTrueToMagneticDeg } from '../geodesy/magneticVariation';
 import { NO_MANUAL_WEATHER } from '../mission/mission';
 import { assessHover, type HoverAssessment } from '../performance/assessHover';
 import { selectHoverBasis } from '../performance/hoverLimit';
@@ -6,6 +7,7 @@ import type { CheckStatus } from '../plan/planRow';
 import type { PlanAir } from '../plan/planStep';
 import { createWeatherResolver } from '../plan/weatherResolver';
 import { computeWorstCaseTempC, WORST_CASE_BURN_FRACTION } from '../plan/worstCase';
+import type { Ownship } from '../position/ownship';
 import { getDefaultMarginBasis } from '../route/waypointRole';
 import { MS_PER_HOUR } from '../units/conversionFactors';
 import { computeReserveFuelKg, type FlightContext } from './flight';
@@ -22,6 +24,7 @@ export interface SiteHoverCheck {
 }
 
 export interface SiteAssessment extends NearbySite {
+  readonly bearingMagneticDeg: number;
   readonly timeToGoMs: number | null;
   readonly arrivalFuelKg: number | null;
   readonly isBelowReserve: boolean;
@@ -33,10 +36,12 @@ export interface SiteAssessment extends NearbySite {
 export function assessLandingSites(
   nearbySites: readonly NearbySite[],
   context: FlightContext,
-  gsKt: number | null,
+  ownship: Ownship,
   nowMs: number,
 ): SiteAssessment[] {
   const { flight, plan } = context;
+  const { gsKt } = ownship;
+  const variationDeg = computeMagneticVariationDeg(ownship, nowMs);
   const speedKt = gsKt !== null && gsKt >= MIN_TRANSIT_SPEED_KT ? gsKt : flight.aircraft?.cruiseSpeedKt;
   const reserveFuelKg = computeReserveFuelKg(context) ?? 0;
   const resolveWeather = createWeatherResolver(
@@ -51,6 +56,7 @@ export function assessLandingSites(
     const { air } = resolveWeather(nearbySite.site, nearbySite.site.elevationFt, nowMs + (timeToGoMs ?? 0));
     return {
       ...nearbySite,
+      bearingMagneticDeg: convertTrueToMagneticDeg(nearbySite.bearingTrueDeg, variationDeg),
       timeToGoMs,
       arrivalFuelKg,
       isBelowReserve: arrivalFuelKg !== null && arrivalFuelKg < reserveFuelKg,

@@ -10,11 +10,11 @@ import type { Navdb } from '../navdb/navdb';
 import type { Obstacle } from '../navdb/obstacle';
 import type { Ownship } from '../position/ownship';
 import { MINUTES_PER_HOUR } from '../units/conversionFactors';
+import { WARNING_CLEARANCE_FT } from './clearanceBands';
 import { createGeodesicLeg } from './guidanceLeg';
 import type { ActiveGuidance } from './sequencing';
 import type { TerrainAhead } from './terrainAhead';
 
-export const REQUIRED_CLEARANCE_FT = 100;
 const LOOK_AHEAD_MIN = 1;
 const MIN_LOOK_AHEAD_SPEED_KT = 30;
 const OBSTACLE_HALF_WIDTH_NM = 0.1;
@@ -77,7 +77,7 @@ function computeClearanceFt(path: ProjectedPath, distanceNm: number, elevationFt
 function findTerrainHazards(path: ProjectedPath, { samples }: TerrainAhead): Hazard[] {
   const presentClearanceFt = computeClearanceFt(path, 0, samples[0]?.elevationFt ?? null) ?? Infinity;
   const thresholdFt =
-    presentClearanceFt < REQUIRED_CLEARANCE_FT ? presentClearanceFt - MIN_CLOSURE_FT : REQUIRED_CLEARANCE_FT;
+    presentClearanceFt < WARNING_CLEARANCE_FT ? presentClearanceFt - MIN_CLOSURE_FT : WARNING_CLEARANCE_FT;
   const conflicts = samples.filter(
     ({ distanceNm, elevationFt }) =>
       distanceNm <= path.distanceNm && (computeClearanceFt(path, distanceNm, elevationFt) ?? Infinity) < thresholdFt,
@@ -97,7 +97,7 @@ function findObstacleHazards(path: ProjectedPath, navdb: Navdb, box: BoundingBox
     const acrossNm = Math.abs(distanceNm * Math.sin(relativeBearingRad));
     const isOnPath = alongNm >= 0 && alongNm <= path.distanceNm && acrossNm <= OBSTACLE_HALF_WIDTH_NM;
     const clearanceFt = computeClearanceFt(path, alongNm, obstacle.topElevationFt) ?? Infinity;
-    return isOnPath && clearanceFt < REQUIRED_CLEARANCE_FT
+    return isOnPath && clearanceFt < WARNING_CLEARANCE_FT
       ? { kind: 'obstacle', id: obstacle.id, distanceNm, obstacle }
       : [];
   });

@@ -1,3 +1,5 @@
+import isEqual from 'lodash.isequal';
+
 import type { Aircraft } from '../aircraft/aircraft';
 import { type AircraftModel, mergeOperatorData } from '../aircraft/mergeOperatorData';
 import { getTypeModel } from '../aircraft/typeModels';
@@ -10,6 +12,16 @@ import { getActiveGuidance, type Guidance, INITIAL_GUIDANCE } from './guidance';
 import { buildRouteLegs, type RouteLeg } from './guidanceLeg';
 import { findTimeConstraint, getPlanPhase, type PlanPhase, type TimeConstraint } from './planPhase';
 import type { ActiveGuidance } from './sequencing';
+
+const PLANNING_INPUT_KEYS = [
+  'id',
+  'aircraftId',
+  'waypoints',
+  'loadItems',
+  'settings',
+  'manualWeather',
+  'appliedWeatherSetId',
+] as const;
 
 /** Everything that is restored after a restart. It changes on events, not on every fix. */
 export interface Flight {
@@ -77,4 +89,9 @@ export function isUnderway({ flight, active }: FlightContext): boolean {
 export function computeReserveFuelKg({ flight, model }: FlightContext): number | null {
   const { reserveMin } = flight.mission?.settings ?? DEFAULT_PLANNING_SETTINGS;
   return model && (model.fuelBurnKgPerH * reserveMin) / MINUTES_PER_HOUR;
+}
+
+/** True when the flight's copy has the same planning inputs as `mission`. Status and sync metadata are ignored. */
+export function isFlyingMission(flight: Flight, mission: Mission): boolean {
+  return PLANNING_INPUT_KEYS.every((key) => isEqual(flight.mission?.[key], mission[key]));
 }

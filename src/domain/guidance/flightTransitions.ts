@@ -5,7 +5,7 @@ import type { Ownship } from '../position/ownship';
 import { MIN_NAVIGATION_SPEED_KT } from '../position/positionFix';
 import { createFlightContext, type Flight, type FlightContext, isUnderway, NO_FLIGHT } from './flight';
 import { createFuelEstimate, setBurnRate } from './fuelEstimate';
-import { applyLegEvent } from './guidance';
+import { applyLegEvent, type Guidance } from './guidance';
 import { detectLegEvent, FORWARD_FLIGHT_SPEED_KT, type LegEvent } from './sequencing';
 
 /** No guidance state survives. In the air, the same aircraft keeps its fuel estimate. */
@@ -46,15 +46,23 @@ export function advanceFlight(context: FlightContext, ownship: Ownship, nowMs: n
   return departedFrom === flight.departedFrom && fuel === flight.fuel ? flight : { ...flight, departedFrom, fuel };
 }
 
-/** Leaving a planned refuelling stop, after landing there, sets the estimate to the planned fuel. */
 export function applyFlightEvent(context: FlightContext, event: LegEvent, nowMs: number): Flight {
-  const { flight, active, phase } = context;
+  const { flight, active, flightBurnKgPerH } = context;
   if (!active) return flight;
 
   const guidance = applyLegEvent(flight.guidance, active, event);
-  const hasLeftRouteStop = flight.guidance.hasArrived && guidance.legIndex > flight.guidance.legIndex;
-  if (!hasLeftRouteStop || !phase || phase.fillToFuelKg === null) return { ...flight, guidance };
-  return { ...flight, guidance, fuel: createFuelEstimate(phase.fillToFuelKg, phase.flightBurnKgPerH, nowMs) };
+  const fuelKg = getRefuelledFuelKg(context, guidance);
+  return {
+    ...flight,
+    guidance,
+    fuel: fuelKg === null ? flight.fuel : createFuelEstimate(fuelKg, flightBurnKgPerH ?? 0, nowMs),
+  };
+}
+
+/** Returns the planned fuel when `nextGuidance` leaves a refuelling stop at which the aircraft has landed, else null. */
+export function getRefuelledFuelKg({ flight, phase }: FlightContext, nextGuidance: Guidance): number | null {
+  const isLeavingStop = flight.guidance.hasArrived && nextGuidance.legIndex > flight.guidance.legIndex;
+  return isLeavingStop && phase ? phase.fillToFuelKg : null;
 }
 
 function selectBurnKgPerH({ flight, phase, flightBurnKgPerH }: FlightContext, { gsKt }: Ownship): number {

@@ -2,11 +2,18 @@ import type { GeodesicLeg } from '../geodesy/chords';
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { LatLon } from '../geodesy/latLon';
 import type { HoverAction, LandingAction, SarPattern } from '../mission/legAction';
-import type { Waypoint } from '../mission/mission';
+import type { RoutePoint, Waypoint, WaypointKind } from '../mission/mission';
 import { buildRoutePath, type PathLeg } from '../route/routePath';
 import { expandSarPattern } from '../route/sarPattern';
 
 export type StopKind = 'hover' | 'landing';
+
+const STOP_KINDS: Partial<Record<WaypointKind, StopKind>> = {
+  airport: 'landing',
+  heliport: 'landing',
+  userSite: 'landing',
+  userPoint: 'hover',
+};
 
 interface TargetDescription {
   readonly name: string;
@@ -61,6 +68,12 @@ export function buildDiversionLegs(from: LatLon, target: GuidanceTarget, pattern
     stopKind: pattern ? null : target.stopKind,
     pattern: legIndex > 0 ? { legNumber: legIndex, legCount: turnPoints.length } : null,
   }));
+}
+
+/** The aircraft is expected to land at a site, to hover over a user point, and to fly over anything else. */
+export function convertRoutePointToTarget(point: Omit<RoutePoint, 'navRef' | 'elevationFt'>): GuidanceTarget {
+  const { lat, lon, name, description, kind } = point;
+  return { lat, lon, name, description, stopKind: STOP_KINDS[kind] ?? null };
 }
 
 export function createGeodesicLeg(from: LatLon, to: LatLon): GeodesicLeg {

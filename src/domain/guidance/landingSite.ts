@@ -1,9 +1,11 @@
 import { distance as computeGreatCircleKm } from 'geokdbush';
 
+import type { ElevationReader } from '../elevation/elevationReader';
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { LatLon } from '../geodesy/latLon';
 import type { Navdb } from '../navdb/navdb';
 import type { Runway, Site } from '../navdb/navPoint';
+import { METRES_PER_FOOT } from '../units/conversionFactors';
 import type { UserPoint } from '../userPoints/userPoint';
 
 export type LandingSiteKind = 'airport' | 'heliport' | 'userSite';
@@ -45,6 +47,23 @@ export function findNearestLandingSites({ navdb, userPoints, position, kind, lim
     })
     .sort((first, second) => first.distanceNm - second.distanceNm)
     .slice(0, limit);
+}
+
+/** A site with no published or entered elevation takes the terrain's, where that is known. */
+export async function fillSiteElevations(
+  nearbySites: readonly NearbySite[],
+  elevationReader: ElevationReader,
+): Promise<NearbySite[]> {
+  const sampler = await elevationReader.loadSampler(
+    nearbySites.map(({ site }) => site).filter(({ elevationFt }) => elevationFt === null),
+  );
+  return nearbySites.map((nearbySite) => {
+    const { site } = nearbySite;
+    const elevationM = site.elevationFt === null ? sampler.getElevationM(site) : null;
+    return elevationM === null
+      ? nearbySite
+      : { ...nearbySite, site: { ...site, elevationFt: elevationM / METRES_PER_FOOT } };
+  });
 }
 
 function findNearestUserSites(userPoints: readonly UserPoint[], { lat, lon }: LatLon, limit: number): UserPoint[] {

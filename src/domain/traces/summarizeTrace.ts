@@ -1,6 +1,8 @@
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { TracePoint, TraceSummary } from './trace';
 
+const STATIONARY_RADIUS_NM = 0.05;
+
 /** The distance excludes gaps. */
 export function summarizeTrace(points: readonly TracePoint[]): TraceSummary {
   let distanceNm = 0;
@@ -12,4 +14,14 @@ export function summarizeTrace(points: readonly TracePoint[]): TraceSummary {
     previous = point;
   }
   return { pointCount: points.length, distanceNm, maxAltFt };
+}
+
+/** A stationary aircraft records only its first fix and one after each gap. */
+export function hasMovement(points: readonly TracePoint[]): boolean {
+  const [firstPoint] = points;
+  if (!firstPoint) return false;
+  const sampledPointCount = points.filter(({ isAfterGap }) => !isAfterGap).length;
+  return (
+    sampledPointCount > 1 || points.some((point) => solveGeodesic(firstPoint, point).distanceNm > STATIONARY_RADIUS_NM)
+  );
 }

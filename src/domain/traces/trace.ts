@@ -28,3 +28,7 @@ export interface Trace extends TraceSummary {
   /** Null while recording. */
   readonly endedAt: string | null;
 }
+
+export function computeTraceDurationMs({ startedAt, endedAt }: Trace): number {
+  return Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
+}

@@ -6,8 +6,8 @@ const MAX_CHUNK_POINT_COUNT = 256;
 export type TracePath = readonly (readonly TracePoint[])[];
 
 /** Splits at every gap. */
-export function splitIntoSegments(points: readonly TracePoint[]): TracePoint[][] {
-  const segments: TracePoint[][] = [];
+export function splitIntoSegments<Point extends TracePoint>(points: readonly Point[]): Point[][] {
+  const segments: Point[][] = [];
   for (const point of points) {
     const lastSegment = segments.at(-1);
     if (lastSegment && !point.isAfterGap) lastSegment.push(point);

@@ -1,0 +1,72 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Mountain from 'lucide-react-native/icons/mountain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../config/theme';
+import { NotCurrentBanner } from '../../packs';
+import { WeatherOverlay } from '../../weather';
+import { SourcePill } from '../instruments/SourcePill';
+import { SceneCountdown, SchedulePill } from '../instruments/timingInstruments';
+import { useFlightLayout } from '../layout/useFlightLayout';
+import { selectCurrentOwnship, useHasPosition, usePosition } from '../position/positionStore';
+import { useLiveTrace } from '../recording/recordingStore';
+import { useFlightSettings } from '../state/flightSettingsStore';
+import { useFlight } from '../state/flightStore';
+import { Banner } from './Banner';
+import { GuidanceButtons } from './GuidanceButtons';
+import { HazardBanner } from './HazardBanner';
+import { MapPill } from './MapPill';
+import { MessageBanner } from './MessageBanner';
+import { MissionChangedBanner } from './MissionChangedBanner';
+import { PositionBanner } from './PositionBanner';
+
+/** The controls come first, so that a banner that appears or leaves never moves them. */
+export function FlightBanners(): ReactElement {
+  const { t } = useTranslation('flight');
+  const { isPortrait } = useFlightLayout();
+  const { isMuted } = useFlightSettings();
+  const plan = useFlight((context) => context.plan);
+  const hasPosition = useHasPosition();
+  const isAltitudeUnknown = usePosition((state) => selectCurrentOwnship(state)?.altFt === null);
+  const isWriteFailing = useLiveTrace((state) => state.isWriteFailing);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <GuidanceButtons />
+        <SceneCountdown />
+        {!isPortrait && <SourcePill isOnMap />}
+        <SchedulePill />
+        {isMuted && <MapPill icon={BellOff} tone="caution" label={t('banners.muted')} />}
+        {isAltitudeUnknown && <MapPill icon={Mountain} tone="caution" label={t('banners.noAltitude')} />}
+        {plan && <WeatherOverlay plan={plan} size="flight" />}
+        <NotCurrentBanner isStatic />
+      </View>
+      {hasPosition ? <HazardBanner /> : <PositionBanner />}
+      {isWriteFailing && (
+        <Banner
+          tone="danger"
+          icon={HardDrive}
+          title={t('banners.writeFailed')}
+          detail={t('banners.writeFailedDetail')}
+        />
+      )}
+      <MessageBanner />
+      <MissionChangedBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

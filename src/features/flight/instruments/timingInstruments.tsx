@@ -1,0 +1,74 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Panel } from '../../../components/layout/Panel';
+import { sizes, spacing, tones } from '../../../config/theme';
+import { computeSceneCountdown } from '../../../domain/guidance/timeOnScene';
+import { MS_PER_MINUTE } from '../../../domain/units/conversionFactors';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { MapPill } from '../banners/MapPill';
+import { usePosition } from '../position/positionStore';
+import { useFlight } from '../state/flightStore';
+import { Instrument } from './Instrument';
+import { useNavigationData } from './instrumentHooks';
+
+const ON_TIME_TOLERANCE_MS = 15_000;
+const LEAVE_SOON_MS = 5 * MS_PER_MINUTE;
+
+/** Early or late against the next time constraint. */
+export function SchedulePill(): ReactElement | null {
+  const { t } = useTranslation('flight');
+  const { formatStopwatch } = useFormatters();
+  const delayMs = useNavigationData()?.delayMs ?? null;
+  const name = useFlight(({ timeConstraint }) => timeConstraint?.waypointName);
+  if (delayMs === null || name === undefined) return null;
+
+  if (Math.abs(delayMs) <= ON_TIME_TOLERANCE_MS)
+    return <MapPill icon={Clock} tone="success" label={t('guidance.onTime', { name })} />;
+  const isLate = delayMs > 0;
+  const label = t(isLate ? 'guidance.late' : 'guidance.early', {
+    name,
+    time: formatStopwatch(Math.abs(delayMs) / 1000),
+  });
+  return <MapPill icon={Clock} tone={isLate ? 'caution' : 'info'} label={label} />;
+}
+
+/** The time until the fuel falls to the minimum, during a hover or a search. It keeps running without a position. */
+export function SceneCountdown(): ReactElement | null {
+  const { t } = useTranslation('flight');
+  const { formatStopwatch, formatQuantity } = useFormatters();
+  const context = useFlight((flightContext) => flightContext);
+  const { ownship, timeMs } = usePosition((state) => state);
+  const countdown = ownship && computeSceneCountdown(context, ownship, timeMs);
+  if (!countdown) return null;
+
+  const { remainingMs, leaveFuelKg } = countdown;
+  if (remainingMs <= 0) {
+    return (
+      <Panel role="alert" style={[styles.countdown, { borderColor: tones.danger.foreground }]}>
+        <Instrument label={t('guidance.belowMinimum')} value={t('guidance.leaveNow')} tone="danger" />
+      </Panel>
+    );
+  }
+  return (
+    <Panel style={styles.countdown}>
+      <Instrument
+        label={t('guidance.leaveIn')}
+        value={formatStopwatch(Math.floor(remainingMs / 1000))}
+        unit={t('guidance.leaveAt', { fuel: formatQuantity('fuel', leaveFuelKg) })}
+        tone={remainingMs <= LEAVE_SOON_MS ? 'caution' : 'info'}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {
+    minHeight: sizes.flightTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

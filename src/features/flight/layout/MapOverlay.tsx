@@ -1,0 +1,67 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../../config/theme';
+import { MapChrome } from '../../chart';
+import { FlightMapToolbar } from '../map/FlightMapToolbar';
+import { useFlightSettings } from '../state/flightSettingsStore';
+import { FlightTools } from './FlightTools';
+import { useFlightLayout } from './useFlightLayout';
+
+/** In a lower map area the zoom buttons would reach the banners; pinch and double tap remain. */
+const MIN_ZOOM_BUTTON_HEIGHT = { portrait: 480, landscape: 226 };
+
+interface MapOverlayProps {
+  readonly sidePanelInset: number;
+  readonly onRecentre: (() => void) | null;
+  /** Stacked from the top left corner. */
+  readonly children: ReactNode;
+}
+
+/** The controls between the two instrument bars. */
+export function MapOverlay({ sidePanelInset, onRecentre, children }: MapOverlayProps): ReactElement {
+  const { isPortrait, isShort, sideInsets } = useFlightLayout();
+  const { updateSettings } = useFlightSettings();
+  const [height, setHeight] = useState(Infinity);
+  const hasZoomButtons = height >= MIN_ZOOM_BUTTON_HEIGHT[isPortrait ? 'portrait' : 'landscape'];
+
+  function showNorthUp(): void {
+    updateSettings({ orientation: 'northUp' });
+    onRecentre?.();
+  }
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.overlay,
+        isShort && styles.shortOverlay,
+        { marginLeft: sideInsets.left, marginRight: sideInsets.right + sidePanelInset },
+      ]}
+    >
+      <View style={styles.controlRow}>
+        {!isPortrait && <FlightTools />}
+        <MapChrome onCompassPress={showNorthUp} style={styles.chrome} />
+        <FlightMapToolbar hasZoomButtons={hasZoomButtons} onRecentre={onRecentre} />
+      </View>
+      {isPortrait && <FlightTools />}
+      <View style={[styles.stack, isShort && styles.shortStack]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    marginVertical: sizes.panelInset,
+    pointerEvents: 'box-none',
+  },
+  shortOverlay: { marginVertical: spacing.sm },
+  controlRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
+  chrome: { flex: 1, alignSelf: 'flex-end' },
+  stack: { position: 'absolute', inset: 0, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  // Between the tool column and the toolbar, which take the full height here.
+  shortStack: { left: 76, right: 66 },
+});

@@ -1,0 +1,72 @@
+import History from 'lucide-react-native/icons/history';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { PanelScreen } from '../../components/layout/PanelScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { MapGestureSurface } from '../../components/map';
+import { sizes, spacing } from '../../config/theme';
+import { computeTraceDurationMs } from '../../domain/traces/trace';
+import { MS_PER_MINUTE } from '../../domain/units/conversionFactors';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
+import { getTraceStore, useRecord, useRecords } from '../records';
+import { TraceCard } from './TraceCard';
+import { TraceMap } from './TraceMap';
+import { TraceMenu } from './TraceMenu';
+
+/** Newest first. In the wide layout the map shows the newest. */
+export function TraceList(): ReactElement {
+  const { t } = useTranslation('traces');
+  const { isWide, contentInsets, workPanelWidth } = useLayout();
+  const { formatDuration } = useFormatters();
+  const { openFlight } = useAppNavigation();
+  const records = useRecords(getTraceStore);
+  const [menuTraceId, setMenuTraceId] = useState<string | null>(null);
+  const menuTrace = useRecord(getTraceStore, menuTraceId);
+  const traces = useMemo(
+    () => [...records].sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt)),
+    [records],
+  );
+
+  const mapTrace = isWide ? traces[0] : undefined;
+  const totalDurationMs = traces.reduce((sumMs, trace) => sumMs + computeTraceDurationMs(trace), 0);
+  const totals = t('totals', { count: traces.length, duration: formatDuration(totalDurationMs / MS_PER_MINUTE) });
+  return (
+    <>
+      {mapTrace ? (
+        <TraceMap
+          trace={mapTrace}
+          insets={{ ...contentInsets, right: contentInsets.right + workPanelWidth + sizes.panelInset }}
+        />
+      ) : (
+        <MapGestureSurface />
+      )}
+      <PanelScreen variant="work">
+        <ScreenHeader title={t('title')} subtitle={traces.length > 0 && totals} />
+        <FlatList
+          data={traces}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <TraceCard trace={item} isOnMap={item === mapTrace} onOpenMenu={setMenuTraceId} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={History}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+              action={{ label: t('openFlight'), onPress: () => openFlight() }}
+            />
+          }
+          contentContainerStyle={styles.list}
+        />
+      </PanelScreen>
+      <TraceMenu trace={menuTrace} onClose={() => setMenuTraceId(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});
