@@ -23,7 +23,7 @@ export const importExport = {
     skipped_one: '{{count}} entry will be skipped',
     skipped_other: '{{count}} entries will be skipped',
     showMore: 'Show {{count}} more',
-    submit: { newMission: 'Create mission', openMission: 'Replace route', userPoints: 'Import points' },
+    submit: { newMission: 'Use this route', openMission: 'Replace route', userPoints: 'Import points' },
     added_one: '{{count}} user point added',
     added_other: '{{count}} user points added',
   },

@@ -36,7 +36,8 @@ export const route = {
     offset: '{{distance}} from {{name}} on {{bearing}}',
     userPoint: 'User point',
     userSite: 'Your landing site',
-    insert: 'Insert {{name}} en route',
+    via: 'Via',
+    insert: 'Via {{name}}',
     noMatchTitle: 'Nothing found',
     noMatchMessage:
       'Try an identifier, a name, coordinates such as N39 12.5 W105 16.3, or a bearing and distance such as BRK/270/12.',
