@@ -52,7 +52,7 @@ const programZones = [
   {
     target: ['./server', './pack-builder'],
     from: './src',
-    except: [...PORTABLE_LAYERS.map((layer) => `./${layer}`), './config/theme.ts'],
+    except: [...PORTABLE_LAYERS.map((layer) => `./${layer}`), './config/theme.ts', './config/logo.ts'],
     message: 'Node programs import only formats, contract, domain and the theme.',
   },
 ];

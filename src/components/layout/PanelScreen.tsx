@@ -10,10 +10,17 @@ interface PanelScreenProps {
   readonly variant: 'work' | 'wide';
   /** Set it when no tab bar covers the bottom safe area. */
   readonly hasBottomInset?: boolean;
+  /** Hides the panel and keeps its content mounted. */
+  readonly isHidden?: boolean;
   readonly children: ReactNode;
 }
 
-export function PanelScreen({ variant, hasBottomInset = false, children }: PanelScreenProps): ReactElement {
+export function PanelScreen({
+  variant,
+  hasBottomInset = false,
+  isHidden = false,
+  children,
+}: PanelScreenProps): ReactElement {
   const { isWide, safeArea, contentInsets, workPanelWidth } = useLayout();
   const floatingStyle =
     variant === 'wide' ? contentInsets : { ...contentInsets, left: undefined, width: workPanelWidth };
@@ -23,7 +30,7 @@ export function PanelScreen({ variant, hasBottomInset = false, children }: Panel
     hasBottomInset && { paddingBottom: safeArea.bottom },
   ];
   return (
-    <View style={[styles.screen, variant === 'wide' && styles.scrim]}>
+    <View style={[styles.screen, variant === 'wide' && styles.scrim, isHidden && styles.hidden]}>
       <Panel style={[styles.panel, isWide ? floatingStyle : fullScreenStyle]}>{children}</Panel>
     </View>
   );
@@ -32,6 +39,7 @@ export function PanelScreen({ variant, hasBottomInset = false, children }: Panel
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
+  hidden: { display: 'none' },
   panel: { position: 'absolute' },
   fullScreen: { inset: 0, borderWidth: 0, borderRadius: 0 },
 });

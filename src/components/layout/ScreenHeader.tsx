@@ -12,14 +12,16 @@ interface ScreenHeaderProps {
   readonly subtitle?: ReactNode;
   /** Adds a back button, and uses the smaller title. */
   readonly onBack?: () => void;
+  /** The sheet's handle replaces the top padding. */
+  readonly isInSheet?: boolean;
   /** The screen's actions. */
   readonly children?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, onBack, isInSheet, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isInSheet && styles.sheetHeader]}>
       {onBack && <IconButton icon={ChevronLeft} accessibilityLabel={t('back')} onPress={onBack} />}
       <View style={styles.text}>
         <AppText variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={1}>
@@ -40,5 +42,6 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  sheetHeader: { paddingTop: 0, paddingBottom: spacing.sm },
   text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
+import { DiscardDialog } from '../forms/DiscardDialog';
 import { IconButton } from '../IconButton';
 import { ScrollContent } from '../layout/ScrollContent';
 import { ScreenPortal } from './ScreenPortal';
@@ -20,22 +21,35 @@ interface SheetProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly onClose: () => void;
+  /** Asks before the user's dismissal calls `onClose`. */
+  readonly hasUnsavedChanges?: boolean;
   /** Pinned below the content. */
   readonly footer?: ReactNode;
   /** `scroll` fits the sheet to its children and scrolls them. `fill` gives them the full height, for a list. */
   readonly contentMode?: 'scroll' | 'fill';
   /** A non-modal sheet has no backdrop, and leaves part of the map visible and usable. */
   readonly isModal?: boolean;
+  /** Distance from the top of the window that the sheet leaves free. */
+  readonly topInset?: number;
   readonly size?: 'regular' | 'flight';
   readonly children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. In the wide layout it covers the work panel. */
 export function Sheet(props: SheetProps): ReactElement {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
-    <ScreenPortal>
-      <SheetSurface {...props} />
-    </ScreenPortal>
+    <>
+      <ScreenPortal>
+        <SheetSurface
+          {...props}
+          onClose={props.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : props.onClose}
+        />
+      </ScreenPortal>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={props.onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }
 
@@ -50,10 +64,11 @@ function SheetSurface(props: SheetProps): ReactElement {
   useBackHandler(onClose);
 
   const isSidePanel = isWide || width > height;
+  const top = props.topInset ?? contentInsets.top;
   const sideMargin = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
   const containerStyle = isSidePanel
-    ? { ...contentInsets, left: undefined, width: Math.max(workPanelWidth, sizes.minSheetWidth) }
-    : { top: contentInsets.top, bottom: 0, left: sideMargin, right: sideMargin };
+    ? { ...contentInsets, top, left: undefined, width: Math.max(workPanelWidth, sizes.minSheetWidth) }
+    : { top, bottom: 0, left: sideMargin, right: sideMargin };
   const bottomPadding = isSidePanel ? 0 : safeArea.bottom;
   const maxHeight = Math.min(containerHeight, isModal || isSidePanel ? height : height * NON_MODAL_MAX_HEIGHT_FRACTION);
   const fittedHeight = SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + (footer ? footerHeight : 0) + bottomPadding;
@@ -69,7 +84,7 @@ function SheetSurface(props: SheetProps): ReactElement {
         <BottomSheet
           {...SHEET_PROPS}
           snapPoints={[Math.max(sheetHeight, SHEET_HANDLE_HEIGHT)]}
-          enablePanDownToClose
+          enablePanDownToClose={!props.hasUnsavedChanges}
           onClose={onClose}
         >
           <View style={{ height: sheetHeight - SHEET_HANDLE_HEIGHT, paddingBottom: bottomPadding }}>

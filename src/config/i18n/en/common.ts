@@ -27,6 +27,12 @@ export const common = {
     title: 'This view stopped working',
     message: 'Your saved work is safe.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   field: {
     required: 'Enter a value',
     notANumber: 'Enter a number',

@@ -1,0 +1,29 @@
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+import type { SubscriptionStatus } from '../../src/domain/account/subscription';
+import type { NetworkMonitor } from '../../src/services/network/NetworkMonitor';
+
+interface DevSettings {
+  readonly isOffline: boolean;
+  readonly latencyMs: number;
+  readonly isServerFailing: boolean;
+  /** Null uses the server's subscription. */
+  readonly fakeSubscriptionStatus: SubscriptionStatus | null;
+}
+
+/** Persisted in the browser's local storage. A device has none, and starts with the defaults. */
+export const devSettingsStore = createStore<DevSettings>()(
+  persist(
+    (): DevSettings => ({ isOffline: false, latencyMs: 0, isServerFailing: false, fakeSubscriptionStatus: null }),
+    { name: 'hoverline-dev-settings' },
+  ),
+);
+
+export const offlineSwitchMonitor: NetworkMonitor = {
+  isOnline: () => !devSettingsStore.getState().isOffline,
+  subscribe: (listener) =>
+    devSettingsStore.subscribe((settings, previousSettings) => {
+      if (settings.isOffline !== previousSettings.isOffline) listener();
+    }),
+};

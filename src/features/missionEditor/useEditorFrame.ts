@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { useRequiredContext } from '../../hooks/useRequiredContext';
+
+/** The work panel has no `expanded` size; it treats it as `regular`. */
+export type PanelSize = 'collapsed' | 'regular' | 'expanded';
+
+export interface EditorFrameState {
+  /** Distance from each window edge to the map area that no panel covers, including the panel inset. */
+  readonly mapInsets: EdgeInsets;
+  readonly panelSize: PanelSize;
+  setPanelSize(size: PanelSize): void;
+}
+
+export const EditorFrameContext = createContext<EditorFrameState | null>(null);
+
+export function useEditorFrame(): EditorFrameState {
+  return useRequiredContext(EditorFrameContext, 'EditorFrameContext');
+}

@@ -1,0 +1,2 @@
+export { EditorMenuButton } from './EditorMenuButton';
+export { MissionList } from './MissionList';

@@ -1,0 +1,3 @@
+export { AboutCard } from './AboutCard';
+export { PlanningDefaultsCard } from './PlanningDefaultsCard';
+export { UnitsCard } from './UnitsCard';

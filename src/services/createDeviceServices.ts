@@ -1,0 +1,27 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { PlatformServices } from './AppServices';
+import { systemClock } from './clock/systemClock';
+import { deviceCockpitService } from './cockpit/deviceCockpitService';
+import { createDeviceDocumentService } from './documents/createDeviceDocumentService';
+import { createDeviceDownloadService } from './downloads/createDeviceDownloadService';
+import { createDeviceFileStore } from './files/createDeviceFileStore';
+import { createDeviceNetworkMonitor } from './network/createDeviceNetworkMonitor';
+import { GoogleMapView } from './onlineMap/GoogleMapView';
+import { devicePositionSources } from './position/devicePositionSources';
+import { deviceTraceRecording } from './traceRecording/deviceTraceRecording';
+
+export function createDeviceServices(): PlatformServices {
+  return {
+    clock: systemClock,
+    cockpit: deviceCockpitService,
+    createId: randomUUID,
+    documentService: createDeviceDocumentService(),
+    downloadService: createDeviceDownloadService(),
+    fileStore: createDeviceFileStore(),
+    networkMonitor: createDeviceNetworkMonitor(),
+    OnlineMapView: GoogleMapView,
+    positionSources: devicePositionSources,
+    traceRecording: deviceTraceRecording,
+  };
+}
