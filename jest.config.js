@@ -27,6 +27,7 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   const presetTransform = require(`jest-expo/${platform}/jest-preset`).transform;
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.tsx'],

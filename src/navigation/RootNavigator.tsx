@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { LaunchScreen } from '../components/layout/LaunchScreen';
 import type { MainRoutes, RootRoutes } from '../config/routes';
 import { useInitialRouteName } from '../features/account';
+import { useShouldResumeFlight } from '../features/flight';
 import { DataPacksScreen } from '../screens/DataPacksScreen';
 import { FlyScreen } from '../screens/FlyScreen';
 import { MoreScreen } from '../screens/MoreScreen';
@@ -32,9 +34,15 @@ function MainNavigator(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const initialRouteName = useInitialRouteName();
+  const shouldResumeFlight = useShouldResumeFlight();
+  if (shouldResumeFlight === null) return <LaunchScreen />;
   return (
-    <RootStack.Navigator {...STACK_DEFAULTS} initialRouteName={initialRouteName}>
-      <RootStack.Screen name="Main" component={MainNavigator} />
+    <RootStack.Navigator {...STACK_DEFAULTS} initialRouteName={shouldResumeFlight ? 'Main' : initialRouteName}>
+      <RootStack.Screen
+        name="Main"
+        component={MainNavigator}
+        initialParams={shouldResumeFlight ? { screen: 'Fly' } : undefined}
+      />
       <RootStack.Screen name="SubscriptionGate" component={SubscriptionGateScreen} options={{ animation: 'fade' }} />
     </RootStack.Navigator>
   );

@@ -9,9 +9,11 @@ import { navigationTheme } from '../config/libraryThemes';
 import { colors } from '../config/theme';
 import { SubscriptionMonitor } from '../features/account';
 import { ChartMap } from '../features/chart';
+import { FlightRuntime } from '../features/flight';
 import { PreferencesProvider } from '../features/preferences';
 import { RecordsGate, StorageNotice } from '../features/records';
 import { SyncRunner } from '../features/sync';
+import { WeatherQueueRunner } from '../features/weather';
 import { RootNavigator } from './RootNavigator';
 
 /** The shared map, the screens above it, and the work that continues on every screen. */
@@ -22,6 +24,8 @@ export function SignedInApp(): ReactElement {
       <RecordsGate>
         <SubscriptionMonitor />
         <SyncRunner />
+        <WeatherQueueRunner />
+        <FlightRuntime />
         <MapProvider>
           <ChartMap />
           <View style={[styles.statusBarScrim, { height: statusBarHeight }]} />

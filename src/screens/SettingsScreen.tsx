@@ -6,6 +6,7 @@ import { PanelScreen } from '../components/layout/PanelScreen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { AccountCard, SubscriptionCard, SupportCard } from '../features/account';
+import { PositionSourceCard } from '../features/flight';
 import { AboutCard, PlanningDefaultsCard, UnitsCard } from '../features/settings';
 
 export function SettingsScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <UnitsCard />
             <PlanningDefaultsCard />
+            <PositionSourceCard />
           </>
           <>
             <SubscriptionCard />

@@ -15,7 +15,9 @@ import { ScreenPortal } from './ScreenPortal';
 import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from './sheetProps';
 
 const MAX_SHEET_WIDTH = 560;
-const NON_MODAL_MAX_HEIGHT_FRACTION = 0.56;
+/** A side sheet that would leave less than this takes the full height, so that it never cuts a header in half. */
+const MIN_UNCOVERED_PANEL_HEIGHT = 140;
+export const NON_MODAL_MAX_HEIGHT_FRACTION = 0.56;
 
 interface SheetProps {
   readonly title: string;
@@ -29,8 +31,6 @@ interface SheetProps {
   readonly contentMode?: 'scroll' | 'fill';
   /** A non-modal sheet has no backdrop, and leaves part of the map visible and usable. */
   readonly isModal?: boolean;
-  /** Distance from the top of the window that the sheet leaves free. */
-  readonly topInset?: number;
   readonly size?: 'regular' | 'flight';
   readonly children: ReactNode;
 }
@@ -64,15 +64,15 @@ function SheetSurface(props: SheetProps): ReactElement {
   useBackHandler(onClose);
 
   const isSidePanel = isWide || width > height;
-  const top = props.topInset ?? contentInsets.top;
   const sideMargin = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
   const containerStyle = isSidePanel
-    ? { ...contentInsets, top, left: undefined, width: Math.max(workPanelWidth, sizes.minSheetWidth) }
-    : { top, bottom: 0, left: sideMargin, right: sideMargin };
+    ? { ...contentInsets, left: undefined, width: Math.max(workPanelWidth, sizes.minSheetWidth) }
+    : { top: contentInsets.top, bottom: 0, left: sideMargin, right: sideMargin };
   const bottomPadding = isSidePanel ? 0 : safeArea.bottom;
   const maxHeight = Math.min(containerHeight, isModal || isSidePanel ? height : height * NON_MODAL_MAX_HEIGHT_FRACTION);
   const fittedHeight = SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + (footer ? footerHeight : 0) + bottomPadding;
-  const sheetHeight = contentMode === 'fill' ? maxHeight : Math.min(maxHeight, Math.ceil(fittedHeight));
+  const maxFittedHeight = isSidePanel ? maxHeight - MIN_UNCOVERED_PANEL_HEIGHT : maxHeight;
+  const sheetHeight = contentMode === 'fill' || fittedHeight > maxFittedHeight ? maxHeight : Math.ceil(fittedHeight);
 
   return (
     <View aria-modal={isModal} role="dialog" aria-label={title} style={styles.overlay}>

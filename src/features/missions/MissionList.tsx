@@ -13,6 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { ReadOnlyNotice, useRequireSubscription } from '../account';
 import { RouteImportSheet, useRouteImport } from '../importExport';
 import { formatAircraftName } from '../missionEditor';
+import { NotCurrentBanner } from '../packs';
 import { getAircraftStore, getMissionStore, useRecord, useRecords } from '../records';
 import { SyncNotices, useSyncRefreshControl } from '../sync';
 import { FirstMissionChecklist } from './FirstMissionChecklist';
@@ -99,6 +100,7 @@ export function MissionList(): ReactElement {
             <>
               <ReadOnlyNotice />
               <SyncNotices />
+              {!isWide && <NotCurrentBanner />}
             </>
           }
           ListHeaderComponentStyle={styles.notices}

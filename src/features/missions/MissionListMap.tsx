@@ -6,6 +6,7 @@ import { sizes } from '../../config/theme';
 import type { Mission, Waypoint } from '../../domain/mission/mission';
 import { useLayout } from '../../hooks/useLayout';
 import { MapChrome } from '../chart';
+import { NotCurrentBanner } from '../packs';
 import { RouteLayer, useFitRoute } from '../routeMap';
 
 const NO_WAYPOINTS: readonly Waypoint[] = [];
@@ -23,12 +24,14 @@ export function MissionListMap({ mission }: { readonly mission: Mission | null }
       <MapGestureSurface />
       <View style={[styles.mapArea, mapInsets]}>
         <MapChrome />
+        <NotCurrentBanner style={styles.banner} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { alignSelf: 'flex-start' },
   mapArea: {
     position: 'absolute',
     flexDirection: 'column-reverse',
