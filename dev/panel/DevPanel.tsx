@@ -7,6 +7,8 @@ import { Notice } from '../../src/components/Notice';
 import { Sheet } from '../../src/components/overlays/Sheet';
 import { colors, sizes, spacing } from '../../src/config/theme';
 import { useSession } from '../../src/features/account';
+import { FlightSimulator } from '../simulator/FlightSimulator';
+import { FlightSimulatorSection } from '../simulator/FlightSimulatorSection';
 import { InboxSection } from './InboxSection';
 import { NetworkSection } from './NetworkSection';
 import { SubscriptionSection } from './SubscriptionSection';
@@ -28,6 +30,7 @@ export function DevPanel(): ReactElement {
 
   return (
     <>
+      {isSignedIn && <FlightSimulator />}
       <View style={styles.footer}>
         {errorMessage !== null && <Notice tone="danger" title="Test login failed" message={errorMessage} />}
         {progressMessage !== null && <Notice tone="info" title={progressMessage} />}
@@ -44,6 +47,7 @@ export function DevPanel(): ReactElement {
       </Pressable>
       {isOpen && (
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
+          {isSignedIn && <FlightSimulatorSection />}
           <NetworkSection />
           {isSignedIn && <SubscriptionSection />}
           <Card title="Test logins">
