@@ -48,6 +48,10 @@ function listFuelReductions({ fuelBreakdowns }: MissionPlan, excesses: readonly 
   return changes;
 }
 
+function getBreakdownKey({ refuelAction, onBoardKg }: FuelBreakdown): string {
+  return `${refuelAction?.id}:${onBoardKg}`;
+}
+
 /** The reduced mission is computed again, so a remedy is offered only when it is known to work. */
 function findFuelReduction(
   plan: MissionPlan,
@@ -57,8 +61,9 @@ function findFuelReduction(
   if (changes.length === 0 || changes.some(({ fuelKg }) => fuelKg <= 0)) return null;
 
   const reduced = computeMissionPlan({ ...plan, mission: changes.reduce(applyFuelChange, plan.mission) });
-  const changedIds = new Set(changes.map(({ refuelAction }) => refuelAction?.id));
-  const changedBreakdowns = reduced.fuelBreakdowns.filter(({ refuelAction }) => changedIds.has(refuelAction?.id));
+  // Less fuel can turn a "fill to" into an uplift, which adds a breakdown that no change names.
+  const originalKeys = new Set(plan.fuelBreakdowns.map(getBreakdownKey));
+  const changedBreakdowns = reduced.fuelBreakdowns.filter((breakdown) => !originalKeys.has(getBreakdownKey(breakdown)));
   const keepsMinimumFuel = changedBreakdowns.every(
     ({ extraKg, onBoardKg, taxiKg, tripKg }) =>
       extraKg >= -WEIGHT_TOLERANCE_KG && onBoardKg > taxiKg + tripKg + WEIGHT_TOLERANCE_KG,

@@ -1,4 +1,5 @@
 import type { NoWeather } from '../../../domain/plan/warningCause';
+import { getSigmetLimits } from '../../../domain/weather/getSigmetLimits';
 import type { SigmetsUnknownWarning, SigmetWarning, StaleWeatherWarning } from '../../../domain/weather/weatherWarning';
 import { formatVerticalLimits } from '../../terrain';
 import type { TextContext, WarningText } from './textContext';
@@ -32,14 +33,8 @@ export function describeStaleWeather(
 
 export function describeSigmet({ sigmet }: SigmetWarning, context: TextContext): WarningText {
   const { t, names, formatDateTime } = context;
-  const { name, hazard, baseFt, topFt, validTo } = sigmet;
-  const levels = formatVerticalLimits(
-    {
-      lowerLimit: { altitudeFt: baseFt ?? 0, reference: baseFt === null ? 'agl' : 'msl' },
-      upperLimit: topFt === null ? null : { altitudeFt: topFt, reference: 'msl' },
-    },
-    context,
-  );
+  const { name, hazard, validTo } = sigmet;
+  const levels = formatVerticalLimits(getSigmetLimits(sigmet), context);
   return {
     title: t('weather.sigmet.title', { hazard: t(`weather.sigmet.hazards.${hazard}`) }),
     detail: t('weather.sigmet.detail', { name, names, levels, until: formatDateTime(validTo) }),
