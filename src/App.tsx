@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -43,6 +43,8 @@ function SessionScope({ children }: Pick<AppProps, 'children'>): ReactElement {
     }),
     [userId, services],
   );
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
   return (
     <QueryClientProvider client={queryClient}>
       <UserScopeContext value={scope}>
