@@ -5,6 +5,7 @@ import { HttpError } from '../http/HttpError';
 
 const MAX_CACHED_CHARACTER_COUNT = 20_000_000;
 const MAX_REASON_LENGTH = 200;
+const NO_CONTENT = 204;
 const NOT_MODIFIED = 304;
 const TOO_MANY_REQUESTS = 429;
 
@@ -21,12 +22,12 @@ export interface ProviderClientOptions {
 }
 
 export interface ProviderClient {
-  /** Resolves to the body, which is empty for 204. Rejects with a `providerFailed` error that has a text for the user. */
-  fetchText(url: string, signal: AbortSignal): Promise<string>;
+  /** Resolves to the body, or to null for 204. Rejects with a `providerFailed` error that has a text for the user. */
+  fetchText(url: string, signal: AbortSignal): Promise<string | null>;
 }
 
 interface CachedReply {
-  readonly text: string;
+  readonly text: string | null;
   readonly expiresAtMs: number;
   readonly lastModified: string | null;
 }
@@ -51,7 +52,7 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
   const { serviceName, userAgent, cacheLifetimeMs, getNowMs, waitForRequestSlot } = options;
   const cache = new LRUCache<string, CachedReply>({
     maxSize: MAX_CACHED_CHARACTER_COUNT,
-    sizeCalculation: ({ text }, url) => text.length + url.length,
+    sizeCalculation: ({ text }, url) => (text?.length ?? 0) + url.length,
   });
 
   async function sendRequest(
@@ -80,7 +81,10 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
       if (!ok && !unchangedReply) throw new HttpError('providerFailed', describeRefusal(serviceName, status, body));
 
       const reply = {
-        ...(unchangedReply ?? { text: body, lastModified: headers.get('Last-Modified') }),
+        ...(unchangedReply ?? {
+          text: status === NO_CONTENT ? null : body,
+          lastModified: headers.get('Last-Modified'),
+        }),
         expiresAtMs: Date.parse(headers.get('Expires') ?? '') || getNowMs() + cacheLifetimeMs,
       };
       cache.set(url, reply);

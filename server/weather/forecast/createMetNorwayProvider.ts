@@ -49,7 +49,7 @@ export function createMetNorwayProvider(
       Promise.all(
         positions.map(async ({ lat, lon }) => {
           const query = `lat=${lat.toFixed(COORDINATE_DECIMAL_COUNT)}&lon=${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
-          return parseMetNorway(parseJsonText(await client.fetchText(`${url}?${query}`, signal)));
+          return parseMetNorway(parseJsonText((await client.fetchText(`${url}?${query}`, signal)) ?? ''));
         }),
       ),
   };

@@ -73,7 +73,7 @@ export function createOpenMeteoProviders(
         cell_selection: 'nearest',
         apikey: apiKey,
       });
-      return parseOpenMeteo(await client.fetchText(`${url}?${query}`, signal), levelsHpa);
+      return parseOpenMeteo((await client.fetchText(`${url}?${query}`, signal)) ?? '', levelsHpa);
     },
   }));
 }

@@ -61,7 +61,7 @@ export function createAwcReportProvider(
 
   async function fetchRecords(pathAndQuery: string, signal: AbortSignal): Promise<unknown[]> {
     const text = await client.fetchText(`${url}/${pathAndQuery}`, signal);
-    const json = text === '' ? [] : parseJsonText(text);
+    const json = text === null ? [] : parseJsonText(text);
     if (!Array.isArray(json)) throw new TypeError(`the reply to ${pathAndQuery} is not a JSON array`);
     return json;
   }

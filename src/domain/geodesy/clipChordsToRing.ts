@@ -1,7 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
 
-import { normalizeSignedAngleDeg } from './angles';
 import type { Chord } from './chords';
 import type { LatLon } from './latLon';
 
@@ -13,11 +12,16 @@ export interface FractionRange {
 
 type Coordinates = [lon: number, lat: number];
 
+/** Shifts `lon` by whole turns to the value nearest to `referenceLon`. */
+function unwrapLongitude(lon: number, referenceLon: number): number {
+  return lon + 360 * Math.round((referenceLon - lon) / 360);
+}
+
 /** Makes longitudes continuous, so that an edge across the antimeridian takes the shorter arc. */
 function unwrapRing(ring: readonly LatLon[]): Coordinates[] {
   let previousLon = ring[0]?.lon ?? 0;
   const coordinates = ring.map(({ lat, lon }): Coordinates => {
-    previousLon = lon + 360 * Math.round((previousLon - lon) / 360);
+    previousLon = unwrapLongitude(lon, previousLon);
     return [previousLon, lat];
   });
   const [first] = coordinates;
@@ -58,7 +62,7 @@ export function clipChordsToRing(chords: readonly Chord[], ring: readonly LatLon
   const ranges: { startFraction: number; endFraction: number }[] = [];
 
   chords.forEach((wrappedChord, chordIndex) => {
-    const chord = { ...wrappedChord, lon: centreLon + normalizeSignedAngleDeg(wrappedChord.lon - centreLon) };
+    const chord = { ...wrappedChord, lon: unwrapLongitude(wrappedChord.lon, centreLon) };
     let start = 0;
     for (const end of [...findCrossingFractions(chord, coordinates), 1]) {
       const middle = (start + end) / 2;

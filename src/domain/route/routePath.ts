@@ -7,7 +7,7 @@ import { expandSarPattern } from './sarPattern';
 const MIN_RETURN_DISTANCE_NM = 0.001;
 
 /** One geodesic of the flown path. */
-export interface PathLeg extends GeodesicSolution {
+export interface PathSegment {
   /**
    * `transit` leads into the waypoint, `pattern` is a leg of one of its SAR patterns, and `patternReturn` leads from a
    * pattern's end back to the waypoint when a hover, a landing or another pattern follows there.
@@ -19,25 +19,51 @@ export interface PathLeg extends GeodesicSolution {
   readonly actionId: string | null;
   readonly from: LatLon;
   readonly to: LatLon;
+}
+
+export interface PathLeg extends PathSegment, GeodesicSolution {
   /** Distance along the flown path from the departure to `from`. */
   readonly startDistanceNm: number;
 }
 
-/** Returns every leg in the order flown, with SAR patterns expanded. It depends on neither aircraft nor weather. */
-export function buildRoutePath(waypoints: readonly Waypoint[]): PathLeg[] {
+/** Returns the flown path in order, with SAR patterns expanded. It depends on neither aircraft nor weather. */
+export function listPathSegments(waypoints: readonly Waypoint[]): PathSegment[] {
   const [departure] = waypoints;
   if (!departure) return [];
 
-  const legs: PathLeg[] = [];
+  const segments: PathSegment[] = [];
   let from: LatLon = { lat: departure.lat, lon: departure.lon };
-  let startDistanceNm = 0;
 
-  function appendLeg(kind: PathLeg['kind'], waypoint: Waypoint, actionId: string | null, to: LatLon): void {
+  function appendSegment(kind: PathSegment['kind'], waypoint: Waypoint, actionId: string | null, to: LatLon): void {
+    if (kind === 'patternReturn' && solveGeodesic(from, to).distanceNm < MIN_RETURN_DISTANCE_NM) return;
+    segments.push({ kind, waypointId: waypoint.id, waypointIndex: waypoint.seq, actionId, from, to });
+    from = to;
+  }
+
+  for (const waypoint of waypoints) {
+    const position = { lat: waypoint.lat, lon: waypoint.lon };
+    if (waypoint !== departure) appendSegment('transit', waypoint, null, position);
+
+    waypoint.actions.forEach((action, actionIndex) => {
+      if (action.kind !== 'sarPattern') return;
+      for (const turnPoint of expandSarPattern(position, action.params.pattern)) {
+        appendSegment('pattern', waypoint, action.id, turnPoint);
+      }
+      const hasLaterAction = waypoint.actions.slice(actionIndex + 1).some(({ kind }) => kind !== 'configChange');
+      const isDestination = waypoint.seq === waypoints.length - 1;
+      if (hasLaterAction || isDestination) appendSegment('patternReturn', waypoint, action.id, position);
+    });
+  }
+  return segments;
+}
+
+export function buildRoutePath(waypoints: readonly Waypoint[]): PathLeg[] {
+  let endDistanceNm = 0;
+  return listPathSegments(waypoints).map(({ kind, waypointId, waypointIndex, actionId, from, to }) => {
     const { distanceNm, courseTrueDeg, finalCourseTrueDeg } = solveGeodesic(from, to);
-    if (kind === 'patternReturn' && distanceNm < MIN_RETURN_DISTANCE_NM) return;
-
-    const { id: waypointId, seq: waypointIndex } = waypoint;
-    legs.push({
+    const startDistanceNm = endDistanceNm;
+    endDistanceNm += distanceNm;
+    return {
       kind,
       waypointId,
       waypointIndex,
@@ -48,24 +74,6 @@ export function buildRoutePath(waypoints: readonly Waypoint[]): PathLeg[] {
       distanceNm,
       courseTrueDeg,
       finalCourseTrueDeg,
-    });
-    from = to;
-    startDistanceNm += distanceNm;
-  }
-
-  for (const waypoint of waypoints) {
-    const position = { lat: waypoint.lat, lon: waypoint.lon };
-    if (waypoint !== departure) appendLeg('transit', waypoint, null, position);
-
-    waypoint.actions.forEach((action, actionIndex) => {
-      if (action.kind !== 'sarPattern') return;
-      for (const turnPoint of expandSarPattern(position, action.params.pattern)) {
-        appendLeg('pattern', waypoint, action.id, turnPoint);
-      }
-      const hasLaterAction = waypoint.actions.slice(actionIndex + 1).some(({ kind }) => kind !== 'configChange');
-      const isDestination = waypoint.seq === waypoints.length - 1;
-      if (hasLaterAction || isDestination) appendLeg('patternReturn', waypoint, action.id, position);
-    });
-  }
-  return legs;
+    };
+  });
 }

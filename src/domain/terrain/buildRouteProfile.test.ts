@@ -88,6 +88,18 @@ describe('buildRouteProfile', () => {
     expect(profile.waypoints[1]).toMatchObject({ altFt: 50, distanceNm: expect.closeTo(profile.distanceNm - 10) });
   });
 
+  it('descends from the cruise altitude to the search height at the descent rate', async () => {
+    const mission = updateWaypoint(createNorthboundMission([10, 10]), 'waypoint-1', { cruiseAltFt: 2500 });
+
+    const profile = await buildProfile(saveAction(mission, createSarPatternAction('search-1', 'waypoint-1')));
+
+    // The search is flown at 500 ft above the ground and 70 kt, so 0.7 NM take 0.6 min.
+    expect([10.7, 14].map((distanceNm) => sampleProfile(profile, distanceNm)?.altFt)).toEqual([
+      expect.closeTo(1900),
+      500,
+    ]);
+  });
+
   it('draws a leg that is planned too low at its planned altitude', async () => {
     const mission = updateWaypoint(createNorthboundMission([20]), 'waypoint-1', { cruiseAltFt: 1500 });
 

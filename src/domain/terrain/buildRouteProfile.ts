@@ -1,21 +1,29 @@
 import type { FlownLeg, FlownRoute } from '../route/flownRoute';
 import { MINUTES_PER_HOUR } from '../units/conversionFactors';
 import { computeLegPath, type AltitudeFloor, type LegPath } from './computeLegPath';
+import { computeTerrainFollowingPath } from './computeTerrainFollowingPath';
+import { listOverheadNotes } from './listOverheadNotes';
 import { continuesPattern, listTerrainLegs } from './listTerrainLegs';
 import {
   convertFractionToDistanceNm,
   type DistanceRange,
-  type OverheadNote,
   type ProfileLeg,
   type ProfileWaypoint,
   type RouteProfile,
   type TerrainLeg,
 } from './routeProfile';
 import type { RouteTerrain } from './routeTerrain';
-import { roundUpAltitudeFt } from './terrainClearance';
 
 /** The clearance does not apply within this distance of a take-off, hover or landing. */
 const SITE_RADIUS_NM = 1;
+
+interface LegContext {
+  /** Null when it is unknown. The leg then starts at its cruise altitude. */
+  readonly startAltFt: number | null;
+  readonly siteAltFt: number | null;
+  /** Where the clearance applies, between the previous site and the next. */
+  readonly enRoute: DistanceRange;
+}
 
 function getEndDistanceNm(leg: FlownLeg): number {
   return convertFractionToDistanceNm(leg, 1);
@@ -50,35 +58,6 @@ function listFloors(
   return floors;
 }
 
-function followTerrain(
-  { leg, scan }: TerrainLeg,
-  heightFt: number,
-  nominalAltFt: number,
-  siteAltFt: number | null,
-): LegPath {
-  const altitudesFt = scan?.sections.map(({ groundElevationFt }) =>
-    groundElevationFt === null ? nominalAltFt : groundElevationFt + heightFt,
-  ) ?? [nominalAltFt, nominalAltFt];
-  const points = altitudesFt.map((altFt, index) => ({
-    distanceNm: convertFractionToDistanceNm(leg, index / (altitudesFt.length - 1)),
-    altFt,
-  }));
-  if (siteAltFt !== null) points.push({ distanceNm: getEndDistanceNm(leg), altFt: siteAltFt });
-  return { points, overheadClimbFt: 0, overheadDescentFt: 0 };
-}
-
-function listOverheadNotes(
-  { rows, aircraft }: FlownRoute,
-  direction: OverheadNote['direction'],
-  heightsFt: readonly number[],
-): OverheadNote[] {
-  const rateFtPerMin = direction === 'climb' ? aircraft.climbRateFtPerMin : aircraft.descentRateFtPerMin;
-  return rows.flatMap(({ waypoint }, index) => {
-    const heightFt = roundUpAltitudeFt(heightsFt[index] ?? 0);
-    return heightFt > 0 ? [{ waypointId: waypoint.id, direction, heightFt, durationMin: heightFt / rateFtPerMin }] : [];
-  });
-}
-
 /** A waypoint is drawn where the path hovers or lands there, or else where it arrives. */
 function listProfileWaypoints(route: FlownRoute, legs: readonly ProfileLeg[]): ProfileWaypoint[] {
   const waypoints = route.rows.map(({ waypoint, altFt }): ProfileWaypoint => ({ waypoint, distanceNm: 0, altFt }));
@@ -92,63 +71,56 @@ function listProfileWaypoints(route: FlownRoute, legs: readonly ProfileLeg[]): P
   return waypoints;
 }
 
+function computePath({ aircraft, mission }: FlownRoute, terrainLeg: TerrainLeg, context: LegContext): LegPath {
+  const { leg, scan, heightAboveGroundFt } = terrainLeg;
+  if (leg.altFt === null) return { points: [], overheadClimbFt: 0, overheadDescentFt: 0 };
+
+  const minutesPerNm = MINUTES_PER_HOUR / (leg.flight?.groundSpeedKt || aircraft.cruiseSpeedKt);
+  const input = {
+    startNm: leg.startDistanceNm,
+    endNm: getEndDistanceNm(leg),
+    startAltFt: context.startAltFt ?? leg.altFt,
+    cruiseAltFt: leg.altFt,
+    siteAltFt: context.siteAltFt,
+    climbFtPerNm: aircraft.climbRateFtPerMin * minutesPerNm,
+    descentFtPerNm: aircraft.descentRateFtPerMin * minutesPerNm,
+  };
+  if (scan && heightAboveGroundFt !== null)
+    return computeTerrainFollowingPath(input, scan.sections, heightAboveGroundFt);
+  return computeLegPath({
+    ...input,
+    floors: listFloors(terrainLeg, context.enRoute, leg.altFt, mission.settings.clearanceFt),
+  });
+}
+
 export function buildRouteProfile(route: FlownRoute, terrain: RouteTerrain | null): RouteProfile {
-  const { aircraft, rows } = route;
-  const { clearanceFt } = route.mission.settings;
-  const siteDistancesNm = [
-    0,
-    ...route.legs.filter((leg, index) => endsAtSite(route, leg, index)).map(getEndDistanceNm),
-  ];
-  const overheadClimbsFt: number[] = [];
-  const overheadDescentsFt: number[] = [];
+  const siteLegs = route.legs.filter((leg, legIndex) => endsAtSite(route, leg, legIndex));
   let siteIndex = 0;
-  let startAltFt = rows[0]?.altFt ?? null;
+  let previousSiteNm = 0;
+  let startAltFt = route.rows[0]?.altFt ?? null;
 
-  function computePath(terrainLeg: TerrainLeg, cruiseAltFt: number, siteAltFt: number | null): LegPath {
-    const { leg, heightAboveGroundFt } = terrainLeg;
-    if (heightAboveGroundFt !== null) return followTerrain(terrainLeg, heightAboveGroundFt, cruiseAltFt, siteAltFt);
-
-    const minutesPerNm = MINUTES_PER_HOUR / (leg.flight?.groundSpeedKt || aircraft.cruiseSpeedKt);
-    const enRoute = {
-      startNm: (siteDistancesNm[siteIndex] ?? 0) + SITE_RADIUS_NM,
-      endNm: (siteDistancesNm[siteIndex + 1] ?? Infinity) - SITE_RADIUS_NM,
-    };
-    return computeLegPath({
-      startNm: leg.startDistanceNm,
-      endNm: getEndDistanceNm(leg),
-      startAltFt: startAltFt ?? cruiseAltFt,
-      cruiseAltFt,
-      siteAltFt,
-      climbFtPerNm: aircraft.climbRateFtPerMin * minutesPerNm,
-      descentFtPerNm: aircraft.descentRateFtPerMin * minutesPerNm,
-      floors: listFloors(terrainLeg, enRoute, cruiseAltFt, clearanceFt),
-    });
-  }
-
-  const legs = listTerrainLegs(route, terrain).map((terrainLeg, legIndex): ProfileLeg => {
+  const legs = listTerrainLegs(route, terrain).map((terrainLeg): ProfileLeg => {
     const { leg } = terrainLeg;
-    const isSite = endsAtSite(route, leg, legIndex);
-    const siteAltFt = isSite ? (rows[leg.waypointIndex]?.altFt ?? null) : null;
-    const legPath = leg.altFt === null ? null : computePath(terrainLeg, leg.altFt, siteAltFt);
-    const path = legPath?.points ?? [];
-    const startWaypointIndex = leg.kind === 'transit' ? leg.waypointIndex - 1 : leg.waypointIndex;
-    overheadClimbsFt[startWaypointIndex] =
-      (overheadClimbsFt[startWaypointIndex] ?? 0) + (legPath?.overheadClimbFt ?? 0);
-    overheadDescentsFt[leg.waypointIndex] =
-      (overheadDescentsFt[leg.waypointIndex] ?? 0) + (legPath?.overheadDescentFt ?? 0);
-    startAltFt = isSite ? siteAltFt : (path[path.length - 1]?.altFt ?? null);
-    if (isSite) siteIndex++;
-    return { ...terrainLeg, path };
+    const siteLeg = siteLegs[siteIndex] ?? leg;
+    const siteAltFt = leg === siteLeg ? (route.rows[leg.waypointIndex]?.altFt ?? null) : null;
+    const enRoute = { startNm: previousSiteNm + SITE_RADIUS_NM, endNm: getEndDistanceNm(siteLeg) - SITE_RADIUS_NM };
+    const { points, ...overheads } = computePath(route, terrainLeg, { startAltFt, siteAltFt, enRoute });
+    if (leg === siteLeg) {
+      siteIndex++;
+      previousSiteNm = getEndDistanceNm(leg);
+      startAltFt = siteAltFt;
+    } else {
+      startAltFt = points[points.length - 1]?.altFt ?? null;
+    }
+    return { ...terrainLeg, ...overheads, path: points };
   });
 
   return {
-    distanceNm: siteDistancesNm[siteDistancesNm.length - 1] ?? 0,
-    clearanceFt,
+    // The last leg ends at a site.
+    distanceNm: previousSiteNm,
+    clearanceFt: route.mission.settings.clearanceFt,
     legs,
     waypoints: listProfileWaypoints(route, legs),
-    overheadNotes: [
-      ...listOverheadNotes(route, 'descent', overheadDescentsFt),
-      ...listOverheadNotes(route, 'climb', overheadClimbsFt),
-    ],
+    overheadNotes: listOverheadNotes(route, legs),
   };
 }

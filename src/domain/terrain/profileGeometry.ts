@@ -66,6 +66,7 @@ export interface ProfileGeometry extends ProfileScales {
   readonly safeAltitudePath: string;
   readonly conflictSpans: readonly PlotSpan[];
   readonly noDataSpans: readonly PlotSpan[];
+  readonly searchSpans: readonly PlotSpan[];
   readonly highestPoints: readonly PlottedPoint[];
   readonly obstacles: readonly PlottedPoint[];
   readonly waypoints: readonly PlottedWaypoint[];
@@ -126,6 +127,16 @@ function listSafeAltitudePoints({ leg, clearance, heightAboveGroundFt }: Profile
   return [0, 1].map((fraction) => ({ distanceNm: convertFractionToDistanceNm(leg, fraction), altFt }));
 }
 
+function listSearchRanges({ legs }: RouteProfile): DistanceRange[] {
+  const rangeByActionId = new Map<string, DistanceRange>();
+  for (const { leg } of legs) {
+    if (leg.actionId === null) continue;
+    const startNm = rangeByActionId.get(leg.actionId)?.startNm ?? leg.startDistanceNm;
+    rangeByActionId.set(leg.actionId, { startNm, endNm: convertFractionToDistanceNm(leg, 1) });
+  }
+  return [...rangeByActionId.values()];
+}
+
 /** The highest point of a SAR pattern lies on only one of its legs. */
 function listHighestPoints({ scan, clearance }: ProfileLeg): CorridorPoint[] {
   return scan?.highestPoint && scan.highestPoint === clearance?.highestPoint ? [scan.highestPoint] : [];
@@ -179,6 +190,7 @@ export function computeProfileGeometry(profile: RouteProfile, plot: PlotArea, un
       .join(''),
     conflictSpans: findSpans((column) => column.isConflict),
     noDataSpans: findSpans((column) => !column.isComplete),
+    searchSpans: listSearchRanges(profile).map((range) => createPlotSpan(scales, range)),
     highestPoints: plotPoints(listHighestPoints),
     obstacles: plotPoints(listDrawnObstacles),
     waypoints: profile.waypoints.map(({ waypoint, distanceNm, altFt }) => ({

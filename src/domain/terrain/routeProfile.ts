@@ -25,6 +25,8 @@ export interface TerrainLeg {
 export interface ProfileLeg extends TerrainLeg {
   /** An overhead climb or descent is two points at one distance. Empty when the leg's altitude is unknown. */
   readonly path: readonly ProfilePoint[];
+  readonly overheadClimbFt: number;
+  readonly overheadDescentFt: number;
 }
 
 /** A height that cannot be gained or lost on the leg at the aircraft's rate while keeping the clearance. */

@@ -60,13 +60,17 @@ function updatePeaks(
   samples: Int16Array,
   { row, firstColumn, lastColumn, rowStartFraction }: CellRun,
 ): void {
-  const fractionPerColumn = block.cellSizeDeg * strip.nmPerDegreeLon * strip.fractionPerX;
+  const sectionsPerColumn = block.cellSizeDeg * strip.nmPerDegreeLon * strip.fractionPerX * peaks.length;
+  const rowStartSection = rowStartFraction * peaks.length;
+  const firstPeak = peaks[0];
+  const lastPeak = peaks[peaks.length - 1];
   const firstCell = getFirstCellCentre(block);
   const rowOffset = row * block.columnCount;
-  const sectionCount = peaks.length;
   for (let column = firstColumn; column <= lastColumn; column++) {
     const elevationM = samples[rowOffset + column] ?? VOID_SAMPLE;
-    const peak = peaks[getSectionIndex(rowStartFraction + column * fractionPerColumn, sectionCount)];
+    // Equivalent to getSectionIndex. Hermes does not inline, and this runs 4,600 times for each NM.
+    const sectionIndex = (rowStartSection + column * sectionsPerColumn) | 0;
+    const peak = sectionIndex < 0 ? firstPeak : (peaks[sectionIndex] ?? lastPeak);
     if (!peak) continue;
     if (elevationM > peak.elevationM) {
       peak.elevationM = elevationM;

@@ -27,7 +27,7 @@ export function EnteredAirspaceList({
     <>
       {entries.map(({ airspace, entryNm }) => {
         const isControlled = isControlledAirspace(airspace);
-        const entryText = t('details.airspaceEntry', {
+        const entryText = t(entryNm === 0 ? 'details.airspaceAtTakeOff' : 'details.airspaceEntry', {
           time: formatters.formatTime(sampleProfile(profile, entryNm)?.timeMs ?? null),
           distance: formatters.formatQuantity('distance', entryNm),
         });

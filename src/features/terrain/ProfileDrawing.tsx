@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { G, Line, Path } from 'react-native-svg';
+import { G, Line, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../config/theme';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
@@ -11,7 +11,7 @@ import { FlightPathLine } from './FlightPathLine';
 import { getRouteAnalysis } from './getRouteAnalysis';
 import { ProfileAirspace } from './ProfileAirspace';
 import { ProfileHazards } from './ProfileHazards';
-import { ProfileText } from './ProfileText';
+import { estimateTextWidth, ProfileText } from './ProfileText';
 import { ProfileWaypoints } from './ProfileWaypoints';
 import { ProfileWinds } from './ProfileWinds';
 import { TerrainArea } from './TerrainArea';
@@ -55,6 +55,14 @@ export const ProfileDrawing = memo(function ProfileDrawing(props: ProfileDrawing
         <G key={altFt}>
           <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.control} />
           <ProfileText text={formatQuantityParts('altitude', altFt).value} x={plot.left - 8} y={y + 4} anchor="end" />
+        </G>
+      ))}
+      {geometry.searchSpans.map((span) => (
+        <G key={span.x}>
+          <Rect {...span} y={plot.top} height={plot.bottom - plot.top} fill={colors.textPrimary} fillOpacity={0.05} />
+          {span.width >= estimateTextWidth(t('search')) && (
+            <ProfileText text={t('search')} x={span.x + span.width / 2} y={plot.top + 20} />
+          )}
         </G>
       ))}
       <ProfileAirspace geometry={geometry} passages={getRouteAnalysis(plan).airspacePassages} />

@@ -17,10 +17,19 @@ interface TerrainDetailsSheetProps extends EditablePlan {
   readonly onClose: () => void;
 }
 
+function renderSectionTitle(title: string): ReactElement {
+  return (
+    <AppText variant="label" role="heading" style={styles.sectionTitle}>
+      {title}
+    </AppText>
+  );
+}
+
 export function TerrainDetailsSheet({ plan, onEditMission, onClose }: TerrainDetailsSheetProps): ReactElement {
   const { t } = useTranslation('terrain');
   const { formatQuantity } = useFormatters();
   const analysis = getRouteAnalysis(plan);
+  const { overheadNotes } = analysis.profile;
   const { settings, waypoints } = plan.mission;
   const subtitle = t('details.corridor', {
     halfWidth: formatQuantity('distance', settings.corridorHalfWidthNm),
@@ -36,15 +45,16 @@ export function TerrainDetailsSheet({ plan, onEditMission, onClose }: TerrainDet
         indicatorStyle="white"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <AppText variant="label" role="heading" style={styles.sectionTitle}>
-              {t('details.airspaceEntered')}
-            </AppText>
+          <View style={styles.section}>
+            {renderSectionTitle(t('details.airspaceEntered'))}
             <EnteredAirspaceList analysis={analysis} />
-            <AppText variant="label" role="heading" style={styles.sectionTitle}>
-              {t('details.legs')}
-            </AppText>
-            {analysis.profile.overheadNotes.map((note) => (
+            {renderSectionTitle(t('details.legs'))}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.section}>
+            {overheadNotes.length > 0 && renderSectionTitle(t('details.overhead'))}
+            {overheadNotes.map((note) => (
               <OverheadNotice
                 key={note.waypointId + note.direction}
                 plan={plan}
@@ -61,6 +71,6 @@ export function TerrainDetailsSheet({ plan, onEditMission, onClose }: TerrainDet
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  listHeader: { gap: spacing.sm },
+  section: { gap: spacing.sm },
   sectionTitle: { paddingHorizontal: 6, paddingTop: spacing.sm },
 });

@@ -4,7 +4,7 @@ import type { Airspace, AirspaceLimit } from '../../domain/navdb/airspace';
 
 const FEET_PER_FLIGHT_LEVEL = 100;
 
-function formatLimit(limit: AirspaceLimit | null, formatters: Formatters): string {
+export function formatVerticalLimit(limit: AirspaceLimit | null, formatters: Formatters): string {
   if (!limit) return i18n.t('terrain:limits.unlimited');
   const { altitudeFt, reference } = limit;
   if (altitudeFt <= 0) return i18n.t('terrain:limits.surface');
@@ -22,7 +22,7 @@ export function formatVerticalLimits(
   formatters: Formatters,
 ): string {
   return i18n.t('terrain:limits.range', {
-    lower: formatLimit(limits.lowerLimit, formatters),
-    upper: formatLimit(limits.upperLimit, formatters),
+    lower: formatVerticalLimit(limits.lowerLimit, formatters),
+    upper: formatVerticalLimit(limits.upperLimit, formatters),
   });
 }

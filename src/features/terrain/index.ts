@@ -1,4 +1,4 @@
-export { formatVerticalLimits } from './formatVerticalLimits';
+export { formatVerticalLimit, formatVerticalLimits } from './formatVerticalLimits';
 export { getRouteAnalysis } from './getRouteAnalysis';
 export { OverheadNotice } from './OverheadNotice';
 export { ProfileThumbnail } from './ProfileThumbnail';

@@ -23,7 +23,7 @@ export async function callWeatherEndpoint(
   signal: AbortSignal,
 ): Promise<WeatherResponse> {
   const response = await scope.services.apiClient.callEndpoint(weatherEndpoint, request, { signal });
-  await getWeatherStore(scope).updateValue((state) => ({ ...state, providers: response.providers }));
+  void getWeatherStore(scope).updateValue((state) => ({ ...state, providers: response.providers }));
   return response;
 }
 
@@ -37,7 +37,7 @@ function createMissionQuery(scope: UserScope, missionId: string): WeatherQuery |
 }
 
 /** A draft takes the forecast at once. A planned mission waits for Apply. */
-async function recordDownload(scope: UserScope, missionId: string, weatherSetId: string): Promise<void> {
+function recordDownload(scope: UserScope, missionId: string, weatherSetId: string): void {
   const mission = getMissionStore(scope).getRecord(missionId);
   if (!mission) return;
 
@@ -48,7 +48,7 @@ async function recordDownload(scope: UserScope, missionId: string, weatherSetId:
     );
   }
   const download = { weatherSetId, previousWeatherSetId: mission.appliedWeatherSetId };
-  await getWeatherStore(scope).updateValue((state) => ({
+  void getWeatherStore(scope).updateValue((state) => ({
     ...state,
     downloadByMissionId: { ...state.downloadByMissionId, [missionId]: download },
   }));
@@ -81,6 +81,6 @@ export async function fetchMissionWeather(
   } catch {
     return 'notSaved';
   }
-  if (!signal.aborted) await recordDownload(scope, missionId, weatherSet.id);
+  if (!signal.aborted) recordDownload(scope, missionId, weatherSet.id);
   return null;
 }

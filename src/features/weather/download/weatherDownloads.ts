@@ -46,12 +46,9 @@ export async function downloadWeather(scope: UserScope, missionId: string): Prom
   );
   if (controller.signal.aborted) return undefined;
 
-  await setQueued(
-    scope,
-    missionId,
-    status?.kind === 'failed' && RETRYABLE_ERROR_CODES.includes(getApiErrorCode(status.error)),
-  );
+  const isRetryable = status?.kind === 'failed' && RETRYABLE_ERROR_CODES.includes(getApiErrorCode(status.error));
   statusStore.setState({ [missionId]: status });
+  await setQueued(scope, missionId, isRetryable);
   return status;
 }
 

@@ -93,6 +93,6 @@ export function OverlaySliders({ grid, selection }: OverlaySlidersProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   sliders: { flex: 1 },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
+  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   slider: { height: sizes.touchTarget },
 });

@@ -14,13 +14,14 @@ import { getForecastSampler } from '../../../domain/weather/forecastSampler';
 import type { ForecastGrid } from '../../../domain/weather/weatherSet';
 import { createWindBarbPaths } from './createWindBarbPaths';
 
-const BARB_SPACING_DP = 120;
+/** At a whole zoom level. It doubles towards the next one. */
+const BARB_SPACING_DP = 104;
 /** Above small airfields and towns, below large airports. */
 const BARB_PRIORITY = 60;
 
 /** The lattice is fixed to the world for each whole zoom level, so barbs stay in place during a pan. */
 function listLatticePositions({ worldBox, zoom }: MapView): LatLon[] {
-  const step = BARB_SPACING_DP / computeWorldSizeDp(Math.round(zoom));
+  const step = BARB_SPACING_DP / computeWorldSizeDp(Math.floor(zoom));
   const positions: LatLon[] = [];
   for (let row = Math.ceil(worldBox.top / step); row * step <= worldBox.bottom; row++) {
     for (let column = Math.ceil(worldBox.left / step); column * step <= worldBox.right; column++) {

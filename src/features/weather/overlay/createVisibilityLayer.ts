@@ -17,9 +17,9 @@ const BLEND_FACTOR = 1.25;
 function createColorScale(): (visKm: number) => number[] {
   const convertToRgba = (color: string, opacity: number): number[] =>
     [...Skia.Color(color).slice(0, 3), opacity].map((channel) => channel * 255);
-  const lifr = convertToRgba(flightCategoryColors.lifr, 0.42);
-  const ifr = convertToRgba(flightCategoryColors.ifr, 0.36);
-  const mvfr = convertToRgba(flightCategoryColors.mvfr, 0.3);
+  const lifr = convertToRgba(flightCategoryColors.lifr, 0.36);
+  const ifr = convertToRgba(flightCategoryColors.ifr, 0.27);
+  const mvfr = convertToRgba(flightCategoryColors.mvfr, 0.27);
   const limitsKm = [VISIBILITY_LIMITS_KM.lifr, VISIBILITY_LIMITS_KM.ifr, VISIBILITY_LIMITS_KM.mvfr];
   return scaleLinear(
     limitsKm.flatMap((limitKm) => [limitKm, limitKm * BLEND_FACTOR]),

@@ -10,14 +10,17 @@ import { getCategoryColor } from '../getCategoryColor';
 
 interface CategoryPillProps {
   readonly category: FlightCategory | null;
+  /** Named when the category is that of another place. */
+  readonly station?: string;
 }
 
-export function CategoryPill({ category }: CategoryPillProps): ReactElement {
+export function CategoryPill({ category, station }: CategoryPillProps): ReactElement {
   const { t } = useTranslation(['weather', 'common']);
   const color = getCategoryColor(category);
   return (
     <View style={[styles.pill, { backgroundColor: applyOpacity(color, 0.14) }]}>
       <AppText variant="caption" color={color}>
+        {station !== undefined && `${station} · `}
         {category ? t(`categories.${category}`) : t('common:noData')}
       </AppText>
     </View>

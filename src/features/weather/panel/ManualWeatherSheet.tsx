@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useFormik, type FormikErrors } from 'formik';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { QuantityField } from '../../../components/fields/QuantityField';
-import { useFieldValidity } from '../../../components/fields/useFieldValidity';
+import { FormQuantityField } from '../../../components/forms/FormQuantityField';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { Columns } from '../../../components/layout/Columns';
-import { Sheet } from '../../../components/overlays/Sheet';
+import { i18n } from '../../../config/i18n/i18n';
 import { NO_MANUAL_WEATHER, type ManualWeather } from '../../../domain/mission/mission';
 import { MISSION_RANGES } from '../../../domain/mission/missionLimits';
+
+type ManualWeatherValues = Record<'windDirDeg' | 'windKt' | 'tempC' | 'qnhHpa', number | null>;
 
 interface ManualWeatherSheetProps {
   readonly manualWeather: ManualWeather;
@@ -15,79 +17,65 @@ interface ManualWeatherSheetProps {
   readonly onClose: () => void;
 }
 
+/** A wind needs both its values, except that a calm needs no direction. */
+function validateWind({ windDirDeg, windKt }: ManualWeatherValues): FormikErrors<ManualWeatherValues> {
+  if (windKt === null && windDirDeg !== null) return { windKt: i18n.t('field.required') };
+  if (windDirDeg === null && windKt !== null && windKt > 0) return { windDirDeg: i18n.t('field.required') };
+  return {};
+}
+
 export function ManualWeatherSheet({ manualWeather, onSave, onClose }: ManualWeatherSheetProps): ReactElement {
   const { t } = useTranslation(['weather', 'common']);
-  const validity = useFieldValidity();
-  const [windDirDeg, setWindDirDeg] = useState(manualWeather.wind?.windDirDeg ?? null);
-  const [windKt, setWindKt] = useState(manualWeather.wind?.windKt ?? null);
-  const [tempC, setTempC] = useState(manualWeather.tempC);
-  const [qnhHpa, setQnhHpa] = useState(manualWeather.qnhHpa);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  // A calm wind needs no direction.
-  const lacksDirection = windDirDeg === null && windKt !== null && windKt > 0;
-  const lacksSpeed = windKt === null && windDirDeg !== null;
-  const getError = (isMissing: boolean): string | undefined =>
-    hasSubmitted && isMissing ? t('common:field.required') : undefined;
-  const fieldProps = { isOptional: true, validity, placeholder: t('common:field.notSet') };
+  const { wind, tempC, qnhHpa } = manualWeather;
+  const formik = useFormik<ManualWeatherValues>({
+    initialValues: { windDirDeg: wind?.windDirDeg ?? null, windKt: wind?.windKt ?? null, tempC, qnhHpa },
+    validate: validateWind,
+    onSubmit: ({ windDirDeg, windKt, ...air }) =>
+      onSave({ ...air, wind: windKt === null ? null : { windDirDeg: windDirDeg ?? 0, windKt } }),
+  });
+  const fieldProps = { isOptional: true, placeholder: t('common:field.notSet') };
 
-  function submitEntries(): void {
-    setHasSubmitted(true);
-    if (lacksDirection || lacksSpeed) return;
-    onSave({ wind: windKt === null ? null : { windDirDeg: windDirDeg ?? 0, windKt }, tempC, qnhHpa });
-  }
-
-  const footer = (
-    <Columns>
-      <Button label={t('manual.clear')} onPress={() => onSave(NO_MANUAL_WEATHER)} />
-      <Button
-        label={t('common:save')}
-        variant="primary"
-        isDisabled={validity.hasInvalidField}
-        onPress={submitEntries}
-      />
-    </Columns>
-  );
   return (
-    <Sheet title={t('manual.title')} subtitle={t('manual.hint')} footer={footer} onClose={onClose}>
+    <FormSheet
+      title={t('manual.title')}
+      subtitle={t('manual.hint')}
+      formik={formik}
+      secondaryAction={{ label: t('manual.clear'), onPress: () => onSave(NO_MANUAL_WEATHER) }}
+      onClose={onClose}
+    >
       <Columns>
-        <QuantityField
+        <FormQuantityField
           {...fieldProps}
           {...MISSION_RANGES.courseDeg}
+          name="windDirDeg"
           kind="trueBearing"
           label={t('manual.windDirection')}
-          value={windDirDeg}
-          error={getError(lacksDirection)}
-          onChange={setWindDirDeg}
         />
-        <QuantityField
+        <FormQuantityField
           {...fieldProps}
           {...MISSION_RANGES.windKt}
+          name="windKt"
           kind="speed"
           label={t('manual.windSpeed')}
-          value={windKt}
-          error={getError(lacksSpeed)}
-          onChange={setWindKt}
         />
       </Columns>
       <Columns>
-        <QuantityField
+        <FormQuantityField
           {...fieldProps}
           {...MISSION_RANGES.tempC}
+          name="tempC"
           kind="temperature"
           label={t('manual.temperature')}
           hint={t('manual.temperatureHint')}
-          value={tempC}
-          onChange={setTempC}
         />
-        <QuantityField
+        <FormQuantityField
           {...fieldProps}
           {...MISSION_RANGES.qnhHpa}
+          name="qnhHpa"
           kind="pressure"
           label={t('manual.qnh')}
-          value={qnhHpa}
-          onChange={setQnhHpa}
         />
       </Columns>
-    </Sheet>
+    </FormSheet>
   );
 }

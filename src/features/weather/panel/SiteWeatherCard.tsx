@@ -50,7 +50,10 @@ export function SiteWeatherCard({
           </AppText>
           <AppText variant="secondary">{`${t(`sites.roles.${site.role}`)} · ${formatTime(timeMs)}`}</AppText>
         </View>
-        <CategoryPill category={metar && computeFlightCategory(metar.report.conditions)} />
+        <CategoryPill
+          category={metar && computeFlightCategory(metar.report.conditions)}
+          station={metar?.distanceNm ? metar.report.station : undefined}
+        />
       </View>
       <View style={styles.section}>
         <View style={styles.row}>
