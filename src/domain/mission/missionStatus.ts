@@ -20,13 +20,13 @@ export function returnMissionToDraft(mission: Mission, updatedAt: string): Missi
   return mission.status === 'planned' ? { ...mission, status: 'draft', acknowledgement: null, updatedAt } : mission;
 }
 
-/** Only a draft changes. The caller checks the plan with `getPlanReadiness` first. */
+/** A planned mission gets a new acknowledgement. The caller checks the plan with `getPlanReadiness` first. */
 export function markMissionPlanned(
   mission: Mission,
   acknowledgedWarnings: Acknowledgement['warnings'],
   updatedAt: string,
 ): Mission {
-  if (mission.status !== 'draft') return mission;
+  if (!isMissionEditable(mission)) return mission;
   const acknowledgement =
     acknowledgedWarnings.length > 0 ? { acknowledgedAt: updatedAt, warnings: acknowledgedWarnings } : null;
   return { ...mission, status: 'planned', acknowledgement, updatedAt };

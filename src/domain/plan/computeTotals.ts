@@ -5,10 +5,13 @@ import type { PlanContext } from './planContext';
 import type { HoverCheck, PlanRow } from './planRow';
 import { isFlightStep } from './sectors';
 
+/** Null stands for a check that the plan does not reach, because a leg or a search before it cannot be flown. */
+function listSiteChecks({ estimate }: PlanRow): readonly (HoverCheck | null)[] {
+  return estimate && estimate.governingHover.phase !== 'flyOver' ? estimate.hoverChecks : [null];
+}
+
 function summarizeHoverChecks(rows: readonly PlanRow[]): Pick<PlanTotals, 'hoverMarginKg' | 'hoverStatus'> {
-  const checks = rows
-    .filter((row) => isSiteRole(row.role))
-    .flatMap((row): readonly (HoverCheck | null)[] => row.estimate?.hoverChecks ?? [null]);
+  const checks = rows.filter((row) => isSiteRole(row.role)).flatMap(listSiteChecks);
   if (checks.length === 0) return { hoverMarginKg: null, hoverStatus: 'noData' };
 
   const marginsKg = checks.map((check) => check?.assessment?.marginKg ?? null);

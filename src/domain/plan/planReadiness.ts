@@ -1,3 +1,4 @@
+import type { Mission } from '../mission/mission';
 import type { PlanWarning } from './planWarning';
 
 export type PlanReadiness = 'loading' | 'blocked' | 'needsAcknowledgement' | 'ready';
@@ -7,4 +8,10 @@ export function getPlanReadiness(warnings: readonly PlanWarning[], isLoading: bo
   if (isLoading) return 'loading';
   if (warnings.some(({ severity }) => severity === 'error')) return 'blocked';
   return warnings.some(({ severity }) => severity === 'warning') ? 'needsAcknowledgement' : 'ready';
+}
+
+/** A planned mission can gain a warning without an edit, as when an elevation pack is installed. */
+export function hasUnacknowledgedWarning({ acknowledgement }: Mission, warnings: readonly PlanWarning[]): boolean {
+  const acknowledgedIds = new Set(acknowledgement?.warnings.map(({ id }) => id));
+  return warnings.some(({ id, severity }) => severity === 'warning' && !acknowledgedIds.has(id));
 }

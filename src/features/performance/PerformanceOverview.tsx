@@ -19,6 +19,12 @@ import { MIN_TABLE_WIDTH, TableHeader } from './table/TableRow';
 
 const CHART_COLUMN_WIDTH = 332;
 
+interface PerformanceOverviewProps {
+  /** The sheet of an open row is wider than the charts that it covers, so the table narrows to stay visible. */
+  readonly isRowOpen: boolean;
+  readonly onOpenRow: (waypointId: string) => void;
+}
+
 /** `split` has the charts beside the table. The other two have them below the rows. */
 function useArrangement(): 'split' | 'table' | 'cards' {
   const { width, contentInsets, isWide } = useLayout();
@@ -30,15 +36,16 @@ function useArrangement(): 'split' | 'table' | 'cards' {
 }
 
 /** Totals, rows, the most severe warning with its remedy, and the CG and fuel charts. */
-export function PerformanceOverview({ onOpenRow }: { readonly onOpenRow: (waypointId: string) => void }): ReactElement {
+export function PerformanceOverview({ isRowOpen, onOpenRow }: PerformanceOverviewProps): ReactElement {
   const { t } = useTranslation('performance');
   const { plan, selectedWaypointId } = useMissionEditor();
   const arrangement = useArrangement();
+  const { workPanelWidth } = useLayout();
   const selectedEstimate = plan.rows.find(({ waypoint }) => waypoint.id === selectedWaypointId)?.estimate;
   const [warning] = listRowWarnings(plan.warnings);
 
   const totals = <PerformanceTotals plan={plan} />;
-  const warningCard = warning && <WarningCard key={warning.id} warning={warning} currentTarget="performance" />;
+  const warningCard = warning && <WarningCard key={warning.id} warning={warning} />;
   const envelopeCard = (
     <EnvelopeCard
       plan={plan}
@@ -67,7 +74,11 @@ export function PerformanceOverview({ onOpenRow }: { readonly onOpenRow: (waypoi
           </View>
           {warningCard}
         </View>
-        <ScrollView indicatorStyle="white" style={styles.chartColumn} contentContainerStyle={styles.charts}>
+        <ScrollView
+          indicatorStyle="white"
+          style={[styles.chartColumn, isRowOpen && { width: workPanelWidth - spacing.md }]}
+          contentContainerStyle={styles.charts}
+        >
           {envelopeCard}
           {fuelCard}
           {sceneCard}

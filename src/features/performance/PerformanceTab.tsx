@@ -3,8 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
 import { MIN_WAYPOINT_COUNT } from '../../domain/mission/missionLimits';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useMissionEditor } from '../missionEditor';
 import { useOpenPerformanceRow } from '../warnings';
 import { RowDetailsSheet } from './details/RowDetailsSheet';
@@ -12,12 +12,9 @@ import { PerformanceOverview } from './PerformanceOverview';
 
 export function PerformanceTab(): ReactElement | null {
   const { t } = useTranslation('performance');
-  const { plan, selectWaypoint, openTab } = useMissionEditor();
+  const { plan, isPlanLoading, selectWaypoint, openTab } = useMissionEditor();
   const { openWaypointId, setOpenWaypointId } = useOpenPerformanceRow();
   useEffect(() => () => setOpenWaypointId(null), [setOpenWaypointId]);
-
-  // The tab stays mounted behind the others, and must not render for each step of a drag on the map.
-  if (!useIsScreenFocused()) return null;
 
   if (plan.rows.length < MIN_WAYPOINT_COUNT) {
     return (
@@ -30,6 +27,9 @@ export function PerformanceTab(): ReactElement | null {
     );
   }
 
+  // After the first load the previous terrain stays in use during an edit, so the table does not flicker.
+  const isFirstLoad = isPlanLoading && plan.terrain === null;
+
   function openRowDetails(waypointId: string): void {
     selectWaypoint(waypointId);
     setOpenWaypointId(waypointId);
@@ -38,7 +38,11 @@ export function PerformanceTab(): ReactElement | null {
   const openRow = plan.rows.find(({ waypoint }) => waypoint.id === openWaypointId);
   return (
     <>
-      <PerformanceOverview onOpenRow={openRowDetails} />
+      {isFirstLoad ? (
+        <LoadingState label={t('loading')} />
+      ) : (
+        <PerformanceOverview isRowOpen={openRow !== undefined} onOpenRow={openRowDetails} />
+      )}
       {openRow && <RowDetailsSheet row={openRow} onClose={() => setOpenWaypointId(null)} />}
     </>
   );

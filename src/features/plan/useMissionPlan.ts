@@ -6,6 +6,7 @@ import { isMissionEditable } from '../../domain/mission/missionStatus';
 import { computeMissionPlan } from '../../domain/plan/computeMissionPlan';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
 import { createPlanWarnings } from '../../domain/plan/planWarning';
+import type { WarningCause } from '../../domain/plan/warningCause';
 import { findNavdbWarnings } from '../../domain/plan/warnings/findNavdbWarnings';
 import { MS_PER_MINUTE } from '../../domain/units/conversionFactors';
 import { findWeatherWarnings } from '../../domain/weather/findWeatherWarnings';
@@ -34,6 +35,12 @@ function useStalenessTimeMs(mission: Mission | null, weather: WeatherSet | null)
   return weather && isWeatherStale(weather, nowMs) ? Infinity : -Infinity;
 }
 
+/** True for a cause that reports missing terrain or weather, which may only be loading. */
+function isMissingInputCause(cause: WarningCause): boolean {
+  if (cause.kind === 'noHoverData') return cause.missing === 'elevation';
+  return cause.kind === 'noTerrainData' || cause.kind === 'noWeather';
+}
+
 /** Computes the plan, and adds the terrain, airspace, SIGMET and navdb warnings to it. */
 export function useMissionPlan(mission: Mission | null): MissionPlanState {
   const storedAircraft = useRecord(getAircraftStore, mission?.aircraftId);
@@ -52,13 +59,16 @@ export function useMissionPlan(mission: Mission | null): MissionPlanState {
   const plan = useMemo(() => {
     if (!basePlan) return null;
     const causes = [
-      ...basePlan.warnings.filter(({ kind }) => !(isWeatherLoading && kind === 'noWeather')),
-      ...getRouteAnalysis(basePlan).warnings.filter(({ kind }) => !(isTerrainLoading && kind === 'noTerrainData')),
+      ...basePlan.warnings,
+      ...getRouteAnalysis(basePlan).warnings,
       ...findWeatherWarnings(basePlan, basePlan.weather, stalenessTimeMs),
       ...findNavdbWarnings(basePlan.mission, expiredPacks),
     ];
-    return { ...basePlan, warnings: createPlanWarnings(causes) };
-  }, [basePlan, isWeatherLoading, isTerrainLoading, stalenessTimeMs, expiredPacks]);
+    return {
+      ...basePlan,
+      warnings: createPlanWarnings(isLoading ? causes.filter((cause) => !isMissingInputCause(cause)) : causes),
+    };
+  }, [basePlan, isLoading, stalenessTimeMs, expiredPacks]);
 
   return { plan, isLoading };
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { spacing } from '../../config/theme';
+import { hasUnacknowledgedWarning } from '../../domain/plan/planReadiness';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMissionEditor } from '../missionEditor';
 import { AcknowledgementSheet } from './AcknowledgementSheet';
@@ -34,14 +35,19 @@ function useSummaryButtonProps(): Omit<ButtonProps, 'onPress'> {
 /** The warning count, and "Mark planned" for a draft or "Fly" for a planned mission. */
 export function MissionStatusActions({ isStretched = false }: { readonly isStretched?: boolean }): ReactElement {
   const { t } = useTranslation('warnings');
-  const { storedMission, isReadOnly } = useMissionEditor();
+  const { storedMission, plan, isReadOnly } = useMissionEditor();
   const { openFlight } = useAppNavigation();
   const { readiness, markPlanned } = useMarkPlanned();
   const summaryButtonProps = useSummaryButtonProps();
   const [openSheet, setOpenSheet] = useState<'warnings' | 'acknowledgement' | null>(null);
   const canMarkPlanned = storedMission.status === 'draft' && !isReadOnly;
-  const canFly = storedMission.status === 'planned';
+  const isPlanned = storedMission.status === 'planned';
   const stretchedStyle = isStretched && styles.stretched;
+
+  function handleSummaryPress(): void {
+    const needsNewAcknowledgement = isPlanned && !isReadOnly && hasUnacknowledgedWarning(storedMission, plan.warnings);
+    setOpenSheet(needsNewAcknowledgement ? 'acknowledgement' : 'warnings');
+  }
 
   function handleMarkPlannedPress(): void {
     if (readiness === 'ready') markPlanned?.();
@@ -52,8 +58,8 @@ export function MissionStatusActions({ isStretched = false }: { readonly isStret
     <View style={styles.row}>
       <Button
         {...summaryButtonProps}
-        onPress={() => setOpenSheet('warnings')}
-        style={!canMarkPlanned && !canFly && stretchedStyle}
+        onPress={handleSummaryPress}
+        style={!canMarkPlanned && !isPlanned && stretchedStyle}
       />
       {canMarkPlanned && (
         <Button
@@ -63,7 +69,7 @@ export function MissionStatusActions({ isStretched = false }: { readonly isStret
           style={stretchedStyle}
         />
       )}
-      {canFly && (
+      {isPlanned && (
         <Button
           variant="primary"
           icon={Navigation}

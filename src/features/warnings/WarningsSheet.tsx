@@ -31,11 +31,10 @@ export function WarningsSheet({ title, footer, onClose }: WarningsSheetProps): R
   const { t } = useTranslation('warnings');
   const { formatDateTime } = useFormatters();
   const { mission, plan, isPlanLoading, isReadOnly, editMission } = useMissionEditor();
-  const noteEntries = getRouteAnalysis(plan).profile.overheadNotes.map((note, index): Entry => ({
-    id: `note:${index}`,
-    severity: 'note',
-    note,
-  }));
+  const { overheadNotes } = getRouteAnalysis(plan).profile;
+  const noteEntries = mission.waypoints
+    .flatMap(({ id }) => overheadNotes.filter(({ waypointId }) => waypointId === id))
+    .map((note, index): Entry => ({ id: `note:${index}`, severity: 'note', note }));
   const entries = [...plan.warnings, ...noteEntries];
   const isVirtualized = entries.length > MAX_FITTED_ENTRY_COUNT;
   const acknowledgedAt = mission.acknowledgement?.acknowledgedAt;

@@ -1,4 +1,5 @@
 export const performance = {
+  loading: 'Reading the terrain along the route…',
   empty: {
     title: 'No route yet',
     message: 'Add two waypoints to see fuel, weight and hover margin at each one.',
@@ -32,7 +33,13 @@ export const performance = {
     isaFootnote: 'ISA: no temperature is known there. The worst case is checked at ISA + 25 °C.',
     atLeast: '≥ {{value}}',
     chartEdge: 'Chart edge',
-    outsideChart: { higher: 'Too high', hotter: 'Too hot', heavier: 'Too heavy', lower: 'Too low', colder: 'Too cold' },
+    outsideChart: {
+      higher: 'Above the chart',
+      hotter: 'Hotter than the chart',
+      heavier: 'Heavier than the chart',
+      lower: 'Below the chart',
+      colder: 'Colder than the chart',
+    },
     worstCase: 'Worst {{margin}}',
     worstCaseUnknown: 'Worst: no data',
     oneEngine: 'OEI {{margin}}',

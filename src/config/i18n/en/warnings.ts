@@ -159,11 +159,11 @@ export const warnings = {
       label: 'CG out of limits',
     },
     stationOverload: {
-      title: '{{station}} is overloaded',
+      title: 'Overloaded: {{station}}',
       detail: 'It carries {{weight}} at {{names}}; its limit is {{limit}}.',
     },
     sharedSeat: {
-      title: '{{station}} is taken twice',
+      title: 'Seat taken twice: {{station}}',
       detail: '{{people}} have the same seat at {{names}}.',
       label: 'Seat taken twice',
     },

@@ -55,7 +55,7 @@ export function TableRow({ isLast, ...props }: PerformanceRowProps & { readonly 
         const { text, tone, note } = props.summary.cells[key];
         const isPower = key === 'power';
         return (
-          <View key={key} style={[styles.cell, { flex: COLUMN_WIDTHS[key] }]}>
+          <View key={key} style={[styles.cell, styles.bodyCell, { flex: COLUMN_WIDTHS[key] }]}>
             <View style={[styles.valueRow, isPower && styles.powerRow]}>
               {isPower && <PowerBar power={props.row.estimate?.power} tone={tone} />}
               <AppText
@@ -67,7 +67,7 @@ export function TableRow({ isLast, ...props }: PerformanceRowProps & { readonly 
               </AppText>
             </View>
             {note !== undefined && (
-              <AppText variant="secondary" align="right" style={styles.note}>
+              <AppText variant="secondary" align="right" style={[styles.note, styles.cellNote]}>
                 {note}
               </AppText>
             )}
@@ -85,7 +85,10 @@ const styles = StyleSheet.create({
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   identity: { flexDirection: 'row' },
   cell: { alignItems: 'flex-end' },
+  bodyCell: { paddingVertical: 10 },
   valueRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   powerRow: { gap: spacing.sm, paddingLeft: spacing.md },
   note: { fontSize: 11, lineHeight: 14 },
+  // The first line of a note takes no height, so that the values of a row stay on one baseline.
+  cellNote: { marginBottom: -14 },
 });
