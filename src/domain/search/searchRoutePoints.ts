@@ -74,15 +74,19 @@ function searchCoordinates(query: string, { near }: SearchContext): SearchResult
   const isNearby = (position: LatLon): boolean => solveGeodesic(near, position).distanceNm <= NEARBY_DISTANCE_NM;
   const hasSignOrHemisphere = /[a-z+\-\u2010-\u2015\u2212]/i.test(query);
 
-  return parseCoordinates(query).flatMap((position): SearchResult[] => {
-    const literal: SearchResult = { source: 'coordinates', point: createPositionPoint('', position) };
-    const mirrored = {
-      lat: near.lat < 0 ? -position.lat : position.lat,
-      lon: near.lon < 0 ? -position.lon : position.lon,
-    };
-    if (hasSignOrHemisphere || isNearby(position) || !isNearby(mirrored)) return [literal];
-    return [{ source: 'mirroredCoordinates', point: createPositionPoint('', mirrored) }, literal];
-  });
+  const readings = parseCoordinates(query);
+  const mirroredReadings = readings
+    .filter((position) => !hasSignOrHemisphere && !isNearby(position))
+    .map(({ lat, lon }) => ({ lat: near.lat < 0 ? -lat : lat, lon: near.lon < 0 ? -lon : lon }))
+    .filter(isNearby);
+
+  return [
+    ...mirroredReadings.map((position) => ({
+      source: 'mirroredCoordinates' as const,
+      point: createPositionPoint('', position),
+    })),
+    ...readings.map((position) => ({ source: 'coordinates' as const, point: createPositionPoint('', position) })),
+  ];
 }
 
 function searchOffsets(query: string, context: SearchContext): SearchResult[] {

@@ -11,7 +11,6 @@ export const route = {
   },
   row: {
     label: 'Waypoint {{number}}: {{name}}',
-    landing: 'landing',
     reorder: 'Reorder {{name}}',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -28,6 +27,7 @@ export const route = {
     chooseOnMap: 'Choose on map',
     paste: 'Paste',
     clipboardEmpty: 'There is no text to paste',
+    startAt: 'Start at {{name}}',
     returnTo: 'Return to {{name}}',
     nearby: 'Nearby',
     ambiguous: 'These coordinates can be read in more than one way. Choose the one you mean.',
@@ -48,10 +48,8 @@ export const route = {
   map: {
     search: 'Search',
     fit: 'Show whole route',
-    profile: 'Profile',
-    showProfile: 'Show vertical profile',
-    hideProfile: 'Hide vertical profile',
-    addHint: 'Tap the map to add waypoint {{number}}',
+    profile: 'Vertical profile',
+    addHint: 'Tap to add waypoint {{number}}',
     moveHint: 'Tap the map to move {{name}}',
     position: 'Map position',
     addToRoute: 'Add to route',

@@ -13,6 +13,7 @@ import { moveWaypoint } from '../../../domain/mission/waypointEdits';
 import type { PlanRow } from '../../../domain/plan/planRow';
 import { useLayout } from '../../../hooks/useLayout';
 import { useEditorFrame, useMissionEditor } from '../../missionEditor';
+import { MissingRegionOffer } from '../../packs';
 import { MissionStatusActions } from '../../warnings';
 import type { RouteToolProps } from '../routeTool';
 import { RouteButtons } from './RouteButtons';
@@ -21,6 +22,8 @@ import { WaypointRow } from './WaypointRow';
 
 /** Below this window height, the sheet is too short for an illustrated empty state. */
 const MIN_ILLUSTRATED_HEIGHT = 800;
+/** The default is translucent, which lets the text of the rows below show through. */
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 function EmptyRoute({ onAddWaypoint }: { readonly onAddWaypoint: () => void }): ReactElement {
   const { t } = useTranslation('route');
@@ -45,7 +48,7 @@ function EmptyRoute({ onAddWaypoint }: { readonly onAddWaypoint: () => void }): 
 export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
   const { isWide } = useLayout();
   const { panelSize } = useEditorFrame();
-  const { plan, isReadOnly, selectedWaypointId, selectWaypoint, editMission } = useMissionEditor();
+  const { plan, storedMission, isReadOnly, selectedWaypointId, selectWaypoint, editMission } = useMissionEditor();
   const { rows } = plan;
   const scrollProps = useScrollToSelection<PlanRow>(
     rows.findIndex(({ waypoint }) => waypoint.id === selectedWaypointId),
@@ -80,10 +83,12 @@ export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
       ListFooterComponent={
         <View style={styles.footer}>
           {!isReadOnly && <RouteButtons onAddWaypoint={openSearch} />}
+          {!isReadOnly && <MissingRegionOffer positions={storedMission.waypoints} />}
           {/* The frame shows these itself, except in the half-height sheet. */}
           {!isWide && panelSize === 'regular' && <MissionStatusActions isStretched />}
         </View>
       }
+      cellAnimations={DRAGGED_ROW_STYLE}
       indicatorStyle="white"
       contentContainerStyle={styles.content}
     />

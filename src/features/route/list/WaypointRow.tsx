@@ -10,7 +10,7 @@ import type { MissionPlan } from '../../../domain/plan/missionPlan';
 import type { PlanRow } from '../../../domain/plan/planRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { RouteToolProps } from '../routeTool';
-import { describeInboundLeg } from './describeInboundLeg';
+import { describeWaypoint } from './describeWaypoint';
 import { listWaypointChips } from './listWaypointChips';
 import { QuickActionBar } from './QuickActionBar';
 import { ReorderHandle } from './ReorderHandle';
@@ -34,7 +34,7 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
   const formatters = useFormatters();
   const { waypoint } = row;
   const waypointId = waypoint.id;
-  const legText = describeInboundLeg(row, formatters);
+  const [summaryText, notesText] = describeWaypoint(row, plan, formatters);
   const timeText = formatters.formatTime(row.estimate?.arrival.timeMs ?? null);
   const chips = listWaypointChips(row, plan, formatters);
 
@@ -51,7 +51,7 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
         <Touchable
           isRow
           accessibilityLabel={t('row.label', { number: waypoint.seq + 1, name: waypoint.name })}
-          accessibilityHint={`${legText}, ${timeText}`}
+          accessibilityHint={`${summaryText}, ${timeText}`}
           isSelected={isSelected}
           onPress={() => (isSelected ? openDetails() : onSelect(waypointId))}
           style={[styles.summary, isReadOnly && styles.summaryWithoutHandle]}
@@ -70,12 +70,17 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
               {waypoint.name}
               {waypoint.description !== null && <AppText variant="secondary">{`  ${waypoint.description}`}</AppText>}
             </AppText>
-            <AppText variant="secondary">{legText}</AppText>
+            <AppText variant="secondary">{summaryText}</AppText>
           </View>
           <AppText variant="strong">{timeText}</AppText>
         </Touchable>
         {!isReadOnly && <ReorderHandle waypoint={waypoint} onReorder={onReorder} />}
       </View>
+      {notesText !== undefined && (
+        <AppText variant="secondary" style={styles.notes}>
+          {notesText}
+        </AppText>
+      )}
       {chips.length > 0 && (
         <View style={styles.chips}>
           {chips.map(({ actionId, ...pillProps }, chipIndex) => (
@@ -134,5 +139,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: 10,
   },
+  notes: { marginTop: -6, paddingLeft: 48, paddingRight: spacing.xs, paddingBottom: 6, pointerEvents: 'none' },
   chip: { maxWidth: '100%' },
 });

@@ -1,10 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Moon from 'lucide-react-native/icons/moon';
 import Split from 'lucide-react-native/icons/split';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Formatters } from '../../../config/createFormatters';
@@ -13,12 +10,11 @@ import type { Tone } from '../../../config/theme';
 import type { MissionPlan } from '../../../domain/plan/missionPlan';
 import type { PlanRow } from '../../../domain/plan/planRow';
 import type { PlanWarning } from '../../../domain/plan/planWarning';
-import { getRouteAnalysis } from '../../terrain';
 import { describeWarning, getWarningTone } from '../../warnings';
 import { ACTION_ICONS } from '../actions/actionKinds';
 import { describeAction } from '../actions/describeAction';
 
-const t = i18n.getFixedT(null, ['route', 'terrain']);
+const t = i18n.getFixedT(null, 'route');
 
 export interface WaypointChip {
   readonly label: string;
@@ -37,9 +33,8 @@ function listActionChips(row: PlanRow, formatters: Formatters): WaypointChip[] {
   }));
 }
 
-function listNoteChips(
+function listConstraintChips(
   { waypoint, steps, estimate }: PlanRow,
-  plan: MissionPlan,
   { formatQuantity, formatTime }: Formatters,
 ): WaypointChip[] {
   const { speedKt, timeAt } = waypoint.constraint;
@@ -51,14 +46,6 @@ function listNoteChips(
   if (timeAt !== null) addChip(Clock, t('row.requiredTime', { time: formatTime(timeAt) }));
   if (holding) addChip(Clock, t('row.holding', { duration: formatQuantity('duration', holding.durationMin) }));
   if (estimate?.alternateLeg) addChip(Split, t('row.alternate', { name: estimate.alternateLeg.alternate.name }));
-  if (estimate?.sunTimes?.isSunUp === false) addChip(Moon, t('row.sunDown'));
-  for (const { waypointId, direction, heightFt } of getRouteAnalysis(plan).profile.overheadNotes) {
-    if (waypointId !== waypoint.id) continue;
-    addChip(
-      direction === 'climb' ? TrendingUp : TrendingDown,
-      t(`terrain:overhead.${direction}`, { height: formatQuantity('altitude', heightFt) }),
-    );
-  }
   return chips;
 }
 
@@ -77,5 +64,5 @@ export function listWaypointChips(row: PlanRow, plan: MissionPlan, formatters: F
       icon: TriangleAlert,
       tone: getWarningTone(warning),
     }));
-  return [...listActionChips(row, formatters), ...warningChips, ...listNoteChips(row, plan, formatters)];
+  return [...listActionChips(row, formatters), ...warningChips, ...listConstraintChips(row, formatters)];
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { MapPressEvent } from '../../../components/map';
+import { computeBoxCenter, computeVisibleArea, useMapViewport, type MapPressEvent } from '../../../components/map';
+import { spacing } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { ChartFeatureCard, findChartFeatures } from '../../chart';
 import { useEditorFrame, useMissionEditor } from '../../missionEditor';
@@ -11,13 +12,14 @@ import type { RouteToolProps } from '../routeTool';
 import { AddToRouteButtons } from './AddToRouteButtons';
 import { PositionCard } from './PositionCard';
 
-/** The details of what a tap hit, in the corner of the map that is furthest from the tap. */
+/** The details of what a tap hit, on the side of the map that is further from the tap. */
 export function MapSelectionCard({
   event,
   onOpenTool,
 }: RouteToolProps & { readonly event: MapPressEvent }): ReactElement {
-  const { width, height, isWide } = useLayout();
-  const { top, right, bottom, left } = useEditorFrame().mapInsets;
+  const { isWide } = useLayout();
+  const { mapInsets } = useEditorFrame();
+  const { padding, ...mapSize } = useMapViewport();
   const { isReadOnly } = useMissionEditor();
   const userPoint = useRecord(getUserPointStore, event.targets.find(isUserPointTarget)?.id);
   const [airspaceEvent, setAirspaceEvent] = useState<MapPressEvent | null>(null);
@@ -25,16 +27,16 @@ export function MapSelectionCard({
   const hasSymbol = !userPoint && features.some(({ kind }) => kind === 'point' || kind === 'obstacle');
   const closeCard = (): void => onOpenTool(null);
 
-  const isTapInTopHalf = event.screenPoint.y < (top + height - bottom) / 2;
-  const farSide = event.screenPoint.x < (left + width - right) / 2 ? 'flex-end' : 'flex-start';
+  const center = computeBoxCenter(computeVisibleArea(mapSize, padding));
+  const farSide = event.screenPoint.x < center.x ? 'flex-end' : 'flex-start';
+  const farEnd = event.screenPoint.y < center.y ? 'flex-end' : 'flex-start';
+  const profileHeight = padding.bottom - mapInsets.bottom;
+  const placementStyle: ViewStyle = isWide
+    ? { alignItems: farSide, justifyContent: 'flex-end', paddingBottom: profileHeight + spacing.xxl }
+    : { alignItems: 'center', justifyContent: farEnd, paddingBottom: profileHeight && profileHeight + spacing.sm };
 
   return (
-    <View
-      style={[
-        styles.area,
-        { justifyContent: isTapInTopHalf ? 'flex-end' : 'flex-start', alignItems: isWide ? farSide : 'center' },
-      ]}
-    >
+    <View style={[styles.area, placementStyle]}>
       {hasSymbol || airspaceEvent === event ? (
         <ChartFeatureCard
           features={features}

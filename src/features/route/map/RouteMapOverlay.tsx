@@ -7,13 +7,17 @@ import { useMapPadding } from '../../../components/map';
 import { sizes, spacing } from '../../../config/theme';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useLayout } from '../../../hooks/useLayout';
+import { MapChrome } from '../../chart';
 import { EditorMapOverlay, useEditorFrame, useMissionEditor } from '../../missionEditor';
+import { NotCurrentBanner } from '../../packs';
+import { WeatherOverlay } from '../../weather';
 import type { RouteTool, RouteToolProps } from '../routeTool';
 import { MapSearchBox, MapSearchButton } from '../search/MapSearchBox';
-import { MapFooter } from './MapFooter';
 import { MapSelectionCard } from './MapSelectionCard';
+import { ProfilePanel } from './ProfilePanel';
 import { RouteGestureSurface } from './RouteGestureSurface';
 import { RouteToolbar } from './RouteToolbar';
+import { useProfileVisibility } from './useProfileVisibility';
 import { useRouteCamera } from './useRouteCamera';
 
 function PlacementHint({
@@ -44,7 +48,8 @@ export function RouteMapOverlay({
 }: RouteToolProps & { readonly tool: RouteTool | null }): ReactElement {
   const { isWide } = useLayout();
   const { mapInsets } = useEditorFrame();
-  const { isReadOnly } = useMissionEditor();
+  const { plan, isReadOnly } = useMissionEditor();
+  const profile = useProfileVisibility();
   const fitRoute = useRouteCamera();
   // Keeps a fitted route clear of the search box, or on a phone of the toolbar.
   useMapPadding(isWide ? { top: mapInsets.top + sizes.touchTarget } : { right: mapInsets.right + sizes.touchTarget });
@@ -52,14 +57,19 @@ export function RouteMapOverlay({
   return (
     <EditorMapOverlay gestures={<RouteGestureSurface tool={tool} onOpenTool={onOpenTool} />}>
       <View style={styles.footer}>
-        <MapFooter />
+        <MapChrome />
+        {profile.isShown && <ProfilePanel />}
       </View>
       <View style={styles.header}>
         <View style={styles.messages}>
-          <View style={styles.pills}>{isWide && !isReadOnly && <MapSearchButton onOpenTool={onOpenTool} />}</View>
+          <View style={styles.pills}>
+            {isWide && !isReadOnly && <MapSearchButton onOpenTool={onOpenTool} />}
+            <WeatherOverlay plan={plan} />
+          </View>
+          <NotCurrentBanner />
           {tool?.kind === 'mapPlacement' && <PlacementHint waypointId={tool.waypointId} onOpenTool={onOpenTool} />}
         </View>
-        <RouteToolbar onOpenTool={onOpenTool} onFitRoute={fitRoute} />
+        <RouteToolbar profile={profile} onOpenTool={onOpenTool} onFitRoute={fitRoute} />
       </View>
       {tool?.kind === 'mapSelection' && <MapSelectionCard event={tool.event} onOpenTool={onOpenTool} />}
       {tool?.kind === 'search' && tool.waypointId === null && isWide && <MapSearchBox onOpenTool={onOpenTool} />}

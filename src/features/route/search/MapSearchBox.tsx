@@ -50,7 +50,9 @@ export function MapSearchBox({ onOpenTool }: RouteToolProps): ReactElement {
         <PointSearchField search={search} onSelect={searchActions.onSelect} style={styles.field} />
         <IconButton icon={ChevronUp} variant="plain" accessibilityLabel={t('close')} onPress={() => onOpenTool(null)} />
       </View>
-      <SearchResultList search={search} {...searchActions} />
+      <View style={styles.results}>
+        <SearchResultList search={search} {...searchActions} />
+      </View>
     </Panel>
   );
 }
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   placeholder: { flex: 1, fontFamily: fontFamilies.medium, fontSize: 15 },
   openPanel: { position: 'absolute', top: 0, left: 0, width: 400, maxWidth: '100%', maxHeight: '100%' },
   fieldRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  results: { maxHeight: 420, flexShrink: 1 },
   field: { flex: 1, backgroundColor: colors.transparent },
 });

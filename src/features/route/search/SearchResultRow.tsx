@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal-start';
 import Building from 'lucide-react-native/icons/building';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Helicopter from 'lucide-react-native/icons/helicopter';
@@ -13,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import type { Formatters } from '../../../config/createFormatters';
 import { colors, radii } from '../../../config/theme';
@@ -94,10 +93,9 @@ export function SearchResultRow({ result, near, onSelect, onInsertEnRoute }: Sea
         style={styles.mainButton}
       />
       {onInsertEnRoute && (
-        <IconButton
-          icon={BetweenHorizontalStart}
+        <Button
+          label={t('search.via')}
           variant="plain"
-          color={colors.textSecondary}
           accessibilityLabel={t('search.insert', { name: title })}
           onPress={() => onInsertEnRoute(point)}
           style={styles.insertButton}

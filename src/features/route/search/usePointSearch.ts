@@ -35,7 +35,7 @@ export function usePointSearch(initialNear: LatLon | undefined, initialQuery = '
     return isBlank ? suggestRoutePoints(context) : searchRoutePoints(query, context);
   }, [clock, isBlank, navdb, near, query, userPoints]);
 
-  const isAmbiguous = results[1]?.source === 'coordinates';
+  const isAmbiguous = results.slice(1).some(({ source }) => source === 'coordinates');
   const bestMatch = isBlank || isAmbiguous ? null : (results[0]?.point ?? null);
   return { query, near, results, isAmbiguous, bestMatch, setQuery };
 }

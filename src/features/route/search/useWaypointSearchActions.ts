@@ -1,15 +1,24 @@
-import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import House from 'lucide-react-native/icons/house';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '../../../components/Button';
-import type { RoutePoint } from '../../../domain/mission/mission';
+import type { Mission, RoutePoint, Waypoint } from '../../../domain/mission/mission';
 import { MIN_WAYPOINT_COUNT } from '../../../domain/mission/missionLimits';
 import type { Placement } from '../../../domain/route/pointPlacement';
 import { useMissionEditor } from '../../missionEditor';
+import { getMissionStore, useRecords } from '../../records';
 import type { RouteToolProps } from '../routeTool';
 import { useRouteEdits } from '../useRouteEdits';
 import type { SearchActionProps } from './SearchResultList';
+
+function findLatestDeparture(missions: readonly Mission[]): Waypoint | undefined {
+  const [latestMission] = missions
+    .filter(({ waypoints }) => waypoints.length > 0)
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+  return latestMission?.waypoints[0];
+}
 
 /** The actions of a search that adds a waypoint, or that moves the waypoint `waypointId`. Each one ends the search. */
 export function useWaypointSearchActions(
@@ -18,6 +27,8 @@ export function useWaypointSearchActions(
 ): SearchActionProps {
   const { t } = useTranslation('route');
   const { waypoints } = useMissionEditor().storedMission;
+  const missions = useRecords(getMissionStore);
+  const latestDeparture = useMemo(() => findLatestDeparture(missions), [missions]);
   const { placeSearchResult } = useRouteEdits();
 
   function selectPoint(point: RoutePoint, placement: Placement): void {
@@ -36,15 +47,13 @@ export function useWaypointSearchActions(
     return { shortcuts, onSelect: (point) => selectPoint(point, { kind: 'replace', waypointId }) };
 
   const appendPoint = (point: RoutePoint): void => selectPoint(point, { kind: 'append' });
-  const [departure] = waypoints;
+  const isEmpty = waypoints.length === 0;
+  const departure = isEmpty ? latestDeparture : waypoints[0];
   const destination = waypoints.at(-1);
   if (departure && (departure.lat !== destination?.lat || departure.lon !== destination.lon)) {
     const base = { ...departure, elevationFt: departure.altFt ?? departure.elevationFt };
-    shortcuts.push({
-      icon: CornerUpLeft,
-      label: t('search.returnTo', { name: base.name }),
-      onPress: () => appendPoint(base),
-    });
+    const label = t(isEmpty ? 'search.startAt' : 'search.returnTo', { name: base.name });
+    shortcuts.push({ icon: House, label, onPress: () => appendPoint(base) });
   }
   return {
     shortcuts,

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../components/fields/SegmentedControl';
-import { saveAction } from '../../../domain/mission/actionEdits';
+import { setMarginBasis } from '../../../domain/mission/actionEdits';
 import type { LandingAction, MarginBasis } from '../../../domain/mission/legAction';
 import type { Waypoint } from '../../../domain/mission/mission';
-import { updateWaypoint } from '../../../domain/mission/waypointEdits';
 import { hasCategoryACharts } from '../../../domain/performance/hoverLimit';
 import { getDefaultMarginBasis } from '../../../domain/route/waypointRole';
 import { useMissionEditor } from '../../missionEditor';
@@ -24,20 +23,12 @@ export function MarginBasisField({ phase, waypoint, landing }: MarginBasisFieldP
   const bases: MarginBasis[] = ['ige', 'oge'];
   if (hasCategoryACharts(plan.model) || selectedBasis === 'categoryA') bases.push('categoryA');
 
-  function changeBasis(basis: MarginBasis): void {
-    editMission((mission) =>
-      landing
-        ? saveAction(mission, { ...landing, params: { ...landing.params, basis } })
-        : updateWaypoint(mission, waypoint.id, { marginBasis: basis }),
-    );
-  }
-
   return (
     <SegmentedControl
       label={t(`site.marginBasis.${phase}`)}
       options={bases.map((value) => ({ value, label: t(`site.bases.${value}`) }))}
       value={selectedBasis}
-      onChange={changeBasis}
+      onChange={(basis) => editMission((mission) => setMarginBasis(mission, waypoint.id, landing ?? null, basis))}
       isDisabled={isReadOnly}
     />
   );
