@@ -1,12 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { useFieldValidity } from '../../components/fields/useFieldValidity';
 import { Columns } from '../../components/layout/Columns';
 import { useMapCamera } from '../../components/map';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Sheet } from '../../components/overlays/Sheet';
 import { spacing } from '../../config/theme';
 import type { UserPoint } from '../../domain/userPoints/userPoint';
@@ -35,7 +34,6 @@ export function UserPointSheet({ subject, onClose, ref }: UserPointSheetProps): 
   const validity = useFieldValidity();
   const form = useUserPointForm(subject, onClose);
   const { userPoint, position, setPosition } = form;
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useImperativeHandle(ref, () => ({ setPosition }));
   useEffect(() => {
@@ -45,20 +43,6 @@ export function UserPointSheet({ subject, onClose, ref }: UserPointSheetProps): 
   function deleteAndClose(storedPoint: UserPoint): void {
     deleteUserPoint(storedPoint);
     onClose();
-  }
-
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmDialog
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    );
   }
 
   const buttons = (
@@ -86,7 +70,8 @@ export function UserPointSheet({ subject, onClose, ref }: UserPointSheetProps): 
             : undefined
         }
         isModal={false}
-        onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+        hasUnsavedChanges={form.dirty}
+        onClose={onClose}
         footer={isReadOnly ? <ReadOnlyNotice /> : buttons}
       >
         <UserPointFormFields form={form} validity={validity} isDisabled={isReadOnly} />

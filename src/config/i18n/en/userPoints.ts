@@ -31,9 +31,5 @@ export const userPoints = {
     notes: 'Notes',
     notesPlaceholder: 'Hazards, approach direction, contact',
     mapHint: 'Tap the map to set the position',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'This user point has changes that are not saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
 } as const;
