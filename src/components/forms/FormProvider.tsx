@@ -52,13 +52,18 @@ export function useFormOptions(): FormOptions {
   return useRequiredContext(FormOptionsContext, 'FormOptionsContext');
 }
 
+export function useFormErrors(): Partial<FormErrors> {
+  return useFormikContext<FormErrors>().errors;
+}
+
 /** Binds a field by its dotted name. Its error appears once the field has been left or the form submitted. */
 export function useFormField<Value>(name: string): FormField<Value> {
-  const { values, errors, touched, submitCount, setFieldValue, setFieldTouched } = useFormikContext();
+  const { values, touched, submitCount, setFieldValue, setFieldTouched } = useFormikContext();
+  const errors = useFormErrors();
   const isErrorShown = submitCount > 0 || getIn(touched, name) === true;
   return {
     value: getIn(values, name),
-    error: isErrorShown ? getIn(errors, [name]) : undefined,
+    error: isErrorShown ? errors[name] : undefined,
     isDisabled: useFormOptions().isReadOnly,
     onChange: useCallback((value: Value) => void setFieldValue(name, value), [name, setFieldValue]),
     onBlur: useCallback(() => void setFieldTouched(name, true, false), [name, setFieldTouched]),

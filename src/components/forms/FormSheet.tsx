@@ -1,6 +1,6 @@
 import type { FormikContextType } from 'formik';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { Button, type ButtonProps } from '../Button';
 import { useFieldValidity } from '../fields/useFieldValidity';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../overlays/Sheet';
-import { DiscardDialog } from './DiscardDialog';
 import { FormProvider } from './FormProvider';
 
 interface FormSheetProps<Values> {
@@ -29,19 +28,6 @@ export function FormSheet<Values>(props: FormSheetProps<Values>): ReactElement {
   const { title, subtitle, formik, submitLabel, secondaryAction, isReadOnly, onDelete, onClose, children } = props;
   const { t } = useTranslation();
   const validity = useFieldValidity();
-  const [isConfirming, setIsConfirming] = useState(false);
-  // A sheet that was dragged shut opens again only by mounting.
-  const [sheetKey, setSheetKey] = useState(0);
-
-  function requestClose(): void {
-    if (formik.dirty || validity.hasInvalidField) setIsConfirming(true);
-    else onClose();
-  }
-
-  function resumeEditing(): void {
-    setIsConfirming(false);
-    setSheetKey(sheetKey + 1);
-  }
 
   const footer = (
     <View style={styles.footer}>
@@ -60,20 +46,17 @@ export function FormSheet<Values>(props: FormSheetProps<Values>): ReactElement {
   );
 
   return (
-    <>
-      <Sheet
-        key={sheetKey}
-        title={title}
-        subtitle={subtitle}
-        footer={isReadOnly ? undefined : footer}
-        onClose={requestClose}
-      >
-        <FormProvider formik={formik} validity={validity} isReadOnly={isReadOnly}>
-          {children}
-        </FormProvider>
-      </Sheet>
-      {isConfirming && <DiscardDialog onDiscard={onClose} onCancel={resumeEditing} />}
-    </>
+    <Sheet
+      hasUnsavedChanges={formik.dirty || validity.hasInvalidField}
+      title={title}
+      subtitle={subtitle}
+      footer={isReadOnly ? undefined : footer}
+      onClose={onClose}
+    >
+      <FormProvider formik={formik} validity={validity} isReadOnly={isReadOnly}>
+        {children}
+      </FormProvider>
+    </Sheet>
   );
 }
 

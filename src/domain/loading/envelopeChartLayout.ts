@@ -59,7 +59,9 @@ function createAxis(
   const max = convertToDisplay(Math.max(...values), unit);
   const padding = (max - min || 1) * DOMAIN_PADDING_FRACTION[direction];
   const scale = scaleLinear([min - padding, max + padding], [start, end]);
-  const tickValues = scale.ticks(Math.max(2, Math.abs(end - start) / TICK_SPACING[direction]));
+  const tickCount = Math.max(2, Math.abs(end - start) / TICK_SPACING[direction]);
+  // The count is only a hint, and an axis with one tick has no scale.
+  const tickValues = scale.ticks(scale.ticks(tickCount).length < 2 ? tickCount * 2 : tickCount);
   const decimals = Math.max(0, ...tickValues.map((value) => String(value).split('.')[1]?.length ?? 0));
   return {
     unit,
@@ -68,21 +70,34 @@ function createAxis(
   };
 }
 
-/** Puts the label to the right of its point, or to the left when it would leave the plot or overlap an earlier one. */
+function getLabelLeft({ anchor, x }: EnvelopeLabel): number {
+  return anchor === 'start' ? x : x - LABEL.width;
+}
+
+/** Tries the right of the point and then the left. Covering a marker is avoided; covering a label is not allowed. */
 function positionLabel(
   role: EnvelopeLabelRole,
   { x, y }: PolygonPoint,
-  maxRightLabelX: number,
-  earlierLabels: readonly EnvelopeLabel[],
+  { plot, labels, markers }: Pick<EnvelopeChartLayout, 'plot' | 'labels' | 'markers'>,
 ): EnvelopeLabel | undefined {
-  const getLeft = (label: EnvelopeLabel): number => (label.anchor === 'start' ? label.x : label.x - LABEL.width);
-  const rightLabel: EnvelopeLabel = { role, x: x + LABEL.offset, y, anchor: 'start' };
-  const leftLabel: EnvelopeLabel = { role, x: x - LABEL.offset, y, anchor: 'end' };
-  return (x < maxRightLabelX ? [rightLabel, leftLabel] : [leftLabel, rightLabel]).find((label) =>
-    earlierLabels.every(
-      (other) => Math.abs(other.y - y) >= LABEL.height || Math.abs(getLeft(other) - getLeft(label)) >= LABEL.width,
-    ),
-  );
+  const candidates: EnvelopeLabel[] = [
+    { role, x: x + LABEL.offset, y, anchor: 'start' },
+    { role, x: x - LABEL.offset, y, anchor: 'end' },
+  ];
+  const allowedLabels = candidates.filter((label) => {
+    const left = getLabelLeft(label);
+    const coversLabel = labels.some(
+      (other) => Math.abs(other.y - y) < LABEL.height && Math.abs(getLabelLeft(other) - left) < LABEL.width,
+    );
+    return !coversLabel && left >= plot.left && left + LABEL.width <= plot.right;
+  });
+  const isClearOfMarkers = (label: EnvelopeLabel): boolean =>
+    markers.every(
+      (marker) =>
+        Math.abs(marker.y - y) >= LABEL.height ||
+        Math.abs(marker.x - getLabelLeft(label) - LABEL.width / 2) > (LABEL.width + LABEL.offset) / 2,
+    );
+  return allowedLabels.find(isClearOfMarkers) ?? allowedLabels[0];
 }
 
 function selectPolygon(model: EnvelopeModel, axis: EnvelopeAxis): readonly PolygonPoint[] {
@@ -129,19 +144,21 @@ export function computeEnvelopeChartLayout(input: EnvelopeChartInput): EnvelopeC
       })),
     );
 
+  const markedPoints = points.filter(
+    (balance, index) => index === 0 || index === points.length - 1 || isOutsideEnvelope(balance, axis),
+  );
+  const markers = [...createMarkers(zeroFuelPoints, true), ...createMarkers(markedPoints, false)];
+
   const labels: EnvelopeLabel[] = [];
   const addLabel = (role: EnvelopeLabelRole, balances: readonly Balance[]): void => {
     const [point] = projectBalances(balances);
-    const label = point && positionLabel(role, point, plot.right - LABEL.width - LABEL.offset, labels);
+    const label = point && positionLabel(role, point, { plot, labels, markers });
     if (label) labels.push(label);
   };
   addLabel('takeOff', points.slice(0, 1));
   addLabel('zeroFuel', zeroFuelPoints.slice(-1));
   addLabel('landing', points.slice(1).slice(-1));
 
-  const markedPoints = points.filter(
-    (balance, index) => index === 0 || index === points.length - 1 || isOutsideEnvelope(balance, axis),
-  );
   return {
     plot,
     xAxis,
@@ -149,7 +166,7 @@ export function computeEnvelopeChartLayout(input: EnvelopeChartInput): EnvelopeC
     polygon: polygon.map(projectPoint),
     trace: projectBalances(points),
     zeroFuelLine: projectBalances([...points.slice(-1), ...zeroFuelPoints.slice(-1)]),
-    markers: [...createMarkers(zeroFuelPoints, true), ...createMarkers(markedPoints, false)],
+    markers,
     labels,
     selection: projectBalances(selectedPoint ? [selectedPoint] : [])[0] ?? null,
   };

@@ -8,10 +8,20 @@ import { useLayout } from '../../hooks/useLayout';
 const TWO_COLUMN_MIN_WIDTH = 640;
 const THREE_COLUMN_MIN_WIDTH = 980;
 
-type LoadingColumnsProps = Readonly<Record<'summary' | 'cabin' | 'fuel' | 'list' | 'envelopes', ReactNode>>;
+type LoadingColumnsProps = Readonly<
+  Record<'summary' | 'cabin' | 'fuel' | 'warnings' | 'actions' | 'list' | 'envelopes', ReactNode>
+>;
 
 /** Arranges the parts of the Loading tab in one, two or three scrolling columns. */
-export function LoadingColumns({ summary, cabin, fuel, list, envelopes }: LoadingColumnsProps): ReactElement {
+export function LoadingColumns({
+  summary,
+  cabin,
+  fuel,
+  warnings,
+  actions,
+  list,
+  envelopes,
+}: LoadingColumnsProps): ReactElement {
   const { width, contentInsets } = useLayout();
   const panelWidth = width - contentInsets.left - contentInsets.right;
   const hasCabinColumn = panelWidth >= TWO_COLUMN_MIN_WIDTH;
@@ -28,9 +38,11 @@ export function LoadingColumns({ summary, cabin, fuel, list, envelopes }: Loadin
       <ScrollContent style={styles.mainColumn} contentContainerStyle={styles.content}>
         {summary}
         {!hasCabinColumn && cabin}
+        {!hasCabinColumn && actions}
         {fuel}
+        {warnings}
+        {hasCabinColumn ? actions : envelopes}
         {list}
-        {!hasCabinColumn && envelopes}
       </ScrollContent>
       {hasEnvelopeColumn && (
         <ScrollContent style={styles.sideColumn} contentContainerStyle={styles.content}>

@@ -15,6 +15,7 @@ import { CabinCard } from './CabinCard';
 import { FuelCard } from './FuelCard';
 import type { LoadItemValues } from './item/loadItemForm';
 import { LoadItemSheet } from './item/LoadItemSheet';
+import { LoadActions } from './LoadActions';
 import { LoadingColumns } from './LoadingColumns';
 import { LoadList } from './LoadList';
 import { LoadSummary } from './LoadSummary';
@@ -32,7 +33,7 @@ function findBalanceAfter(plan: MissionPlan, actionId: string | null): Balance |
 export function LoadingTab(): ReactElement {
   const { t } = useTranslation(['loading', 'common']);
   const { plan } = useMissionEditor();
-  const { mission, stops } = useLoadEditor();
+  const { mission, stops, isReadOnly } = useLoadEditor();
   const [selectedStopIndex, setSelectedStopIndex] = useState(0);
   const [editedValues, setEditedValues] = useState<LoadItemValues | null>(null);
   const [movingItemId, setMovingItemId] = useState<string | null>(null);
@@ -50,7 +51,7 @@ export function LoadingTab(): ReactElement {
   }
 
   const warnings = plan.warnings
-    .filter((warning) => warning.target === 'loading')
+    .filter((warning) => warning.target === 'loading' || warning.kind === 'hoverLimit')
     .map((warning) => <WarningCard key={warning.id} warning={warning} currentTarget="loading" />);
 
   return (
@@ -68,12 +69,9 @@ export function LoadingTab(): ReactElement {
             onOpenItem={setEditedValues}
           />
         }
-        fuel={
-          <>
-            <FuelCard startActionId={startActionId} />
-            {warnings}
-          </>
-        }
+        fuel={<FuelCard startActionId={startActionId} />}
+        warnings={warnings}
+        actions={!isReadOnly && <LoadActions span={span} onOpenItem={setEditedValues} />}
         list={<LoadList span={span} onOpenItem={setEditedValues} />}
         envelopes={ENVELOPE_AXES.map((axis) => (
           <EnvelopeCard

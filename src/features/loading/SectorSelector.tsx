@@ -35,7 +35,7 @@ export function SectorSelector({ spans, selectedSpan, onSelect }: SectorSelector
       {spans.map((span, index) => {
         const isSelected = span === selectedSpan;
         const items = listItemsInSpan(mission.loadItems, stops, span);
-        const loadText = `${t('sectors.onBoard', { count: items.filter(isPerson).length })} · ${formatQuantity('weight', sumWeightKg(items), { rounding: 'up' })}`;
+        const loadText = `${index + 1}/${spans.length} · ${t('sectors.onBoard', { count: items.filter(isPerson).length })} · ${formatQuantity('weight', sumWeightKg(items), { rounding: 'up' })}`;
         return (
           <Touchable
             key={span.onIndex}
@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
   options: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
   option: {
     flexGrow: 1,
-    maxWidth: 380,
     paddingHorizontal: 14,
     paddingVertical: 5,
     borderWidth: 1,

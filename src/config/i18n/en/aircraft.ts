@@ -34,8 +34,7 @@ export const aircraft = {
     inUseMessage_one: 'Give this mission another aircraft, or archive or delete it, first: {{names}}.',
     inUseMessage_other: 'Give its {{count}} missions another aircraft, or archive or delete them, first: {{names}}.',
     lacksTitle: 'Still to enter: {{items}}',
-    lacksMessage:
-      'The {{type}} type data lacks these figures: take them from the aircraft’s own manual. You can save without them, and the checks that need them read “No data”.',
+    lacksMessage: 'Not in the {{type}} type data. You can save without them: their checks then read “No data”.',
     enterNow: 'Enter now',
   },
   sections: { profile: 'Profile', balance: 'Balance', cabin: 'Cabin', hover: 'Hover', crew: 'Crew' },
@@ -170,6 +169,7 @@ export const aircraft = {
   },
   hoverTable: {
     hint: 'Limit weights by pressure altitude (down) and temperature (across). Leave a cell empty where the chart has no figure.',
+    previewCorner: 'Limit, {{unit}}',
     corner: 'Pressure altitude',
     altitude: '{{table}}, altitude {{row}}',
     temperature: '{{table}}, temperature {{column}}',

@@ -97,9 +97,9 @@ export const loading = {
   fuel: {
     title: 'Fuel',
     start: 'Fuel at start',
-    measure: 'Enter fuel by',
-    byWeight: 'Weight',
-    byVolume: 'Volume',
+    measure: 'Measure',
+    byWeight: 'By weight',
+    byVolume: 'By volume',
     minimum: 'Minimum',
     minimumAboveCapacity: 'This mission needs {{fuel}}, more than the tanks hold. Add a refuelling stop.',
     maximum: 'Maximum',

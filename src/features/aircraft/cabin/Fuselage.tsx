@@ -4,8 +4,10 @@ import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../config/theme';
 import { CELL_HEIGHT, type CabinLayout } from './cabinLayout';
 
-const BOOM_HALF_WIDTH = 17;
+const BOOM_HALF_WIDTH = 15;
+const STABILISER_SPAN = 124;
 const SPONSON_WIDTH = 30;
+const MIN_SPONSON_CABIN_LENGTH = 200;
 
 /** The airframe seen from above, with the nose up. It is decoration, and not to scale. */
 export function Fuselage({ layout: { width, height, walls } }: { readonly layout: CabinLayout }): ReactElement {
@@ -16,12 +18,12 @@ export function Fuselage({ layout: { width, height, walls } }: { readonly layout
   const cabinLength = bottom - bulkhead;
   const hullPath = [
     `M${centre - BOOM_HALF_WIDTH},${height}`,
-    `C${centre - BOOM_HALF_WIDTH - 4},${bottom + 14} ${left},${bottom + 40} ${left},${bottom - 8}`,
+    `C${centre - BOOM_HALF_WIDTH - 4},${bottom - 12} ${left},${bottom + 40} ${left},${bottom - 46}`,
     `V${shoulder}`,
     `C${left},22 ${centre - 62},1 ${centre},1`,
     `C${centre + 62},1 ${right},22 ${right},${shoulder}`,
-    `V${bottom - 8}`,
-    `C${right},${bottom + 40} ${centre + BOOM_HALF_WIDTH + 4},${bottom + 14} ${centre + BOOM_HALF_WIDTH},${height}`,
+    `V${bottom - 46}`,
+    `C${right},${bottom + 40} ${centre + BOOM_HALF_WIDTH + 4},${bottom - 12} ${centre + BOOM_HALF_WIDTH},${height}`,
   ].join(' ');
   const createWindscreenPath = (side: number): string => {
     const outerX = centre + side * (centre - left - 24);
@@ -31,19 +33,29 @@ export function Fuselage({ layout: { width, height, walls } }: { readonly layout
 
   return (
     <Svg aria-hidden width={width} height={height}>
-      {[left, right].map((wallX) => (
-        <Rect
-          key={wallX}
-          x={wallX - SPONSON_WIDTH / 2}
-          y={bulkhead + cabinLength * 0.4}
-          width={SPONSON_WIDTH}
-          height={cabinLength * 0.45}
-          rx={SPONSON_WIDTH / 2}
-          ry={SPONSON_WIDTH}
-          fill={colors.control}
-          stroke={colors.track}
-        />
-      ))}
+      {cabinLength >= MIN_SPONSON_CABIN_LENGTH &&
+        [left, right].map((wallX) => (
+          <Rect
+            key={wallX}
+            x={wallX - SPONSON_WIDTH / 2}
+            y={bulkhead + cabinLength * 0.3}
+            width={SPONSON_WIDTH}
+            height={cabinLength * 0.42}
+            rx={SPONSON_WIDTH / 2}
+            ry={SPONSON_WIDTH}
+            fill={colors.control}
+            stroke={colors.track}
+          />
+        ))}
+      <Rect
+        x={centre - STABILISER_SPAN / 2}
+        y={height - 15}
+        width={STABILISER_SPAN}
+        height={11}
+        rx={5}
+        fill={colors.control}
+        stroke={colors.track}
+      />
       <Path d={hullPath} fill={colors.panel} stroke={colors.track} strokeWidth={2} />
       {[-1, 1].map((side) => (
         <Path key={side} d={createWindscreenPath(side)} fill={colors.infoContainer} />

@@ -5,12 +5,15 @@ export const CELL_HEIGHT = 46;
 const SEAT_WIDTH = 56;
 const WIDE_SEAT_WIDTH = 72;
 const NARROW_SEAT_WIDTH = 44;
+const MAX_COCKPIT_EXTRA_WIDTH = 24;
 const CELL_GAP = 5;
 const MAX_SEATS_PER_ROW = 5;
 const MAX_COMPARTMENTS_PER_ROW = 3;
 const NOSE_LENGTH = 50;
 const BULKHEAD_GAP = 8;
-const TAIL_LENGTH = 52;
+const TAIL_LENGTH = 46;
+/** The hull narrows by this much beside the last compartment. */
+const TAIL_INSET = 34;
 const WALL_PADDING = 11;
 const SIDE_MARGIN = 16;
 /** Seats whose arms differ by less than this are drawn side by side. */
@@ -84,26 +87,44 @@ export function computeCabinLayout(stations: readonly Station[]): CabinLayout {
   const cells: CabinCell[] = [];
   let top = NOSE_LENGTH;
   for (const row of seatRows) {
-    for (const [station, position] of positionSeats(row, maxLateralArmM, seatWidth / travel)) {
-      cells.push({ station, left: floorLeft + position * travel, top, width: seatWidth });
+    const positions = positionSeats(row, maxLateralArmM, seatWidth / travel);
+    const [firstPosition = 0, secondPosition = 0] = positions.values();
+    // Two cockpit seats grow towards each other, which leaves room for longer names.
+    const isCockpit = row.length === 2 && row.every((seat) => seat.kind === 'crew');
+    const extraWidth = isCockpit
+      ? Math.max(
+          0,
+          Math.min(MAX_COCKPIT_EXTRA_WIDTH, ((secondPosition - firstPosition) * travel - seatWidth) / 2 - CELL_GAP),
+        )
+      : 0;
+    for (const [station, position] of positions) {
+      const left = floorLeft + position * travel - (position === firstPosition ? 0 : extraWidth);
+      cells.push({ station, left, top, width: seatWidth + extraWidth });
     }
     top += CELL_HEIGHT + CELL_GAP + (row === seatRows[0] ? BULKHEAD_GAP : 0);
   }
   for (const row of groupIntoRows(aftCompartments, MAX_COMPARTMENTS_PER_ROW, ROW_TOLERANCE_M)) {
-    const pitch = (floorWidth + CELL_GAP) / row.length;
+    const pitch = (floorWidth - 2 * TAIL_INSET + CELL_GAP) / row.length;
     cells.push(
-      ...row.map((station, index) => ({ station, left: floorLeft + index * pitch, top, width: pitch - CELL_GAP })),
+      ...row.map((station, index) => ({
+        station,
+        left: floorLeft + TAIL_INSET + index * pitch,
+        top,
+        width: pitch - CELL_GAP,
+      })),
     );
     top += CELL_HEIGHT + CELL_GAP;
   }
 
   const width = floorWidth + 2 * floorLeft;
-  const bottom = Math.max(top, NOSE_LENGTH + 2 * CELL_HEIGHT);
+  const bottom = Math.max(aftCompartments.length > 0 ? top : top + TAIL_INSET, NOSE_LENGTH + 2 * CELL_HEIGHT);
   return {
     width,
     height: bottom + TAIL_LENGTH,
     walls: { left: SIDE_MARGIN, right: width - SIDE_MARGIN, top: NOSE_LENGTH, bottom },
     cells,
-    otherStations: stations.filter((station) => !isSeat(station) && !aftCompartments.includes(station)),
+    otherStations: stations
+      .filter((station) => !isSeat(station) && !aftCompartments.includes(station))
+      .sort((left, right) => left.armM - right.armM || (left.lateralArmM ?? 0) - (right.lateralArmM ?? 0)),
   };
 }

@@ -1,4 +1,3 @@
-import { getIn, useFormikContext } from 'formik';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -23,6 +22,8 @@ interface OperatorDataCardProps<Table> {
   readonly dataKey: OperatorDataKey;
   /** The table that typing starts from. Without it, `addAction` starts the entry. */
   readonly initialTable?: Table;
+  /** An error that is shown while typing, before the form is submitted. */
+  readonly liveError?: string;
   readonly addAction?: ButtonProps | null;
   readonly parseTable: (text: string, units: PasteUnits) => Table;
   readonly countRows: (table: Table) => number;
@@ -36,8 +37,8 @@ export function OperatorDataCard<Table>(props: OperatorDataCardProps<Table>): Re
   const showToast = useShowToast();
   const [isPasting, setIsPasting] = useState(false);
   const fieldName = `operatorData.${dataKey}`;
-  const { value: table, onChange, isDisabled } = useFormField<Table | null>(fieldName);
-  const tableError: string | undefined = getIn(useFormikContext().errors, [fieldName]);
+  const { value: table, error, onChange, isDisabled } = useFormField<Table | null>(fieldName);
+  const tableError = props.liveError ?? error;
   const typeSource = getTypeSources(typeModel)[dataKey];
   const name = t(`fields.${dataKey}`);
 
@@ -59,8 +60,8 @@ export function OperatorDataCard<Table>(props: OperatorDataCardProps<Table>): Re
             : t('operatorData.missing')}
         </AppText>
       )}
-      {tableError !== undefined && <Notice tone="danger" title={tableError} />}
       {children}
+      {tableError !== undefined && <Notice tone="danger" title={tableError} />}
       {!isDisabled && (
         <View style={styles.actions}>
           {table === null && initialTable && (

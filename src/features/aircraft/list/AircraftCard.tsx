@@ -11,8 +11,12 @@ import { listMissingEssentials } from '../../../domain/aircraft/dataCoverage';
 import { getTypeModel } from '../../../domain/aircraft/typeModels';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useLayout } from '../../../hooks/useLayout';
+import { EnvelopeChart } from '../envelope/EnvelopeChart';
 import { HelicopterCard } from '../HelicopterCard';
 import { OriginPill } from '../typeData/OriginPill';
+
+const ENVELOPE_CHART_MIN_WINDOW_WIDTH = 700;
 
 interface AircraftCardProps {
   readonly aircraft: Aircraft;
@@ -23,8 +27,10 @@ export function AircraftCard({ aircraft, missionCount }: AircraftCardProps): Rea
   const { t } = useTranslation('aircraft');
   const { formatQuantityParts } = useFormatters();
   const { openAircraftEditor } = useAppNavigation();
+  const hasEnvelopeChart = useLayout().width >= ENVELOPE_CHART_MIN_WINDOW_WIDTH;
   const { registration, operatorData } = aircraft;
   const typeModel = getTypeModel(aircraft.typeModelId);
+  const envelope = operatorData.envelope ?? typeModel.envelope;
   const typeName = `${typeModel.manufacturer} ${typeModel.name}`;
 
   return (
@@ -46,6 +52,9 @@ export function AircraftCard({ aircraft, missionCount }: AircraftCardProps): Rea
         />
         <ValueTile label={t('fields.maxFuelKg')} {...formatQuantityParts('fuel', aircraft.maxFuelKg)} />
       </Columns>
+      {hasEnvelopeChart && envelope.length > 0 && (
+        <EnvelopeChart model={{ envelope, lateralEnvelope: null }} axis="longitudinal" minHeight={170} />
+      )}
       <View style={styles.pills}>
         <StatusPill label={t('list.missionCount', { count: missionCount })} />
         {Object.values(operatorData).some(Boolean) && <OriginPill origin="operator" />}

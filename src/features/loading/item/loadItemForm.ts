@@ -4,7 +4,7 @@ import type { Station, StationKind } from '../../../domain/aircraft/loadingData'
 import { getLoadTiming, getStopSpan, type LoadStop, type StopSpan } from '../../../domain/loading/loadStops';
 import { findOccupant, listFreeSeats, type CabinModel } from '../../../domain/loading/seatAssignment';
 import { getItemWeightRangeKg } from '../../../domain/loading/standardWeights';
-import { findStation, isSeat } from '../../../domain/loading/stations';
+import { findStation, isPerson, isSeat } from '../../../domain/loading/stations';
 import type { LoadItem, Mission } from '../../../domain/mission/mission';
 
 export interface LoadItemValues extends StopSpan {
@@ -109,7 +109,21 @@ function listNames(values: LoadItemValues, nameCount: number, items: readonly Lo
     .slice(0, nameCount);
 }
 
-/** `values` must be valid. */
+/** Returns the edited person's baggage, which has their name and their stops, with their new stops. */
+function rescheduleBaggage(values: LoadItemValues, { mission, stops }: LoadContext): LoadItem[] {
+  const owner = mission.loadItems.find((item) => item.id === values.id && isPerson(item));
+  return mission.loadItems
+    .filter(
+      ({ kind, name, onActionId, offActionId }) =>
+        kind === 'baggage' &&
+        name === owner?.name &&
+        onActionId === owner.onActionId &&
+        offActionId === owner.offActionId,
+    )
+    .map((item) => ({ ...item, ...getLoadTiming(stops, values) }));
+}
+
+/** Returns the items to save. `values` must be valid. */
 export function createItems(
   values: LoadItemValues,
   { mission, model, stops }: LoadContext,
@@ -123,7 +137,7 @@ export function createItems(
         .map((seat) => seat.id)
     : [values.seat];
 
-  return listNames(values, seats.length, mission.loadItems).map((name, index) => {
+  const items = listNames(values, seats.length, mission.loadItems).map((name, index): LoadItem => {
     const seat = seats[index] ?? null;
     return {
       ...getLoadTiming(stops, values),
@@ -138,4 +152,5 @@ export function createItems(
       lateralArmM: seat === null ? values.lateralArmM : null,
     };
   });
+  return [...items, ...rescheduleBaggage(values, { mission, model, stops })];
 }

@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useFormikContext, getIn } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../../components/Card';
-import { useFormField } from '../../../../components/forms/FormProvider';
+import { useFormErrors, useFormField } from '../../../../components/forms/FormProvider';
 import { ListRow } from '../../../../components/ListRow';
 import { spacing } from '../../../../config/theme';
 import type { Station } from '../../../../domain/aircraft/loadingData';
@@ -28,7 +27,7 @@ export function CabinSection({ typeModel }: { readonly typeModel: TypeModel }): 
   const { t } = useTranslation('aircraft');
   const { createId } = useServices();
   const { formatQuantity, formatQuantityParts } = useFormatters();
-  const { errors } = useFormikContext();
+  const errors = useFormErrors();
   const { value: operatorStations, onChange, isDisabled } = useFormField<readonly Station[] | null>(FIELD_NAME);
   const [editedStation, setEditedStation] = useState<Draft<Station> | null>(null);
   const stations = operatorStations ?? typeModel.stations;
@@ -69,7 +68,7 @@ export function CabinSection({ typeModel }: { readonly typeModel: TypeModel }): 
         />
         <View style={styles.list}>
           {stations.map((station, index) => {
-            const error: string | undefined = getIn(errors, [`${FIELD_NAME}.${index}.name`]);
+            const error = errors[`${FIELD_NAME}.${index}.name`];
             return (
               <ListRow
                 key={station.id}

@@ -1,4 +1,4 @@
-import { getIn, useFormikContext } from 'formik';
+import { useFormikContext } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { useFormField } from '../../../../components/forms/FormProvider';
+import { useFormErrors, useFormField } from '../../../../components/forms/FormProvider';
+import { Columns } from '../../../../components/layout/Columns';
 import { ListRow } from '../../../../components/ListRow';
 import { spacing } from '../../../../config/theme';
 import type { StandardLoadItem } from '../../../../domain/aircraft/aircraft';
@@ -24,7 +25,8 @@ const ITEM_KINDS = ['crew', 'cargo'] as const;
 export function CrewSection({ typeModel }: { readonly typeModel: TypeModel }): ReactElement {
   const { t } = useTranslation('aircraft');
   const formatters = useFormatters();
-  const { values, errors } = useFormikContext<AircraftDraft>();
+  const { values } = useFormikContext<AircraftDraft>();
+  const errors = useFormErrors();
   const { value: items, onChange, isDisabled } = useFormField<readonly StandardLoadItem[]>('standardLoad');
   const [editedItem, setEditedItem] = useState<Draft<StandardLoadItem> | null>(null);
   const stations = values.operatorData.stations ?? typeModel.stations;
@@ -53,16 +55,16 @@ export function CrewSection({ typeModel }: { readonly typeModel: TypeModel }): R
           {t('standardLoad.hint', { weight: formatters.formatQuantity('weight', STANDARD_CREW_WEIGHT_KG) })}
         </AppText>
         {!isDisabled && (
-          <View style={styles.actions}>
+          <Columns minColumnWidth={200} gap={spacing.sm}>
             {ITEM_KINDS.map((kind) => (
               <Button key={kind} icon={Plus} label={t(`standardLoad.add.${kind}`)} onPress={() => addItem(kind)} />
             ))}
-          </View>
+          </Columns>
         )}
       </Card>
       <View style={styles.list}>
         {items.map((item, index) => {
-          const error: string | undefined = getIn(errors, [`standardLoad.${index}.seat`]);
+          const error = errors[`standardLoad.${index}.seat`];
           return (
             <ListRow
               key={index}
@@ -95,6 +97,5 @@ export function CrewSection({ typeModel }: { readonly typeModel: TypeModel }): R
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   list: { gap: 6 },
 });

@@ -1,9 +1,8 @@
-import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../../components/fields/SegmentedControl';
-import { useFormField } from '../../../../components/forms/FormProvider';
+import { useFormErrors, useFormField } from '../../../../components/forms/FormProvider';
 import { colors } from '../../../../config/theme';
 import type { EnvelopeVertex, LateralEnvelope } from '../../../../domain/aircraft/loadingData';
 import type { TypeModel } from '../../../../domain/aircraft/typeModel';
@@ -47,16 +46,12 @@ function completeLateralEnvelope({ axis, vertices }: LateralEnvelopeDraft): Late
   };
 }
 
-function useOutlineColor(name: string): string {
-  return name in useFormikContext().errors ? colors.danger : colors.success;
-}
-
 export function EnvelopeEditor({ typeModel }: { readonly typeModel: TypeModel }): ReactElement {
   const { t } = useTranslation('aircraft');
   const name = 'operatorData.envelope';
   const label = t('fields.envelope');
   const { value: draft, onChange } = useFormField<EnvelopeDraft | null>(name);
-  const outlineColor = useOutlineColor(name);
+  const liveError = useFormErrors()[name];
   const envelope = draft ? listCompleteVertices(draft) : typeModel.envelope;
 
   return (
@@ -66,10 +61,15 @@ export function EnvelopeEditor({ typeModel }: { readonly typeModel: TypeModel })
       initialTable={envelope.length > 0 ? envelope : EMPTY_VERTICES}
       addAction={draft && createAddRowAction(label, () => onChange([...draft, EMPTY_VERTEX]))}
       parseTable={parseEnvelopeTable}
+      liveError={liveError}
       countRows={(vertices) => vertices.length}
     >
       {(draft !== null || envelope.length > 0) && (
-        <EnvelopeChart model={{ envelope, lateralEnvelope: null }} axis="longitudinal" outlineColor={outlineColor} />
+        <EnvelopeChart
+          model={{ envelope, lateralEnvelope: null }}
+          axis="longitudinal"
+          outlineColor={liveError ? colors.danger : colors.success}
+        />
       )}
       {draft && <RowTable name={name} label={label} hint={t('table.envelopeHint')} columns={['armM', 'weightKg']} />}
     </OperatorDataCard>
@@ -81,7 +81,7 @@ export function LateralEnvelopeEditor({ typeModel }: { readonly typeModel: TypeM
   const name = 'operatorData.lateralEnvelope';
   const label = t('fields.lateralEnvelope');
   const { value: draft, onChange, isDisabled } = useFormField<LateralEnvelopeDraft | null>(name);
-  const outlineColor = useOutlineColor(name);
+  const liveError = useFormErrors()[name];
   const lateralEnvelope = draft ? completeLateralEnvelope(draft) : typeModel.lateralEnvelope;
   const axis = lateralEnvelope?.axis ?? 'weight';
 
@@ -94,10 +94,15 @@ export function LateralEnvelopeEditor({ typeModel }: { readonly typeModel: TypeM
         draft && createAddRowAction(label, () => onChange({ axis, vertices: [...draft.vertices, EMPTY_VERTEX] }))
       }
       parseTable={(text, units) => parseLateralEnvelopeTable(text, axis, units)}
+      liveError={liveError}
       countRows={({ vertices }) => vertices.length}
     >
       {lateralEnvelope && (
-        <EnvelopeChart model={{ envelope: [], lateralEnvelope }} axis="lateral" outlineColor={outlineColor} />
+        <EnvelopeChart
+          model={{ envelope: [], lateralEnvelope }}
+          axis="lateral"
+          outlineColor={liveError ? colors.danger : colors.success}
+        />
       )}
       {draft && (
         <>

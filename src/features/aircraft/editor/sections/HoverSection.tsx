@@ -5,6 +5,7 @@ import { AppText } from '../../../../components/AppText';
 import { useFormField } from '../../../../components/forms/FormProvider';
 import type { TypeModel } from '../../../../domain/aircraft/typeModel';
 import { parseHoverLimitTable } from '../../../../formats/spreadsheet/parseHoverLimitTable';
+import { HoverLimitPreview } from '../../typeData/HoverLimitPreview';
 import { OperatorDataCard } from '../OperatorDataCard';
 import { createAddRowAction } from '../tables/createAddRowAction';
 import { HoverGrid } from '../tables/HoverGrid';
@@ -20,7 +21,8 @@ function HoverTableCard({ typeModel, dataKey }: HoverTableCardProps): ReactEleme
   const name = `operatorData.${dataKey}`;
   const label = t(`fields.${dataKey}`);
   const { value: table, onChange } = useFormField<HoverTableDraft | null>(name);
-  const isUsingOge = dataKey === 'hoverIge' && !table && !typeModel.hoverCharts.ige;
+  const basis = dataKey === 'hoverIge' ? 'ige' : 'oge';
+  const hasTypeChart = typeModel.hoverCharts[basis] !== undefined;
 
   return (
     <OperatorDataCard<HoverTableDraft>
@@ -31,7 +33,8 @@ function HoverTableCard({ typeModel, dataKey }: HoverTableCardProps): ReactEleme
       parseTable={parseHoverLimitTable}
       countRows={({ pressureAltsFt }) => pressureAltsFt.length}
     >
-      {isUsingOge && <AppText variant="secondary">{t('hoverTable.usesOge')}</AppText>}
+      {!table && hasTypeChart && <HoverLimitPreview typeModel={typeModel} basis={basis} />}
+      {!table && !hasTypeChart && basis === 'ige' && <AppText variant="secondary">{t('hoverTable.usesOge')}</AppText>}
       {table && <AppText variant="secondary">{t('hoverTable.hint')}</AppText>}
       {table && <HoverGrid name={name} label={label} />}
     </OperatorDataCard>
