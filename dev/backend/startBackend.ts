@@ -1,6 +1,9 @@
+import { createFunctions } from '../../server/createFunctions';
 import { createDevDependencies } from '../functions/createDevDependencies';
+import { buildDevPacks } from '../packs/buildDevPacks';
 import { createPublishedNavdbLoader } from '../weather/createPublishedNavdbLoader';
 import { createWeatherServer } from '../weather/createWeatherServer';
+import { getBackendProfile, getFunctionsUrl } from './backendAddresses';
 import { checkPrerequisites } from './checkPrerequisites';
 import type { InboxMessage } from './controlClient';
 import { createControlServer } from './createControlServer';
@@ -16,6 +19,7 @@ import { TEST_LOGINS } from './testLogins';
 /** Starts the backend of the current profile and resolves when it serves requests. */
 export async function startBackend(supervisor: ProcessSupervisor): Promise<void> {
   await checkPrerequisites();
+  await buildDevPacks({ outputDirectory: getPackStoreDirectory(), isTrainingAreaOnly: getBackendProfile() === 'test' });
   console.log('Starting the Firebase emulators...');
   await startEmulators(supervisor);
 
@@ -28,4 +32,7 @@ export async function startBackend(supervisor: ProcessSupervisor): Promise<void>
     startHttpServer('weather', createWeatherServer(createPublishedNavdbLoader(), Date.now)),
     startHttpServer('packs', createPackServer(getPackStoreDirectory())),
   ]);
+  // The emulator starts a function's worker at its first request, which can take seconds of the app's timeout.
+  const functionNames = Object.keys(createFunctions(() => dependencies));
+  await Promise.all(functionNames.map((name) => fetch(`${getFunctionsUrl()}/${name}`, { method: 'OPTIONS' })));
 }

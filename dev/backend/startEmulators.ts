@@ -40,7 +40,7 @@ function createCliEnvironment(): NodeJS.ProcessEnv {
 
 function getPersistenceArguments(): string[] {
   if (getBackendProfile() === 'test') return [];
-  const dataDirectory = path.join(getEmulatorProjectDirectory(), 'data');
+  const dataDirectory = path.resolve('.cache/emulatorData');
   const hasExport = existsSync(path.join(dataDirectory, 'firebase-export-metadata.json'));
   return [...(hasExport ? ['--import', dataDirectory] : []), '--export-on-exit', dataDirectory];
 }

@@ -7,8 +7,9 @@ import { getBackendProfile, getPort, LOOPBACK_HOST } from './backendAddresses';
 
 const EMULATOR_SERVICES = ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks'] as const;
 
+/** Not under `.cache`: the emulator's file watcher ignores every path with a dot segment. */
 export function getEmulatorProjectDirectory(): string {
-  return path.resolve('.cache/backend', getBackendProfile());
+  return path.resolve('build/emulators', getBackendProfile());
 }
 
 export function getDevFunctionsPaths(): FunctionsBundlePaths {

@@ -6,11 +6,12 @@ import { PanelScreen } from '../components/layout/PanelScreen';
 import { ScreenHeader } from '../components/layout/ScreenHeader';
 import { ScrollContent } from '../components/layout/ScrollContent';
 import { AccountCard, SubscriptionCard, SupportCard } from '../features/account';
-import { PositionSourceCard } from '../features/flight';
+import { PositionSourceCard, useEndFlight } from '../features/flight';
 import { AboutCard, PlanningDefaultsCard, UnitsCard } from '../features/settings';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const endFlight = useEndFlight();
   return (
     <PanelScreen variant="wide">
       <ScreenHeader title={t('title')} />
@@ -23,7 +24,7 @@ export function SettingsScreen(): ReactElement {
           </>
           <>
             <SubscriptionCard />
-            <AccountCard />
+            <AccountCard onBeforeSignOut={endFlight} />
             <SupportCard />
             <AboutCard />
           </>

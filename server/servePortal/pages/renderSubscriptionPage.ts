@@ -5,6 +5,7 @@ import type { Subscription, SubscriptionStatus } from '../../../src/domain/accou
 import { formatUtcDate } from '../../formatUtcDate';
 import type { Order } from '../../orders/order';
 import type { SubscriptionPlan } from '../../orders/subscriptionPlan';
+import type { PortalUser } from '../portalSession';
 import { type Html, renderPill, renderPostButton } from './elements';
 import { renderOrderCard, renderOrderHistory } from './orderElements';
 import { type CheckoutForm, renderCheckoutForm } from './renderCheckoutForm';
@@ -50,7 +51,7 @@ function renderPendingOrder(portalUrl: string, order: Order): Html {
 }
 
 export function renderSubscriptionPage(
-  frame: PageFrame,
+  frame: PageFrame & { readonly user: PortalUser },
   { subscription, orders, plans, checkoutForm }: SubscriptionPageData,
 ): Html {
   const { label, tone, detail, checkoutTitle } = STATUS_TEXTS[subscription.status];
@@ -58,7 +59,7 @@ export function renderSubscriptionPage(
   const closedOrders = orders.filter(({ status }) => status !== 'pending');
   const heading = {
     title: 'Subscription',
-    subtitle: 'Planning, sync, data packs, weather, IFR routes and export, on every device that uses this account.',
+    subtitle: `Planning, sync, data packs, weather, IFR routes and export on every device of ${frame.user.email}.`,
   };
   const content = html`<section class="card">
       <div>

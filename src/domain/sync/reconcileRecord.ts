@@ -1,14 +1,8 @@
-import isEqual from 'lodash.isequal';
-
+import { hasEqualContent } from './hasEqualContent';
 import { findMutationRevision, type RemoteRecord } from './remoteRecord';
 import { applyLocalEdit, createSyncedRecord, type RecordRevision, type StoredRecord } from './storedRecord';
 
 export type IncomingRevision<Item> = RecordRevision<Item> & Pick<RemoteRecord, 'mutationIds'>;
-
-/** `updatedAt` comes from a device clock, so it is not content. */
-function hasEqualContent(left: object | null, right: object | null): boolean {
-  return isEqual(left && { ...left, updatedAt: null }, right && { ...right, updatedAt: null });
-}
 
 /** Records that the pending push produced `revision`. The record stays dirty when an edit followed the push. */
 export function acknowledgePush<Item>(stored: StoredRecord<Item>, revision: number): StoredRecord<Item> {

@@ -46,3 +46,11 @@ export function getSyncState(stored: StoredRecord<unknown>): SyncState {
 export function hasUnsentEdit(stored: StoredRecord<unknown>): boolean {
   return getSyncState(stored) === 'local' && (stored.pendingMutationId === null || stored.isEditedSincePush);
 }
+
+/** Sets the record's own `syncState` field, which only a mission has. */
+export function updateSyncStateField<Item extends object>(stored: StoredRecord<Item>): StoredRecord<Item> {
+  const { record } = stored;
+  const syncState = getSyncState(stored);
+  const isFieldStale = record !== null && 'syncState' in record && record.syncState !== syncState;
+  return isFieldStale ? { ...stored, record: { ...record, syncState } } : stored;
+}

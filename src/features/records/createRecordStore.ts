@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordFormat } from '../../contract/recordFormats';
 import type { OwnedRecord } from '../../domain/sync/remoteRecord';
-import { applyLocalEdit, type StoredRecord } from '../../domain/sync/storedRecord';
+import { applyLocalEdit, type StoredRecord, updateSyncStateField } from '../../domain/sync/storedRecord';
 import type { UserScope } from '../../services/UserScope';
 import { openUserDirectory } from './openUserDirectory';
 import { runReportedWrite } from './storageHealthStore';
@@ -73,7 +73,7 @@ export function createRecordStore<Item extends OwnedRecord>(
   const putStoredRecords: RecordStore<Item>['putStoredRecords'] = async (entries) => {
     store.setState(({ storedRecords }) => {
       const nextRecords = new Map(storedRecords);
-      entries.forEach(([id, storedRecord]) => nextRecords.set(id, storedRecord));
+      entries.forEach(([id, storedRecord]) => nextRecords.set(id, updateSyncStateField(storedRecord)));
       return { storedRecords: nextRecords };
     });
     const results = await Promise.all(

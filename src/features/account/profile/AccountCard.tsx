@@ -14,7 +14,12 @@ import { SessionLostNotice } from '../signIn/SessionLostNotice';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { SignOutDialog } from './SignOutDialog';
 
-export function AccountCard(): ReactElement {
+interface AccountCardProps {
+  /** Ends work that must not outlive the session. A rejection cancels the sign-out or deletion. */
+  readonly onBeforeSignOut: () => Promise<void>;
+}
+
+export function AccountCard({ onBeforeSignOut }: AccountCardProps): ReactElement {
   const { t } = useTranslation('account');
   const email = useSessionEmail();
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
@@ -37,8 +42,8 @@ export function AccountCard(): ReactElement {
         <Button icon={LogOut} label={t('profile.signOut')} onPress={() => setOpenDialog('signOut')} />
         <Button variant="plain" icon={Trash2} label={t('deletion.open')} onPress={() => setOpenDialog('deletion')} />
       </Columns>
-      {openDialog === 'signOut' && <SignOutDialog onClose={closeDialog} />}
-      {openDialog === 'deletion' && <DeleteAccountDialog onClose={closeDialog} />}
+      {openDialog === 'signOut' && <SignOutDialog onBeforeSignOut={onBeforeSignOut} onClose={closeDialog} />}
+      {openDialog === 'deletion' && <DeleteAccountDialog onBeforeSignOut={onBeforeSignOut} onClose={closeDialog} />}
     </Card>
   );
 }

@@ -10,8 +10,9 @@ import { deleteAccountEndpoint, emailSchema } from '../../../contract/accountEnd
 import { useUserScope } from '../../../hooks/useUserScope';
 import { describeApiError } from '../describeApiError';
 import { useSessionActions, useSessionEmail } from '../SessionProvider';
+import type { SignOutDialogProps } from './SignOutDialog';
 
-export function DeleteAccountDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
+export function DeleteAccountDialog({ onBeforeSignOut, onClose }: SignOutDialogProps): ReactElement {
   const { t } = useTranslation('account');
   const { userId, directory, services } = useUserScope();
   const { removeFromDevice } = useSessionActions();
@@ -20,6 +21,7 @@ export function DeleteAccountDialog({ onClose }: { readonly onClose: () => void 
   const [isMismatchShown, setIsMismatchShown] = useState(false);
   const deletion = useMutation({
     async mutationFn(extent: 'serverAndDevice' | 'deviceOnly') {
+      await onBeforeSignOut();
       if (extent === 'serverAndDevice') await services.apiClient.callEndpoint(deleteAccountEndpoint, { userId });
       await removeFromDevice(directory);
     },

@@ -8,10 +8,16 @@ import { useRecordCount } from '../../records';
 import { describeApiError } from '../describeApiError';
 import { useSessionActions } from '../SessionProvider';
 
-export function SignOutDialog({ onClose }: { readonly onClose: () => void }): ReactElement {
+export interface SignOutDialogProps {
+  readonly onBeforeSignOut: () => Promise<void>;
+  readonly onClose: () => void;
+}
+
+export function SignOutDialog({ onBeforeSignOut, onClose }: SignOutDialogProps): ReactElement {
   const { t } = useTranslation('account');
   const unsyncedCount = useRecordCount(({ isDirty }) => isDirty);
-  const signOut = useMutation({ mutationFn: useSessionActions().signOut });
+  const sessionActions = useSessionActions();
+  const signOut = useMutation({ mutationFn: () => onBeforeSignOut().then(sessionActions.signOut) });
   return (
     <ConfirmDialog
       title={t('profile.signOutTitle')}

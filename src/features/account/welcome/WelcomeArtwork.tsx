@@ -14,15 +14,21 @@ const WAYPOINTS = [
 ];
 const SEARCH_WAYPOINT_INDEX = 2;
 const SEARCH_PATTERN_PATH = 'M404 340v-28h28v56h-56v-84h84v112h-112v-84';
-const VIEW_BOXES = { square: '0 0 800 800', banner: '0 90 800 420' };
+const VIEW_BOXES = { square: '0 0 800 800', banner: '0 -50 800 800' };
 
 /** A route with a search pattern over contour lines. It fills its parent and fades out at the bottom. */
 export function WelcomeArtwork({ shape }: { readonly shape: keyof typeof VIEW_BOXES }): ReactElement {
   const contourPaths = useMemo(() => buildContourPaths(), []);
   const routePoints = WAYPOINTS.map(({ x, y }) => `${x},${y}`).join(' ');
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOXES[shape]} preserveAspectRatio="xMidYMid slice">
+    <View aria-hidden style={styles.frame}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={VIEW_BOXES[shape]}
+        preserveAspectRatio="xMidYMid slice"
+        style={styles.drawing}
+      >
         {contourPaths.map((contourPath, levelIndex) => (
           // The opaque fill covers the inner half of the stroke, which leaves the outline of the rings' union.
           <G key={levelIndex}>
@@ -80,3 +86,9 @@ export function WelcomeArtwork({ shape }: { readonly shape: keyof typeof VIEW_BO
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // In a shorter frame the drawing is cropped at the bottom, which keeps the route clear of the wordmark.
+  drawing: { minHeight: 280 },
+});
