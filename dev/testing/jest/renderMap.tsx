@@ -14,7 +14,7 @@ import type { LatLon } from '../../../src/domain/geodesy/latLon';
 import type { Point } from '../../../src/domain/geodesy/mercator';
 import { DEFAULT_UNIT_PREFERENCES } from '../../../src/domain/units/unitPreferences';
 import { ChartMap } from '../../../src/features/chart';
-import { getPackLibrary, type PackLibraryState } from '../../../src/features/packs/packLibrary';
+import { getPackLibrary, type PackLibraryState } from '../../../src/features/packs/library/packLibrary';
 import { ServicesContext } from '../../../src/hooks/useServices';
 import { UserScopeContext } from '../../../src/hooks/useUserScope';
 import type { AppServices } from '../../../src/services/AppServices';
@@ -137,7 +137,10 @@ export async function fireMapGesture(testId: string, events: object[]) {
 }
 
 export function tapMap(point: Point, testId = 'map-tap') {
-  return fireMapGesture(testId, [createPointerEvent(point)]);
+  return fireMapGesture(
+    testId,
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...createPointerEvent(point), state })),
+  );
 }
 
 /** `endEvent` overrides the fields of the last event, such as its state or velocity. */

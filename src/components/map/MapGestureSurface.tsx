@@ -2,6 +2,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createGestureDispatcher, type MapGestureHandlers } from './gestures/createGestureDispatcher';
 import { createMapGesture } from './gestures/createMapGesture';
@@ -13,13 +14,20 @@ export function MapGestureSurface(handlers: MapGestureHandlers): ReactElement {
   const engine = useMapEngine();
   const dispatcher = useMemo(() => createGestureDispatcher(engine), [engine]);
   const isDragEnabled = handlers.drag !== undefined;
+  const isInertiaEnabled = !useReducedMotion();
 
   useEffect(() => dispatcher.setHandlers(handlers), [dispatcher, handlers]);
 
   const gesture = useMemo(() => {
     const { cameraState, scene } = engine;
-    return createMapGesture({ cameraState, scene, isDragEnabled, onMessage: dispatcher.dispatchMessage });
-  }, [dispatcher, engine, isDragEnabled]);
+    return createMapGesture({
+      cameraState,
+      scene,
+      isDragEnabled,
+      isInertiaEnabled,
+      onMessage: dispatcher.dispatchMessage,
+    });
+  }, [dispatcher, engine, isDragEnabled, isInertiaEnabled]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -51,10 +51,10 @@ function createMapEngine(): MapEngine {
 export function MapProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const [engine] = useState(createMapEngine);
   const { cameraState } = engine;
-  const { transitionProgress, padding } = cameraState;
+  const { transitionProgress } = cameraState;
 
   useAnimatedReaction(
-    () => [transitionProgress.get(), padding.get()],
+    () => transitionProgress.get(),
     () => advanceCamera(cameraState),
   );
   useViewUpdates(engine);

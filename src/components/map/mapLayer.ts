@@ -79,6 +79,10 @@ export type LabelSide =
 export interface MapLabel extends MapText {
   /** Draws the text on a rounded plate. Without it, the text has a halo. */
   readonly pillColor?: string;
+  /** A second line below a rule, as in a fraction. */
+  readonly lowerText?: string;
+  /** The label is placed only where it lies wholly inside this ring. */
+  readonly enclosingRing?: readonly LatLon[];
   /** In order of preference. The default is below, right, left, above; or centred when there is no symbol. */
   readonly sides?: readonly LabelSide[];
   /** Distances from the symbol to try, in dp. */
@@ -100,7 +104,7 @@ export interface MapMarker extends Interactive {
    * lower priorities keep clear. `ignore` always draws it and reserves no space.
    */
   readonly collision?: 'hide' | 'reserve' | 'ignore';
-  /** Additional distance in dp that the symbol needs from symbols of higher priority. */
+  /** Additional distance in dp from the symbols of higher priority; for a marker without a symbol, from their labels. */
   readonly spacing?: number;
 }
 

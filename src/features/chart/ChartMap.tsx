@@ -1,16 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { applyOpacity, MapHost } from '../../components/map';
 import { mapColors } from '../../config/theme';
+import { useUserScope } from '../../hooks/useUserScope';
 import { useAreChartSettingsLoaded, useChartSettings } from './chartSettingsStore';
 import { AeronauticalLayers } from './layers/AeronauticalLayers';
+import { getMapFailureStore } from './mapFailureStore';
 import { OnlineBaseMap } from './OnlineBaseMap';
 import { TileLayer } from './tiles/TileLayer';
 import { useOnlineMapType } from './useOnlineMapType';
 
-/** The app's one map. It fills the window, under every screen. */
-export const ChartMap = memo(function ChartMap(): ReactElement | null {
+function ChartContent(): ReactElement | null {
   const { isNight } = useChartSettings();
   const areSettingsLoaded = useAreChartSettingsLoaded();
   const onlineMapType = useOnlineMapType();
@@ -25,6 +27,24 @@ export const ChartMap = memo(function ChartMap(): ReactElement | null {
       <AeronauticalLayers />
       <MapHost isNight={isNight} />
     </View>
+  );
+}
+
+function FailureReporter({ retryRender }: { readonly retryRender: () => void }): null {
+  const failureStore = getMapFailureStore(useUserScope());
+  useEffect(() => {
+    failureStore.setState({ retryRender });
+    return () => failureStore.setState({ retryRender: null });
+  }, [failureStore, retryRender]);
+  return null;
+}
+
+/** The app's one map. It fills the window under every screen, and its failure leaves the screens working. */
+export const ChartMap = memo(function ChartMap(): ReactElement {
+  return (
+    <ErrorBoundary renderFallback={(retryRender) => <FailureReporter retryRender={retryRender} />}>
+      <ChartContent />
+    </ErrorBoundary>
   );
 });
 

@@ -17,7 +17,7 @@ export interface CameraTransition {
   readonly focalPoint: Point;
 }
 
-/** Except for `padding`, only the worklets of this module write these values, on the UI thread. */
+/** Only the worklets of this module write these values, on the UI thread. */
 export interface CameraState {
   readonly camera: SharedValue<Camera>;
   readonly padding: SharedValue<MapPadding>;
@@ -112,6 +112,12 @@ function startFollowTransition(state: CameraState): void {
 export function setFollowMode(state: CameraState, followMode: FollowMode | null): void {
   'worklet';
   state.followMode.set(followMode);
+  startFollowTransition(state);
+}
+
+export function setPadding(state: CameraState, padding: MapPadding): void {
+  'worklet';
+  state.padding.set(padding);
   startFollowTransition(state);
 }
 

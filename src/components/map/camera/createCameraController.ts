@@ -19,6 +19,7 @@ import {
   getTargetCamera,
   getVisibleCenter,
   setCamera,
+  setPadding,
   startTransition,
   TRANSITION_DURATION_MS,
   type CameraState,
@@ -35,6 +36,7 @@ export interface MapCamera {
   zoomBy(zoomChange: number): void;
   resetHeading(): void;
   getCenter(): LatLon;
+  getZoom(): number;
 }
 
 export interface MapViewport {
@@ -91,7 +93,7 @@ export function createCameraController(state: CameraState, initialCamera: Camera
     const padding = mergePaddings([...paddings]);
     if (isEqual(padding, viewportStore.getState().padding)) return;
     viewportStore.setState({ padding });
-    state.padding.set(padding);
+    scheduleOnUI(setPadding, state, padding);
     applyFittedBounds();
   }
 
@@ -135,6 +137,7 @@ export function createCameraController(state: CameraState, initialCamera: Camera
       });
     },
     getCenter: () => unprojectFromWorld(convertScreenToWorld(state.camera.get(), getVisibleCenter(state))),
+    getZoom: () => getTargetCamera(state).zoom,
     setSize(width, height) {
       const viewport = viewportStore.getState();
       if (width === viewport.width && height === viewport.height) return;

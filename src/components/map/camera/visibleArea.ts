@@ -14,7 +14,7 @@ export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const MAX_FIT_ZOOM = 12;
 /** Room for the markers and name labels at the edge of the fitted bounds. */
-const FIT_MARGIN_DP = { x: 96, y: 44 };
+const FIT_MARGIN_DP = { x: 96, y: 56 };
 const MAX_FIT_MARGIN_FRACTION = 0.22;
 
 export function mergePaddings(paddings: readonly MapPadding[]): MapPadding {

@@ -21,6 +21,7 @@ interface GestureContext {
   readonly cameraState: CameraState;
   readonly scene: SharedValue<Scene | null>;
   readonly isDragEnabled: boolean;
+  readonly isInertiaEnabled: boolean;
   readonly onMessage: (message: GestureMessage) => void;
 }
 
@@ -64,7 +65,7 @@ function startInertia(cameraState: CameraState, velocity: Point, screenPoint: Po
 
 /** Pans the map, or drags the handle on which the touch began. */
 function createPanGesture(context: GestureContext, { surfaceOrigin, isDragging }: TouchState): GestureType {
-  const { cameraState, scene, isDragEnabled, onMessage } = context;
+  const { cameraState, scene, isDragEnabled, isInertiaEnabled, onMessage } = context;
   const { camera } = cameraState;
 
   return Gesture.Pan()
@@ -107,7 +108,7 @@ function createPanGesture(context: GestureContext, { surfaceOrigin, isDragging }
           onMessage,
           isSuccessful ? { type: 'dragEnd', camera: camera.get(), screenPoint } : { type: 'dragCancel' },
         );
-      } else if (isSuccessful) {
+      } else if (isSuccessful && isInertiaEnabled) {
         startInertia(cameraState, { x: event.velocityX, y: event.velocityY }, screenPoint);
       }
     });

@@ -15,6 +15,10 @@ export function computePointsBox(points: readonly Point[]): Box {
   return { left, top, right, bottom };
 }
 
+export function listCorners({ left, top, right, bottom }: Box): Point[] {
+  return [left, right].flatMap((x) => [top, bottom].map((y) => ({ x, y })));
+}
+
 export function expandBox({ left, top, right, bottom }: Box, margin: number): Box {
   'worklet';
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };

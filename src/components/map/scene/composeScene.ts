@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { computeBoxCenter } from '../camera/visibleArea';
 import type { MapLayerContent, MapTarget } from '../mapLayer';
 import { compileLayer } from './compileLayer';
@@ -19,6 +21,9 @@ export interface BuiltLayer {
 /** A scene, and the data about it that stays on the JavaScript thread. */
 export interface Composition {
   readonly scene: Scene;
+  /** The layers that `placements` was computed from. */
+  readonly placedLayers: readonly BuiltLayer[];
+  readonly placements: readonly Placement[];
   readonly hitAreas: readonly HitArea[];
   readonly polygons: readonly ProjectedPolygon[];
   /** Parallel to `scene.dragHandles`. */
@@ -46,28 +51,43 @@ function compileVehicle({ symbol, trackVector = [], rangeRing }: MapVehicle, spr
   };
 }
 
-/** `layers` is in drawing order. The markers of all layers are decluttered together. */
+function affectsPlacement({ content }: BuiltLayer): boolean {
+  return content.markers !== undefined || (content.lines?.some((line) => line.blocksLabels) ?? false);
+}
+
+/**
+ * `layers` is in drawing order. The markers of all layers are decluttered together. The placement of `previous` is
+ * reused when only other layers were rebuilt, as when a tile has loaded.
+ */
 export function composeScene(
-  id: number,
   layers: readonly BuiltLayer[],
   view: MapView,
   sprites: SpriteFactory,
+  previous: Composition | undefined,
 ): Composition {
   const lines = layers.flatMap(({ shapes }) => shapes.lines);
   const markers = layers.flatMap(({ content }) => content.markers ?? []);
   const vehicle = layers.flatMap(({ content }) => content.vehicle ?? []).at(-1);
-  const placements = placeMarkers(markers, lines, view, sprites.measureLabel);
+  const placedLayers = layers.filter(affectsPlacement);
+  const isPlacementCurrent = previous !== undefined && shallow(placedLayers, previous.placedLayers);
+  const placements = isPlacementCurrent
+    ? previous.placements
+    : placeMarkers(markers, lines, view, sprites.measureLabel);
   const hitAreas = listHitAreas(placements, lines);
   const draggableAreas = hitAreas.filter(({ isDraggable }) => isDraggable);
   return {
     scene: {
-      id,
+      id: (previous?.scene.id ?? 0) + 1,
       camera: view.camera,
       layers: layers.map(({ sceneLayer }) => sceneLayer),
-      sprites: placements.flatMap((placement) => createSprite(placement, sprites) ?? []).reverse(),
+      sprites: isPlacementCurrent
+        ? previous.scene.sprites
+        : placements.flatMap((placement) => createSprite(placement, sprites) ?? []).reverse(),
       vehicle: vehicle ? compileVehicle(vehicle, sprites) : null,
       dragHandles: draggableAreas.map(({ shape }) => shape),
     },
+    placedLayers,
+    placements,
     hitAreas,
     polygons: layers.flatMap(({ shapes }) => shapes.polygons),
     dragTargets: draggableAreas.map(({ target }) => target),

@@ -52,7 +52,6 @@ export function createSceneController(scene: SharedValue<Scene | null>, initialC
   let compositions: Composition[] = [];
   let host: SceneHost | null = null;
   let frameRequestId: number | null = null;
-  let sceneCount = 0;
 
   function publishScene(nextScene: Scene | null): void {
     scene.set(nextScene);
@@ -75,7 +74,7 @@ export function createSceneController(scene: SharedValue<Scene | null>, initialC
     try {
       const view = viewStore.getState();
       const builtLayers = [...layers.keys()].sort(compareLayers).map((layer) => getBuiltLayer(layer, view));
-      const composition = composeScene(++sceneCount, builtLayers, view, host.sprites);
+      const composition = composeScene(builtLayers, view, host.sprites, compositions[0]);
       compositions = [composition, ...compositions].slice(0, RETAINED_COMPOSITION_COUNT);
       publishScene(composition.scene);
     } catch (error) {

@@ -32,6 +32,8 @@ const MAX_CACHED_PICTURES = 1500;
 const MAX_CACHED_WIDTHS = 5000;
 /** Inter's capital height, as a fraction of the font size. */
 const CAP_HEIGHT = 0.727;
+const FRACTION_LINE_HEIGHT = 1.35;
+const RULE_HEIGHT_DP = 0.8;
 const HALO_WIDTH_DP = 3;
 const HALO_OPACITY = 0.85;
 const PILL_PADDING_DP = { x: 9, y: 5 };
@@ -92,13 +94,29 @@ export function createSpriteFactory(typefaces: MapTypefaces | null, isNight: boo
   }
 
   function measureLabel(label: MapLabel): LabelSize {
-    const padding = label.pillColor ? PILL_PADDING_DP : { x: HALO_WIDTH_DP / 2, y: HALO_WIDTH_DP / 2 };
-    return { width: measureTextWidth(label) + 2 * padding.x, height: label.fontSize + 2 * padding.y };
+    const { pillColor, lowerText, fontSize } = label;
+    const padding = pillColor ? PILL_PADDING_DP : { x: HALO_WIDTH_DP / 2, y: HALO_WIDTH_DP / 2 };
+    const lowerWidth = lowerText ? measureTextWidth({ ...label, text: lowerText }) : 0;
+    return {
+      width: Math.max(measureTextWidth(label), lowerWidth) + 2 * padding.x,
+      height: fontSize * (lowerText ? 1 + FRACTION_LINE_HEIGHT : 1) + 2 * padding.y,
+    };
   }
 
-  function drawText(canvas: SkCanvas, text: MapText, paint: SkPaint): void {
+  function drawText(canvas: SkCanvas, text: MapText, paint: SkPaint, centerY = 0): void {
     const font = getFont(text);
-    if (font) canvas.drawText(text.text, -measureTextWidth(text) / 2, (text.fontSize * CAP_HEIGHT) / 2, paint, font);
+    const baselineY = centerY + (text.fontSize * CAP_HEIGHT) / 2;
+    if (font) canvas.drawText(text.text, -measureTextWidth(text) / 2, baselineY, paint, font);
+  }
+
+  function drawLabelText(canvas: SkCanvas, label: MapLabel, paint: SkPaint): void {
+    if (!label.lowerText) return drawText(canvas, label, paint);
+
+    const lineOffset = (label.fontSize * FRACTION_LINE_HEIGHT) / 2;
+    const ruleWidth = measureLabel(label).width - HALO_WIDTH_DP;
+    drawText(canvas, label, paint, -lineOffset);
+    canvas.drawRect(Skia.XYWHRect(-ruleWidth / 2, -RULE_HEIGHT_DP / 2, ruleWidth, RULE_HEIGHT_DP), paint);
+    drawText(canvas, { ...label, text: label.lowerText }, paint, lineOffset);
   }
 
   function drawLabel(canvas: SkCanvas, label: MapLabel): void {
@@ -107,11 +125,10 @@ export function createSpriteFactory(typefaces: MapTypefaces | null, isNight: boo
       const pill = Skia.RRectXY(Skia.XYWHRect(-width / 2, -height / 2, width, height), PILL_RADIUS_DP, PILL_RADIUS_DP);
       drawWithPaint(createFillPaint(label.pillColor), (paint) => canvas.drawRRect(pill, paint));
     } else {
-      drawWithPaint(createStrokePaint({ color: haloColor, width: HALO_WIDTH_DP }), (paint) =>
-        drawText(canvas, label, paint),
-      );
+      const haloPaint = createStrokePaint({ color: haloColor, width: HALO_WIDTH_DP });
+      drawWithPaint(haloPaint, (paint) => drawLabelText(canvas, label, paint));
     }
-    drawWithPaint(createFillPaint(label.color), (paint) => drawText(canvas, label, paint));
+    drawWithPaint(createFillPaint(label.color), (paint) => drawLabelText(canvas, label, paint));
   }
 
   function drawSymbol(canvas: SkCanvas, { shapes, text }: MapSymbol): void {
@@ -122,7 +139,7 @@ export function createSpriteFactory(typefaces: MapTypefaces | null, isNight: boo
   return {
     measureLabel,
     getLabelPicture(label) {
-      const labelKey = `${formatFontKey(label)} ${label.color} ${label.pillColor} ${label.text}`;
+      const labelKey = `${formatFontKey(label)} ${label.color} ${label.pillColor} ${label.text}\n${label.lowerText}`;
       return getCached(pictures, labelKey, () => recordPicture((canvas) => drawLabel(canvas, label)));
     },
     getSymbolPicture(symbol) {

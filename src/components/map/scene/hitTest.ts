@@ -1,11 +1,9 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-
 import type { Point } from '../../../domain/geodesy/mercator';
 import { convertScreenToWorld, convertWorldToScreen, type Camera } from '../camera/camera';
 import type { MapTarget } from '../mapLayer';
 import type { Placement } from './placeMarkers';
 import type { ProjectedLine, ProjectedPolygon } from './projectShapes';
-import { closeRing } from './ringGeometry';
+import { enclosesPoints } from './ringGeometry';
 import type { HitShape } from './scene';
 
 export interface HitArea {
@@ -77,12 +75,6 @@ export function listHitAreas(placements: readonly Placement[], lines: readonly P
   return hitAreas;
 }
 
-function isInsidePolygon({ interior }: ProjectedPolygon, point: Point): boolean {
-  if (interior.length < 3) return false;
-  const ring = closeRing(interior).map(({ x, y }) => [x, y]);
-  return booleanPointInPolygon([point.x, point.y], { type: 'Polygon', coordinates: [ring] });
-}
-
 /** Returns each target at `point` once: symbols, then labels and lines, then the polygons that contain it. */
 export function findTargets(
   hitAreas: readonly HitArea[],
@@ -92,9 +84,7 @@ export function findTargets(
   const shapes = hitAreas.map(({ shape }) => shape);
   const targets = [
     ...findHitIndexes(shapes, point).map((index) => hitAreas[index]?.target),
-    ...polygons.map((projected) =>
-      projected.polygon.target && isInsidePolygon(projected, point) ? projected.polygon.target : undefined,
-    ),
+    ...polygons.filter(({ interior }) => enclosesPoints(interior, [point])).map(({ polygon }) => polygon.target),
   ];
   return [...new Set(targets)].filter((target) => target !== undefined);
 }

@@ -9,7 +9,7 @@ import {
   type Point,
 } from '../../../domain/geodesy/mercator';
 import { convertScreenToWorld, convertWorldToScreen, type Camera } from '../camera/camera';
-import { computePointsBox, expandBox } from './boxGeometry';
+import { computePointsBox, expandBox, listCorners } from './boxGeometry';
 
 /**
  * A snapshot of the camera that layers are built for. Its screen coordinates are the scene's local coordinates:
@@ -39,10 +39,7 @@ function unprojectBox({ left, top, right, bottom }: Box): BoundingBox {
 
 export function createMapView(camera: Camera, isNight: boolean): MapView {
   const screenBox = expandBox({ left: 0, top: 0, right: camera.width, bottom: camera.height }, VIEW_MARGIN_DP);
-  const corners = [screenBox.left, screenBox.right].flatMap((x) =>
-    [screenBox.top, screenBox.bottom].map((y) => convertScreenToWorld(camera, { x, y })),
-  );
-  const worldBox = computePointsBox(corners);
+  const worldBox = computePointsBox(listCorners(screenBox).map((corner) => convertScreenToWorld(camera, corner)));
   return {
     camera,
     zoom: camera.zoom,

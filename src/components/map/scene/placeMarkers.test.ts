@@ -67,6 +67,27 @@ describe('placeMarkers', () => {
     expect(label.box.left).toBeCloseTo(400 + 8 + 5);
   });
 
+  it.each([
+    [80, 1],
+    [50, 0],
+  ])('in a ring %d dp wide, places %d label of 60 dp', (ringWidth, expectedCount) => {
+    const corners = [
+      [-1, 250],
+      [1, 250],
+      [1, 350],
+      [-1, 350],
+    ];
+    const enclosingRing = corners.map(([side, y]) =>
+      unprojectFromScreen(VIEW.camera, { x: 400 + (side * ringWidth) / 2, y }),
+    );
+
+    const placements = runPlacement([
+      createMarker(400, 300, { symbol: undefined, label: { ...LABEL, enclosingRing } }),
+    ]);
+
+    expect(placements).toHaveLength(expectedCount);
+  });
+
   it('never overlaps the placements of two markers', () => {
     const markerArbitrary = fc
       .tuple(fc.nat(300), fc.nat(200), fc.nat(100), fc.boolean())

@@ -1,9 +1,13 @@
+import type { LatLon } from '../../../domain/geodesy/latLon';
 import type { Box, Point } from '../../../domain/geodesy/mercator';
 import type { LabelSide, MapLabel, MapMarker } from '../mapLayer';
-import { containsPoint, createCenteredBox, expandBox } from './boxGeometry';
-import { createCollisionGrid, type CollisionGrid } from './createCollisionGrid';
+import { containsPoint, createCenteredBox, expandBox, listCorners } from './boxGeometry';
+import { createCollisionGrid } from './createCollisionGrid';
+import { createLineMask } from './createLineMask';
 import { projectToScreen, type MapView } from './mapView';
-import type { Polyline, ProjectedLine } from './projectShapes';
+import { projectPath } from './projectPath';
+import type { ProjectedLine } from './projectShapes';
+import { enclosesPoints } from './ringGeometry';
 
 export interface LabelSize {
   readonly width: number;
@@ -37,29 +41,8 @@ const DEFAULT_SIDES: readonly LabelSide[] = ['bottom', 'right', 'left', 'top'];
 const DEFAULT_GAPS_DP = [1];
 /** Clear space between two labels. It absorbs the camera's movement between two placements. */
 const LABEL_SPACING_DP = 5;
-const LINE_SAMPLE_SPACING_DP = 8;
-
-function insertPolyline(grid: CollisionGrid, polyline: Polyline, widthDp: number): void {
-  polyline.forEach((to, index) => {
-    const from = polyline[index - 1] ?? to;
-    const sampleCount = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / LINE_SAMPLE_SPACING_DP);
-    for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-      const fraction = (sampleIndex + 0.5) / sampleCount;
-      const sample = { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-      grid.insertBox(createCenteredBox(sample, widthDp, widthDp));
-    }
-  });
-}
-
-function createLineGrid(lines: readonly ProjectedLine[]): CollisionGrid {
-  const grid = createCollisionGrid();
-  for (const { line, polylines } of lines) {
-    if (!line.blocksLabels) continue;
-    const widthDp = Math.max(LINE_SAMPLE_SPACING_DP, (line.casing ?? line.stroke).width);
-    polylines.forEach((polyline) => insertPolyline(grid, polyline, widthDp));
-  }
-  return grid;
-}
+/** Distance from a label to the centre of a line that blocks labels. The mask's resolution adds up to 4 dp. */
+const LINE_CLEARANCE_DP = 3;
 
 /** In descending priority. The sort is stable, so a symbol precedes its own label. */
 function listCandidates(markers: readonly MapMarker[], view: MapView): Candidate[] {
@@ -85,6 +68,10 @@ function computeLabelBox(anchor: Point, { width, height }: LabelSize, side: Labe
   return createCenteredBox(center, width, height);
 }
 
+function isEnclosed(box: Box, ring: readonly LatLon[], view: MapView): boolean {
+  return projectPath(ring, false, view).some((points) => enclosesPoints(points, listCorners(box)));
+}
+
 /** Greedy decluttering. Returns the placements in descending priority; no label overlaps another placement. */
 export function placeMarkers(
   markers: readonly MapMarker[],
@@ -92,7 +79,10 @@ export function placeMarkers(
   view: MapView,
   measureLabel: (label: MapLabel) => LabelSize,
 ): Placement[] {
-  const [symbolGrid, labelGrid, lineGrid] = [createCollisionGrid(), createCollisionGrid(), createLineGrid(lines)];
+  const symbolGrid = createCollisionGrid();
+  const labelGrid = createCollisionGrid();
+  const blockingPolylines = lines.flatMap(({ line, polylines }) => (line.blocksLabels ? polylines : []));
+  const lineMask = createLineMask(blockingPolylines, view.screenBox);
   const symbolBoxes = new Map<MapMarker, Box>();
 
   function placeSymbol({ marker, anchor }: Candidate): Box | null {
@@ -107,16 +97,18 @@ export function placeMarkers(
   }
 
   function placeLabel({ marker, anchor }: Candidate): Box | null {
-    const { symbol, label } = marker;
+    const { symbol, label, spacing = 0 } = marker;
     const symbolBox = symbolBoxes.get(marker);
     if (!label || (symbol && !symbolBox)) return null;
 
     const size = measureLabel(label);
+    const spacingDp = LABEL_SPACING_DP + (symbol ? 0 : spacing);
     for (const gapDp of label.gaps ?? DEFAULT_GAPS_DP) {
       for (const side of label.sides ?? (symbol ? DEFAULT_SIDES : ['center'])) {
         const box = computeLabelBox(anchor, size, side, (symbol?.radius ?? 0) + gapDp);
-        if (labelGrid.hasCollision(expandBox(box, LABEL_SPACING_DP))) continue;
-        if (symbolGrid.hasCollision(box, symbolBox) || lineGrid.hasCollision(box)) continue;
+        if (symbolGrid.hasCollision(box, symbolBox) || labelGrid.hasCollision(expandBox(box, spacingDp))) continue;
+        if (lineMask.crossesBox(expandBox(box, LINE_CLEARANCE_DP))) continue;
+        if (label.enclosingRing && !isEnclosed(box, label.enclosingRing, view)) continue;
         labelGrid.insertBox(box);
         return box;
       }

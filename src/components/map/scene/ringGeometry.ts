@@ -1,3 +1,5 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
 import type { Point } from '../../../domain/geodesy/mercator';
 
 const MIN_MITER_DIVISOR = 0.5;
@@ -38,4 +40,10 @@ export function insetRing(ring: readonly Point[], distance: number): Point[] {
     const scale = distance / Math.max(MIN_MITER_DIVISOR, 1 + before.x * after.x + before.y * after.y);
     return { x: vertex.x + (before.x + after.x) * scale, y: vertex.y + (before.y + after.y) * scale };
   });
+}
+
+export function enclosesPoints(ring: readonly Point[], points: readonly Point[]): boolean {
+  if (ring.length < 3) return false;
+  const coordinates = [closeRing(ring).map(({ x, y }) => [x, y])];
+  return points.every(({ x, y }) => booleanPointInPolygon([x, y], { type: 'Polygon', coordinates }));
 }

@@ -1,5 +1,6 @@
 export const map = {
   map: 'Map',
+  failure: 'The map stopped working',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   resetHeading: 'Turn the map north-up',

@@ -16,7 +16,7 @@ interface MapCaptionProps {
 export function MapCaption({ text, children }: MapCaptionProps): ReactElement {
   const palette = getChartPalette(useChartSettings().isNight);
   return (
-    <View style={[styles.plate, { backgroundColor: applyOpacity(palette.casing, 0.72) }]}>
+    <View style={[styles.plate, { backgroundColor: applyOpacity(palette.casing, 0.86) }]}>
       {children}
       <AppText variant="secondary" color={palette.town} style={styles.text}>
         {text}

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useMapView } from '../../../components/map';
+import { Notice } from '../../../components/Notice';
 import { spacing } from '../../../config/theme';
 import { intersectsBox } from '../../../domain/geodesy/boxIntersection';
+import { useUserScope } from '../../../hooks/useUserScope';
 import { useArePacksLoaded, useTileSources } from '../../packs';
+import { getMapFailureStore } from '../mapFailureStore';
 import { useOnlineMapType } from '../useOnlineMapType';
 import { CompassButton } from './CompassButton';
 import { MapCaption } from './MapCaption';
@@ -46,8 +50,18 @@ function TileAttribution(): ReactElement | null {
 
 /** The compass, scale bar and attribution. Place it along the bottom edge of the visible map area. */
 export function MapChrome({ onCompassPress, style }: MapChromeProps): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
   const isOnlineMap = useOnlineMapType() !== null;
   const arePacksLoaded = useArePacksLoaded();
+  const { retryRender } = useStore(getMapFailureStore(useUserScope()));
+  if (retryRender) {
+    return (
+      <View style={[styles.chrome, style]}>
+        <Notice tone="danger" title={t('failure')} action={{ label: t('common:retry'), onPress: retryRender }} />
+      </View>
+    );
+  }
+
   return (
     <View style={[styles.chrome, isOnlineMap && styles.aboveOnlineLogo, style]}>
       <CompassButton onPress={onCompassPress} />

@@ -10,7 +10,7 @@ import type { Formatters } from '../../../config/createFormatters';
 import { i18n } from '../../../config/i18n/i18n';
 import { isControlledAirspace, type Airspace, type AirspaceType } from '../../../domain/navdb/airspace';
 import type { Navdb } from '../../../domain/navdb/navdb';
-import { formatVerticalLimits } from '../../terrain';
+import { formatVerticalLimit } from '../../terrain';
 import type { ChartFeature } from '../chartFeature';
 import { getChartPalette } from './chartPalette';
 
@@ -37,8 +37,9 @@ const MIN_ZOOM = 6.5;
 const MIN_BAND_ZOOM = 8;
 const MIN_LABEL_ZOOM = 9.8;
 const BAND_WIDTH_DP = 6;
-const LABEL_SPACING_DP = 520;
-const LABEL_PRIORITY = 33;
+const LABEL_SPACING_DP = 400;
+const LABEL_GAPS_DP = [7, 16];
+const LABEL_PRIORITY = 35;
 
 function getAirspaceColor(airspace: Airspace, isNight: boolean): string {
   const palette = getChartPalette(isNight);
@@ -67,11 +68,19 @@ function createLimitMarkers(airspace: Airspace, view: MapView, formatters: Forma
   const anchors = listBoundaryAnchors(airspace.boundary, view, LABEL_SPACING_DP);
   if (anchors.length === 0) return [];
 
-  const text = `${i18n.t(`chart:airspaceCodes.${airspace.type}`)} · ${formatVerticalLimits(airspace, formatters)}`;
-  const color = getAirspaceColor(airspace, view.isNight);
+  const code = i18n.t(`chart:airspaceCodes.${airspace.type}`);
+  const label = {
+    text: `${code} ${formatVerticalLimit(airspace.upperLimit, formatters)}`,
+    lowerText: formatVerticalLimit(airspace.lowerLimit, formatters),
+    color: getAirspaceColor(airspace, view.isNight),
+    fontSize: 10,
+    gaps: LABEL_GAPS_DP,
+    // A label that reached into the next shelf would be read as that shelf's limits.
+    enclosingRing: airspace.boundary,
+  };
   return anchors.map(({ position, innerSide }) => ({
     position,
-    label: { text, color, fontSize: 10, sides: [innerSide], gaps: [BAND_WIDTH_DP] },
+    label: { ...label, sides: [innerSide] },
     priority: LABEL_PRIORITY,
   }));
 }

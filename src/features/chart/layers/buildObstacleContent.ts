@@ -21,7 +21,7 @@ const TALL_OBSTACLE_AGL_FT = 1000;
 /** An obstacle ranks from 36 to 56: a tall one above a heliport, a low one above a village. */
 const BASE_PRIORITY = 36;
 const HEIGHT_PRIORITY_RANGE = 20;
-const LABEL_PRIORITY_OFFSET = -15;
+const LABEL_PRIORITY_OFFSET = -21;
 
 function createObstacleMarker(obstacle: Obstacle, { isNight, zoom }: MapView, formatters: Formatters): MapMarker {
   const { id, heightAglFt, topElevationFt } = obstacle;

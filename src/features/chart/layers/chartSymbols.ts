@@ -2,8 +2,8 @@ import { createCirclePath, createRegularPolygonPath, type MapShape, type MapSymb
 import { getChartPalette, type ChartPalette } from './chartPalette';
 
 export type ChartSymbolName =
-  | 'pavedAirport'
-  | 'unpavedAirport'
+  | 'airport'
+  | 'airstrip'
   | 'airportWithoutRunway'
   | 'heliport'
   | 'vor'
@@ -42,20 +42,14 @@ function createChartSymbols({ casing, site, navaid, obstacle }: ChartPalette): R
       { path: towerPath + OBSTACLE_BASE_PATH, fillColor: obstacle },
     ],
   });
-  const airportRing = createOutline(createCirclePath(7), site);
+  const airportDisc = { path: createCirclePath(8.2), fillColor: site, stroke: { color: casing, width: 1.4 } };
   const hexagon = createOutline(HEXAGON_PATH, navaid);
   const dmeBox = createOutline(DME_BOX_PATH, navaid);
 
   return {
-    pavedAirport: {
-      radius: 9,
-      shapes: [
-        { path: createCirclePath(8.2), fillColor: site, stroke: { color: casing, width: 1.4 } },
-        { path: RUNWAY_PATH, fillColor: casing },
-      ],
-    },
-    unpavedAirport: { radius: 8, shapes: [airportRing, { path: 'M0 -3.8V3.8', stroke: { color: site, width: 2 } }] },
-    airportWithoutRunway: { radius: 8, shapes: [airportRing] },
+    airport: { radius: 9, shapes: [airportDisc, { path: RUNWAY_PATH, fillColor: casing }] },
+    airportWithoutRunway: { radius: 9, shapes: [airportDisc, { path: createCirclePath(2.8), fillColor: casing }] },
+    airstrip: { radius: 5.5, shapes: [createOutline(createCirclePath(4.2), site)] },
     heliport: {
       radius: 8,
       shapes: [

@@ -21,6 +21,7 @@ import {
 import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
 import { colors, mapColors } from '../../../config/theme';
 import type { ElevationBlock, ElevationReader } from '../../../domain/elevation/elevationReader';
+import { CAUTION_CLEARANCE_FT, WARNING_CLEARANCE_FT } from '../../../domain/guidance/clearanceBands';
 import { METRES_PER_FOOT } from '../../../domain/units/conversionFactors';
 import type { ImageCache } from '../tiles/createImageCache';
 import { createSkiaData } from '../tiles/createSkiaData';
@@ -37,8 +38,6 @@ interface TerrainLayerOptions {
 /** Coarse blocks reach at least 100 NM from the centre of the view at this count, up to latitude 45°. */
 export const MAX_SHADED_BLOCKS = 96;
 
-const CAUTION_CLEARANCE_FT = 500;
-const WARNING_CLEARANCE_FT = 100;
 const MIN_FULL_RESOLUTION_ZOOM = 13.5;
 const CAUTION_COLOR = applyOpacity(mapColors.terrainCaution, 0.5);
 const WARNING_COLOR = applyOpacity(mapColors.terrainWarning, 0.55);
