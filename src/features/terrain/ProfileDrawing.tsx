@@ -58,12 +58,14 @@ export const ProfileDrawing = memo(function ProfileDrawing(props: ProfileDrawing
         </G>
       ))}
       {geometry.searchSpans.map((span) => (
-        <G key={span.x}>
-          <Rect {...span} y={plot.top} height={plot.bottom - plot.top} fill={colors.textPrimary} fillOpacity={0.05} />
-          {span.width >= estimateTextWidth(t('search')) && (
-            <ProfileText text={t('search')} x={span.x + span.width / 2} y={plot.top + 20} />
-          )}
-        </G>
+        <Rect
+          key={span.x}
+          {...span}
+          y={plot.top}
+          height={plot.bottom - plot.top}
+          fill={colors.textPrimary}
+          fillOpacity={0.05}
+        />
       ))}
       <ProfileAirspace geometry={geometry} passages={getRouteAnalysis(plan).airspacePassages} />
       <Path
@@ -77,8 +79,19 @@ export const ProfileDrawing = memo(function ProfileDrawing(props: ProfileDrawing
       <TerrainArea geometry={geometry} hasHatching={!isLoading} />
       <ProfileHazards geometry={geometry} selectedWaypointId={selectedWaypointId} />
       <FlightPathLine geometry={geometry} strokeWidth={2.5} />
+      {geometry.searchSpans
+        .filter((span) => span.width >= estimateTextWidth(t('search')))
+        .map((span) => (
+          <ProfileText
+            key={span.x}
+            text={t('search')}
+            color={colors.textPrimary}
+            x={span.x + span.width / 2}
+            y={plot.bottom - 5}
+          />
+        ))}
       {labelledSpans.map((span) => (
-        <ProfileText key={span.x} hasHalo text={t('noTerrainData')} x={span.x + span.width / 2} y={plot.bottom - 10} />
+        <ProfileText key={span.x} hasHalo text={t('noTerrainData')} x={span.x + span.width / 2} y={plot.bottom - 24} />
       ))}
       <ProfileWinds geometry={geometry} legs={plan.legs} />
       <ProfileWaypoints geometry={geometry} width={width} selectedWaypointId={selectedWaypointId} />

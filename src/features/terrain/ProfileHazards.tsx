@@ -58,7 +58,7 @@ export function ProfileHazards({ geometry, selectedWaypointId }: ProfileHazardsP
           hasHalo
           text={text}
           x={x}
-          y={Math.min(y + 17, plot.bottom - 2)}
+          y={isConflict ? Math.max(y - 5, plot.top + 9) : Math.min(y + 17, plot.bottom - 2)}
           color={isConflict ? colors.danger : colors.textPrimary}
         />
       ))}

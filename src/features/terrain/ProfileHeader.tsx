@@ -52,9 +52,12 @@ export function ProfileHeader({
   }
 
   function describeFreezingLevel(): string {
-    if (freezingLevel.some(({ isAtSurface }) => isAtSurface)) return t('freezingAtSurface');
+    if (freezingLevel.some(({ isAtSurface }) => isAtSurface))
+      return t(isCompact ? 'shortFreezingAtSurface' : 'freezingAtSurface');
     const lowestFt = Math.min(...freezingLevel.map(({ altFt }) => altFt));
-    return t('freezingLevel', { altitude: formatQuantity('altitude', roundNumber(lowestFt, -2, 'down')) });
+    return t(isCompact ? 'shortFreezingLevel' : 'freezingLevel', {
+      altitude: formatQuantity('altitude', roundNumber(lowestFt, -2, 'down')),
+    });
   }
 
   const lacksObstacleData = profile.legs.some(({ scan }) => scan?.highestPoint && !scan.hasObstacleData);
@@ -69,8 +72,8 @@ export function ProfileHeader({
           {t(isCompact ? 'shortTitle' : 'title', { unit: getUnitLabel('altitude') })}
         </AppText>
         {notes.length > 0 && (
-          <AppText variant="secondary" numberOfLines={1}>
-            {notes.join(' · ')}
+          <AppText variant="secondary" numberOfLines={2} style={styles.notes}>
+            {notes.join(isCompact ? '\n' : ' · ')}
           </AppText>
         )}
       </View>
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
   },
   readout: { justifyContent: 'center' },
   titles: { flex: 1 },
+  notes: { lineHeight: 14 },
   detailsButton: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

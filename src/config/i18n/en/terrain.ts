@@ -14,6 +14,8 @@ export const terrain = {
   visualSeparation: 'Visual terrain separation',
   search: 'Search',
   freezingLevel: 'Freezing level {{altitude}}',
+  shortFreezingLevel: '0°C {{altitude}}',
+  shortFreezingAtSurface: '0°C at surface',
   freezingAtSurface: 'Freezing at surface',
   cursor: '{{distance}} · {{time}} · {{altitude}} · ground {{ground}}',
   cursorWithoutGround: '{{distance}} · {{time}} · {{altitude}} · no terrain data',

@@ -108,7 +108,7 @@ export const weather = {
     title: 'Weather overlay',
     hidden: 'Weather off',
     noForecast: 'No forecast at {{time}}',
-    surface: 'Surface',
+    surfaceOnly: '{{name}}, surface wind',
     time: 'Time',
     altitude: 'Altitude',
     reset: 'Reset time and altitude',

@@ -37,8 +37,9 @@ export function OverlayPill({
     const { startMs, endMs } = getGridPeriod(weatherSet.grid);
     if (hiddenLayers.length === OVERLAY_LAYERS.length) return t('overlay.hidden');
     if (timeMs < startMs || timeMs > endMs) return t('overlay.noForecast', { time: formatTime(timeMs) });
-    const level = weatherSet.grid.levelCount > 1 ? formatQuantity('altitude', altFt) : t('overlay.surface');
-    return [weatherSet.providerName, level, formatTime(timeMs)].join(' · ');
+    const name = weatherSet.providerName;
+    const source = weatherSet.grid.levelCount > 1 ? name : t('overlay.surfaceOnly', { name });
+    return [source, formatQuantity('altitude', altFt), formatTime(timeMs)].join(' · ');
   }
 
   const text = [isStale && t('forecast.stale'), !isApplied && t('forecast.notApplied'), describeSelection()]

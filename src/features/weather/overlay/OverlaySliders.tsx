@@ -69,15 +69,14 @@ export function OverlaySliders({ grid, selection }: OverlaySlidersProps): ReactE
             stepCount={(endMs - startMs) / TIME_STEP_MS}
             onChange={(stepIndex) => selection.moveSliders({ timeMs: startMs + stepIndex * TIME_STEP_MS })}
           />
-          {grid.levelCount > 1 && (
-            <StepSlider
-              label={t('overlay.altitude')}
-              valueText={formatQuantity('altitude', selection.altFt)}
-              stepIndex={selection.altFt / ALTITUDE_STEP_FT}
-              stepCount={MAX_OVERLAY_ALT_FT / ALTITUDE_STEP_FT}
-              onChange={(stepIndex) => selection.moveSliders({ altFt: stepIndex * ALTITUDE_STEP_FT })}
-            />
-          )}
+
+          <StepSlider
+            label={t('overlay.altitude')}
+            valueText={formatQuantity('altitude', selection.altFt)}
+            stepIndex={selection.altFt / ALTITUDE_STEP_FT}
+            stepCount={MAX_OVERLAY_ALT_FT / ALTITUDE_STEP_FT}
+            onChange={(stepIndex) => selection.moveSliders({ altFt: stepIndex * ALTITUDE_STEP_FT })}
+          />
         </Columns>
       </View>
       <IconButton

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -62,18 +62,16 @@ function LoadedOverlay({ plan, size = 'regular', ...weather }: WeatherOverlayPro
             <OverlaySliders grid={grid} selection={selection} />
             <CategoryLegend grid={grid} />
           </Card>
-          <Card>
-            <View>
-              {OVERLAY_LAYERS.map((layer) => (
-                <SwitchRow
-                  key={layer}
-                  label={t(`overlay.layers.${layer}`)}
-                  size={size}
-                  value={!selection.hiddenLayers.includes(layer)}
-                  onChange={(isShown) => selection.setLayerShown(layer, isShown)}
-                />
-              ))}
-            </View>
+          <Card style={styles.switchCard}>
+            {OVERLAY_LAYERS.map((layer) => (
+              <SwitchRow
+                key={layer}
+                label={t(`overlay.layers.${layer}`)}
+                size={size}
+                value={!selection.hiddenLayers.includes(layer)}
+                onChange={(isShown) => selection.setLayerShown(layer, isShown)}
+              />
+            ))}
           </Card>
           <AppText variant="secondary" align="center">
             {weatherSet.attribution}
@@ -93,4 +91,5 @@ export function WeatherOverlay(props: WeatherOverlayProps): ReactElement | null 
 
 const styles = StyleSheet.create({
   sliderCard: { gap: spacing.xs },
+  switchCard: { gap: 0, paddingVertical: spacing.xs },
 });

@@ -14,14 +14,16 @@ import { getForecastSampler } from '../../../domain/weather/forecastSampler';
 import type { ForecastGrid } from '../../../domain/weather/weatherSet';
 import { createWindBarbPaths } from './createWindBarbPaths';
 
-/** At a whole zoom level. It doubles towards the next one. */
-const BARB_SPACING_DP = 104;
-/** Above small airfields and towns, below large airports. */
-const BARB_PRIORITY = 60;
+/** At a whole zoom level. The spacing doubles towards the next one. */
+const BARB_SPACINGS_DP = { phone: 68, tablet: 104 };
+const MIN_TABLET_SIDE_DP = 600;
+/** Barbs are always drawn, under heliports and airports. Their temperatures give way to those. */
+const BARB_PRIORITY = 48;
 
 /** The lattice is fixed to the world for each whole zoom level, so barbs stay in place during a pan. */
-function listLatticePositions({ worldBox, zoom }: MapView): LatLon[] {
-  const step = BARB_SPACING_DP / computeWorldSizeDp(Math.floor(zoom));
+function listLatticePositions({ worldBox, zoom, camera }: MapView): LatLon[] {
+  const spacingDp = BARB_SPACINGS_DP[Math.min(camera.width, camera.height) < MIN_TABLET_SIDE_DP ? 'phone' : 'tablet'];
+  const step = spacingDp / computeWorldSizeDp(Math.floor(zoom));
   const positions: LatLon[] = [];
   for (let row = Math.ceil(worldBox.top / step); row * step <= worldBox.bottom; row++) {
     for (let column = Math.ceil(worldBox.left / step); column * step <= worldBox.right; column++) {
@@ -64,6 +66,7 @@ export function buildWindMarkers(
       bearingDeg: sample.windDirDeg,
       label: { text, color, fontSize: 11, isBold: true, sides: [downwindSide] },
       priority: BARB_PRIORITY,
+      collision: 'ignore',
     };
   });
 }

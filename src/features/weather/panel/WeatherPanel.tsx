@@ -26,7 +26,7 @@ export function WeatherPanel(): ReactElement {
   const { t } = useTranslation('weather');
   const formatters = useFormatters();
   const nowMs = useNow();
-  const { mission, plan, isPlanLoading, openTab } = useMissionEditor();
+  const { mission, plan, isPlanLoading, isReadOnly, openTab } = useMissionEditor();
   const weather = useMissionWeather(plan);
   const weatherSet = weather?.weatherSet;
   const sites = useMemo(() => (weatherSet ? listSiteWeather(plan, weatherSet) : []), [plan, weatherSet]);
@@ -48,8 +48,8 @@ export function WeatherPanel(): ReactElement {
 
   const header = (
     <View style={styles.stack}>
-      <DownloadNotice missionId={mission.id} />
       <ForecastCard weather={weather} nowMs={nowMs} />
+      {!isReadOnly && <DownloadNotice missionId={mission.id} />}
       {coverageText && <Notice tone="caution" title={coverageText.title} message={coverageText.detail} />}
       {weatherSet && <RouteSigmets plan={plan} weatherSet={weatherSet} sigmets={routeSigmets} />}
       <ManualWeatherRow />
