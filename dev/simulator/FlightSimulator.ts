@@ -48,7 +48,14 @@ function startSimulation(scope: UserScope, speedUp: number): () => void {
     if (source) simulatedPositionSources[source].emitFix(convertAircraftToFix(aircraft));
   }
 
-  const timer = setInterval(simulateStep, stepMs / Math.max(1, speedUp));
+  const intervalMs = stepMs / Math.max(1, speedUp);
+  let tickedAtMs = Date.now();
+  const timer = setInterval(() => {
+    // A busy browser delays the timer, so a tick runs every step that has become due.
+    const dueStepCount = Math.min(Math.round((Date.now() - tickedAtMs) / intervalMs), speedUp);
+    tickedAtMs = Date.now();
+    for (let stepIndex = 0; stepIndex < Math.max(1, dueStepCount); stepIndex += 1) simulateStep();
+  }, intervalMs);
   return () => clearInterval(timer);
 }
 

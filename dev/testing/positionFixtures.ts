@@ -1,3 +1,5 @@
+import type { LocationObject, LocationObjectCoords } from 'expo-location';
+
 import type { Ownship } from '../../src/domain/position/ownship';
 import type { PositionDecoder, PositionFix } from '../../src/domain/position/positionFix';
 import { computeGdl90Crc, ESCAPE_BYTE, ESCAPE_MASK, FLAG_BYTE } from '../../src/formats/gdl90/gdl90Framing';
@@ -23,6 +25,19 @@ export function createOwnshipFixture(overrides: Partial<Ownship> = {}): Ownship 
   const sample = { lat: 39, lon: -105, altFt: 9000, receivedAtMs: 0 };
   const rates = { gsKt: 120, trackTrueDeg: 0, verticalSpeedFtPerMin: 0 };
   return { ...sample, ...rates, source: 'onboard', rateReference: sample, ...overrides };
+}
+
+export function createLocationFixture(overrides: Partial<LocationObjectCoords> = {}): LocationObject {
+  const coords = {
+    latitude: 48,
+    longitude: 11,
+    altitude: 600,
+    accuracy: 5,
+    altitudeAccuracy: 8,
+    speed: 50,
+    heading: 90,
+  };
+  return { coords: { ...coords, ...overrides }, timestamp: 0 };
 }
 
 export function parseHex(hex: string): Uint8Array {

@@ -2,7 +2,6 @@ import MoveRight from 'lucide-react-native/icons/move-right';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { Button } from '../../components/Button';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -20,7 +19,8 @@ import { isUserPointTarget } from '../userPoints';
 import { FlightBanners } from './banners/FlightBanners';
 import { BottomBar } from './instruments/BottomBar';
 import { TopBar } from './instruments/TopBar';
-import { MapOverlay } from './layout/MapOverlay';
+import { MapOverlay, PORTRAIT_CONTROLS_HEIGHT } from './layout/MapOverlay';
+import { SheetHost } from './layout/SheetHost';
 import { useFlightLayout } from './layout/useFlightLayout';
 import { FlightLayers } from './map/FlightLayers';
 import { FlightPanels } from './panels/FlightPanels';
@@ -46,8 +46,10 @@ export function FlightView(): ReactElement {
 
   const sidePanelInset =
     isPanelOpen && !isPortrait ? Math.max(workPanelWidth, sizes.minSheetWidth) + sizes.panelInset : 0;
-  const bottomInset = isPanelOpen && isPortrait ? height * NON_MODAL_MAX_HEIGHT_FRACTION : bottomBar.height;
-  useMapPadding({ top: topBar.height, right: sidePanelInset, bottom: bottomInset });
+  const portraitInset = isPanelOpen
+    ? height * NON_MODAL_MAX_HEIGHT_FRACTION
+    : bottomBar.height + PORTRAIT_CONTROLS_HEIGHT;
+  useMapPadding({ top: topBar.height, right: sidePanelInset, bottom: isPortrait ? portraitInset : bottomBar.height });
   // A stray swipe must not leave the flight, so Android's back gesture opens the menu.
   useBackHandler(() => openPanel({ kind: 'menu' }));
   useEffect(() => closePanel, [closePanel]);
@@ -73,8 +75,7 @@ export function FlightView(): ReactElement {
       <View style={styles.bar} onLayout={topBar.onLayout}>
         <TopBar />
       </View>
-      {/* Sheets open inside this host, so none covers the top instruments. */}
-      <Portal.Host>
+      <SheetHost topBarHeight={topBar.height}>
         <MapOverlay sidePanelInset={sidePanelInset} onRecentre={isFollowing ? null : () => setIsFollowing(true)}>
           <FlightBanners />
           {tappedFeatures.length > 0 && (
@@ -98,7 +99,7 @@ export function FlightView(): ReactElement {
           <BottomBar sidePanelInset={sidePanelInset} />
         </View>
         <FlightPanels />
-      </Portal.Host>
+      </SheetHost>
     </FormattersProvider>
   );
 }

@@ -107,6 +107,18 @@ describe('createTraceWriter', () => {
     expect(await writer.closeTrace()).toMatchObject([{ altFt: null }]);
   });
 
+  it('keeps sampling while a write is pending', async () => {
+    const { fileStore, clock, writer } = await startRecording();
+    fileStore.appendFile = () => new Promise(() => undefined);
+
+    for (let fixIndex = 0; fixIndex < 3; fixIndex += 1) {
+      clock.advanceTime(2000);
+      void writer.recordFixes('onboard', [createFixFixture()]);
+    }
+
+    expect(await writer.openTrace(POINTS_PATH)).toHaveLength(3);
+  });
+
   it('reports a full disk', async () => {
     const { fileStore, writer, recordFixes } = await startRecording();
     const eventKinds: string[] = [];

@@ -24,6 +24,16 @@ interface OpenTrace {
   needsLineBreak: boolean;
 }
 
+/** Returns a function that runs operations one at a time, in call order. */
+function createSerialQueue(): <Result>(operation: () => Promise<Result>) => Promise<Result> {
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  return (operation) => {
+    const result = lastOperation.then(operation);
+    lastOperation = result.catch(() => undefined);
+    return result;
+  };
+}
+
 async function readOptionalText(fileStore: FileStore, path: string): Promise<string> {
   return (await fileStore.getFileSize(path)) === null ? '' : fileStore.readText(path);
 }
@@ -54,19 +64,15 @@ async function convertFixesToSamples(fixes: readonly PositionFix[], receivedAtMs
 export function createTraceWriter(fileStore: FileStore, clock: Clock): TraceWriter {
   const steadyClock = createSteadyClock(clock);
   const listeners = new Set<(event: TraceWriterEvent) => void>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  // Separate queues, so that a slow write does not delay sampling and the next write takes all that has accumulated.
+  const enqueueOperation = createSerialQueue();
+  const enqueueWrite = createSerialQueue();
   let lastAcceptedFix: FixArrival | null = null;
   /** Undefined until the pointer file has been read. */
   let currentTrace: OpenTrace | null | undefined;
 
   function emitEvent(event: TraceWriterEvent): void {
     listeners.forEach((listener) => listener(event));
-  }
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   async function selectTrace(pointsPath: string): Promise<OpenTrace> {
@@ -84,19 +90,20 @@ export function createTraceWriter(fileStore: FileStore, clock: Clock): TraceWrit
   }
 
   async function writePendingPoints(trace: OpenTrace): Promise<void> {
-    if (trace.writtenPointCount === trace.points.length) return;
+    const pendingPoints = trace.points.slice(trace.writtenPointCount);
+    if (pendingPoints.length === 0) return;
 
-    const text = (trace.needsLineBreak ? '\n' : '') + serializeTracePoints(trace.points.slice(trace.writtenPointCount));
+    const text = (trace.needsLineBreak ? '\n' : '') + serializeTracePoints(pendingPoints);
     trace.needsLineBreak = true;
     await fileStore.appendFile(trace.pointsPath, text);
     trace.needsLineBreak = false;
-    trace.writtenPointCount = trace.points.length;
+    trace.writtenPointCount += pendingPoints.length;
     emitEvent({ kind: 'writeSucceeded' });
   }
 
-  async function appendFixes(fixes: readonly PositionFix[], receivedAtMs: number): Promise<void> {
+  async function sampleFixes(fixes: readonly PositionFix[], receivedAtMs: number): Promise<OpenTrace | null> {
     const trace = await getCurrentTrace();
-    if (!trace) return;
+    if (!trace) return null;
 
     for (const sample of await convertFixesToSamples(fixes, receivedAtMs)) {
       const point = trace.samplePoint(sample);
@@ -104,7 +111,7 @@ export function createTraceWriter(fileStore: FileStore, clock: Clock): TraceWrit
       trace.points.push(point);
       emitEvent({ kind: 'point', point });
     }
-    await writePendingPoints(trace);
+    return trace;
   }
 
   return {
@@ -121,16 +128,19 @@ export function createTraceWriter(fileStore: FileStore, clock: Clock): TraceWrit
       const arrival = { source, receivedAtMs: steadyClock.getTimeMs() };
       if (!shouldAcceptFix(lastAcceptedFix, arrival)) return;
       lastAcceptedFix = arrival;
-      await enqueueOperation(() => appendFixes(fixes, arrival.receivedAtMs)).catch(() =>
-        emitEvent({ kind: 'writeFailed' }),
-      );
+      try {
+        const trace = await enqueueOperation(() => sampleFixes(fixes, arrival.receivedAtMs));
+        if (trace) await enqueueWrite(() => writePendingPoints(trace));
+      } catch {
+        emitEvent({ kind: 'writeFailed' });
+      }
     },
 
     closeTrace: () =>
       enqueueOperation(async () => {
         const trace = await getCurrentTrace();
         if (!trace) return [];
-        await writePendingPoints(trace);
+        await enqueueWrite(() => writePendingPoints(trace));
         await fileStore.deleteFile(OPEN_TRACE_POINTER_PATH);
         currentTrace = null;
         return trace.points;

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   mediumCell: { flex: 1.2 },
   wideCell: { flex: 1.4 },
   inlineSideView: { flex: 2.2, alignSelf: 'stretch' },
-  lowSideView: { height: 48 },
+  lowSideView: { height: 54 },
   tallSideView: { height: 84 },
 });

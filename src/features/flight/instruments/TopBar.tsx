@@ -44,7 +44,7 @@ export function TopBar(): ReactElement {
       {!isNarrow && <TimeToGoInstrument style={styles.cell} />}
       <EtaInstrument style={styles.cell} />
       {!isNarrow && (
-        <View style={styles.cell}>
+        <View style={styles.fuelCell}>
           <FuelInstrument />
           <Touchable
             accessibilityLabel={t('instruments.correctFuel')}
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
   },
   cell: { flex: 1 },
   wideCell: { flex: 1.1 },
+  fuelCell: { flex: 1.2 },
   targetCell: { flex: 1.7 },
   shrinkable: { flexShrink: 1 },
   fuelButton: { position: 'absolute', inset: -spacing.sm },

@@ -8,7 +8,7 @@ import { TERRAIN_AHEAD_DISTANCE_NM, type TerrainSample } from '../../../domain/g
 /** The vertical range changes in these steps, so that the picture does not rescale on every fix. */
 const RANGE_STEP_FT = 500;
 const AIRCRAFT_X = 14;
-const TOP_MARGIN = 16;
+const TOP_MARGIN = 20;
 
 export interface SideView {
   /** SVG path data, with a break wherever the elevation is unknown. */

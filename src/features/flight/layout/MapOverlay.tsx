@@ -8,6 +8,8 @@ import { useFlightSettings } from '../state/flightSettingsStore';
 import { FlightTools } from './FlightTools';
 import { useFlightLayout } from './useFlightLayout';
 
+/** The tool row and the scale bar above it. */
+export const PORTRAIT_CONTROLS_HEIGHT = 104;
 /** In a lower map area the zoom buttons would reach the banners; pinch and double tap remain. */
 const MIN_ZOOM_BUTTON_HEIGHT = { portrait: 480, landscape: 226 };
 

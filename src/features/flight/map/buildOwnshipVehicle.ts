@@ -15,8 +15,8 @@ function buildTrackVector(speedKt: number, isNight: boolean): TrackVectorSegment
     ? [mapColors.nightLabel, mapColors.marker]
     : [mapColors.marker, mapColors.casing];
   return [
-    { fromNm: 0, toNm: 3 * minuteNm, stroke: { color: outerColor, width: 4.5 } },
-    { fromNm: minuteNm, toNm: 2 * minuteNm, stroke: { color: innerColor, width: 2.5 } },
+    { fromNm: 0, toNm: 3 * minuteNm, stroke: { color: outerColor, width: 3 } },
+    { fromNm: minuteNm, toNm: 2 * minuteNm, stroke: { color: innerColor, width: 1.6 } },
   ];
 }
 
