@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { HintPill } from '../../components/HintPill';
 import { Panel } from '../../components/layout/Panel';
 import { useMapPadding } from '../../components/map';
+import { NON_MODAL_MAX_HEIGHT_FRACTION } from '../../components/overlays/Sheet';
 import { sizes, spacing } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { MapChrome, MapLayersButton, MapToolbar, MapToolbarButton } from '../chart';
-
-const NARROW_MAP_HEIGHT_FRACTION = 0.38;
+import { MapChrome, MapLayersButton, MapToolbar, MapToolbarButton, MapZoomButtons } from '../chart';
 
 interface UserPointLayoutProps {
   readonly hint: string | null;
@@ -25,7 +24,7 @@ export function UserPointLayout({ hint, isPanelInert, onFit, children }: UserPoi
   const { t } = useTranslation('userPoints');
   const { width, height, isWide, contentInsets, workPanelWidth } = useLayout();
   const isSideBySide = isWide || width > height;
-  const mapHeight = Math.round(height * NARROW_MAP_HEIGHT_FRACTION);
+  const mapHeight = Math.round(height * (1 - NON_MODAL_MAX_HEIGHT_FRACTION));
   const { top, right, bottom, left } = contentInsets;
   useMapPadding(
     isSideBySide
@@ -47,6 +46,7 @@ export function UserPointLayout({ hint, isPanelInert, onFit, children }: UserPoi
           <View style={styles.fill}>{hint !== null && <HintPill hint={hint} />}</View>
           <MapToolbar>
             <MapLayersButton />
+            <MapZoomButtons />
             <MapToolbarButton icon={Scan} label={t('fit')} onPress={onFit} />
           </MapToolbar>
         </View>

@@ -23,6 +23,7 @@ import type { UserPoint } from '../../domain/userPoints/userPoint';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRequireSubscription, useSubscription } from '../account';
 import { getUserPointStore, useRecords } from '../records';
+import { useFitRoute } from '../routeMap';
 import { isUserPointTarget, UserPointLayer } from './UserPointLayer';
 import { UserPointLayout } from './UserPointLayout';
 import { UserPointList } from './UserPointList';
@@ -41,15 +42,19 @@ export function UserPointManager({ menuButton }: { readonly menuButton: ReactNod
   const deferredQuery = useDeferredValue(query);
   const [subject, setSubject] = useState<UserPointSubject | null>(null);
   const sheetRef = useRef<UserPointSheetHandle>(null);
+  const fitInstalledRegion = useFitRoute(null, []);
   const hasPoints = userPoints.length > 0;
 
   function fitUserPoints(): void {
     const bounds = computePathBounds(userPoints);
     if (bounds) camera.fitBounds(bounds);
+    else fitInstalledRegion();
   }
 
   const fitInitialPoints = useEffectEvent(fitUserPoints);
-  useEffect(() => fitInitialPoints(), [hasPoints]);
+  useEffect(() => {
+    if (hasPoints) fitInitialPoints();
+  }, [hasPoints]);
 
   const openUserPoint = useCallback((userPoint: UserPoint) => {
     Keyboard.dismiss();
@@ -61,13 +66,10 @@ export function UserPointManager({ menuButton }: { readonly menuButton: ReactNod
   }
 
   function handleMapTap({ position, targets }: MapPressEvent): void {
-    if (subject) {
-      if (isSubscribed) sheetRef.current?.setPosition(position);
-      return;
-    }
     const targetId = targets.find(isUserPointTarget)?.id;
     const userPoint = userPoints.find(({ id }) => id === targetId);
-    if (userPoint) openUserPoint(userPoint);
+    if (userPoint && !sheetRef.current?.dirty) openUserPoint(userPoint);
+    else if (isSubscribed) sheetRef.current?.setPosition(position);
   }
 
   return (
@@ -108,7 +110,14 @@ export function UserPointManager({ menuButton }: { readonly menuButton: ReactNod
           onCreate={createUserPoint}
         />
       </UserPointLayout>
-      {subject && <UserPointSheet ref={sheetRef} subject={subject} onClose={() => setSubject(null)} />}
+      {subject && (
+        <UserPointSheet
+          key={'userPoint' in subject ? subject.userPoint.id : 'new'}
+          ref={sheetRef}
+          subject={subject}
+          onClose={() => setSubject(null)}
+        />
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useUserPointActions } from './useUserPointActions';
 import { useUserPointForm, type UserPointForm, type UserPointSubject } from './useUserPointForm';
 
 /** Lets the screen that owns the map's gestures pass a tapped position to the form. */
-export type UserPointSheetHandle = Pick<UserPointForm, 'setPosition'>;
+export type UserPointSheetHandle = Pick<UserPointForm, 'setPosition' | 'dirty'>;
 
 interface UserPointSheetProps {
   readonly subject: UserPointSubject;
@@ -33,9 +33,9 @@ export function UserPointSheet({ subject, onClose, ref }: UserPointSheetProps): 
   const camera = useMapCamera();
   const validity = useFieldValidity();
   const form = useUserPointForm(subject, onClose);
-  const { userPoint, position, setPosition } = form;
+  const { userPoint, position } = form;
 
-  useImperativeHandle(ref, () => ({ setPosition }));
+  useImperativeHandle(ref, () => form);
   useEffect(() => {
     if (position) camera.revealPosition(position);
   }, [camera, position]);

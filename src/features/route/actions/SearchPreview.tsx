@@ -5,7 +5,7 @@ import { computePathBounds } from '../../../domain/geodesy/boundingBox';
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import type { SarPattern } from '../../../domain/mission/legAction';
 import { expandSarPattern } from '../../../domain/route/sarPattern';
-import { useMissionEditor } from '../../missionEditor';
+import { useEditorFrame, useMissionEditor } from '../../missionEditor';
 import { SarPatternPreviewLayer, useFitRoute } from '../../routeMap';
 
 interface SearchPreviewProps {
@@ -17,6 +17,10 @@ interface SearchPreviewProps {
 export function SearchPreview({ start: { lat, lon }, pattern }: SearchPreviewProps): ReactElement {
   const camera = useMapCamera();
   const path = useMemo(() => [{ lat, lon }, ...expandSarPattern({ lat, lon }, pattern)], [lat, lon, pattern]);
+
+  const { setPanelSize } = useEditorFrame();
+  // The expanded sheet of the narrow layout would hide the map.
+  useEffect(() => setPanelSize('regular'), [setPanelSize]);
 
   const fitRoute = useEffectEvent(useFitRoute(null, useMissionEditor().mission.waypoints));
   useEffect(() => () => fitRoute(), []);

@@ -47,7 +47,7 @@ export function MapSearchBox({ onOpenTool }: RouteToolProps): ReactElement {
   return (
     <Panel style={styles.openPanel}>
       <View style={styles.fieldRow}>
-        <PointSearchField search={search} onSelect={searchActions.onSelect} style={styles.field} />
+        <PointSearchField autoFocus search={search} onSelect={searchActions.onSelect} style={styles.field} />
         <IconButton icon={ChevronUp} variant="plain" accessibilityLabel={t('close')} onPress={() => onOpenTool(null)} />
       </View>
       <View style={styles.results}>

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, TextInput, ViewStyle } from 'react-native';
 
 import { SearchField } from '../../../components/fields/SearchField';
 import type { PointSelectionProps } from './SearchResultRow';
@@ -8,19 +8,20 @@ import type { PointSearch } from './usePointSearch';
 
 interface PointSearchFieldProps extends Pick<PointSelectionProps, 'onSelect'> {
   readonly search: PointSearch;
+  readonly autoFocus?: boolean;
+  readonly ref?: Ref<TextInput>;
   readonly style: StyleProp<ViewStyle>;
 }
 
-export function PointSearchField({ search, onSelect, style }: PointSearchFieldProps): ReactElement {
+export function PointSearchField({ search, onSelect, ...inputProps }: PointSearchFieldProps): ReactElement {
   const { t } = useTranslation('route');
   return (
     <SearchField
-      autoFocus
       placeholder={t('search.placeholder')}
       value={search.query}
       onChangeText={search.setQuery}
       onSubmitEditing={() => search.bestMatch && onSelect(search.bestMatch)}
-      style={style}
+      {...inputProps}
     />
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Sheet } from '../../../components/overlays/Sheet';
 import { spacing } from '../../../config/theme';
@@ -18,11 +18,12 @@ interface PointSearchSheetProps extends SearchActionProps {
 
 /** Finds a point by identifier, name, coordinates or offset. A point from coordinates or an offset has an empty name. */
 export function PointSearchSheet({ title, near, onClose, ...listProps }: PointSearchSheetProps): ReactElement {
+  const fieldRef = useRef<TextInput>(null);
   const search = usePointSearch(near, listProps.initialQuery);
 
   return (
-    <Sheet title={title} contentMode="fill" onClose={onClose}>
-      <PointSearchField search={search} onSelect={listProps.onSelect} style={styles.field} />
+    <Sheet title={title} contentMode="fill" onOpen={() => fieldRef.current?.focus()} onClose={onClose}>
+      <PointSearchField ref={fieldRef} search={search} onSelect={listProps.onSelect} style={styles.field} />
       <SearchResultList search={search} {...listProps} />
     </Sheet>
   );
