@@ -4,7 +4,7 @@ import { regionSchema } from '../src/contract/packCatalogueSchema';
 import regions from './regions.json';
 
 /** Protomaps has no deeper tiles. */
-const MAX_ZOOM = 15;
+export const MAX_ZOOM = 15;
 
 const regionDefinitionSchema = regionSchema.extend({
   maxZoom: z.int().min(0).max(MAX_ZOOM),

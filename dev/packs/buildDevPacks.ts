@@ -2,6 +2,7 @@ import { cp } from 'node:fs/promises';
 import path from 'node:path';
 
 import { writeCatalogue } from '../../pack-builder/output/packStore';
+import { listRegionDefinitions } from '../../pack-builder/regionDefinitions';
 import { TRAINING_REGION } from '../trainingArea/trainingRegion';
 import { buildRealRegions } from './buildRealRegions';
 import { prepareTrainingStore } from './prepareTrainingStore';
@@ -16,5 +17,6 @@ export async function buildDevPacks({ outputDirectory, isTrainingAreaOnly }: Dev
   const trainingDirectory = path.join(await prepareTrainingStore(), TRAINING_REGION.id);
   await cp(trainingDirectory, path.join(outputDirectory, TRAINING_REGION.id), { recursive: true });
   await writeCatalogue(outputDirectory);
-  if (!isTrainingAreaOnly) await buildRealRegions(outputDirectory);
+  const regionIds = listRegionDefinitions().map(({ id }) => id);
+  if (!isTrainingAreaOnly) await buildRealRegions(outputDirectory, regionIds);
 }

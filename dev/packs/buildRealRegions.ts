@@ -6,7 +6,6 @@ import path from 'node:path';
 
 import { getSourceDirectory } from '../../pack-builder/commandOptions';
 import { writeCatalogue } from '../../pack-builder/output/packStore';
-import { listRegionDefinitions } from '../../pack-builder/regionDefinitions';
 import { computeCodeDigest } from './computeCodeDigest';
 
 const BUILD_COMMAND_PATH = 'pack-builder/buildCommand.ts';
@@ -28,17 +27,17 @@ async function buildRegionIfStale(regionId: string, storeDirectory: string, cach
   const nodeArguments = ['--import', 'tsx', BUILD_COMMAND_PATH, regionId, '--store', storeDirectory, '--offline'];
   const [exitCode] = await once(spawn(process.execPath, nodeArguments, { stdio: 'inherit' }), 'exit');
   if (exitCode === 0) await writeFile(cacheKeyPath, cacheKey);
-  else console.log(`[packs] ${regionId}: skipped`);
+  else console.warn(`[packs] ${regionId}: skipped`);
 }
 
-/** Builds every region whose sources are in the source directory, unless it is cached. It downloads nothing. */
-export async function buildRealRegions(storeDirectory: string): Promise<void> {
+/** Builds each region whose sources are in the source directory, unless it is cached. It downloads nothing. */
+export async function buildRealRegions(storeDirectory: string, regionIds: readonly string[]): Promise<void> {
   const sourceDirectory = getSourceDirectory();
   if (!existsSync(sourceDirectory)) {
-    console.log(`[packs] No real region is built: ${sourceDirectory} does not exist. See docs/data-packs.md.`);
+    console.warn(`[packs] No real region is built: ${sourceDirectory} does not exist. See docs/data-packs.md.`);
     return;
   }
   const cacheKey = await computeCacheKey(sourceDirectory);
-  await Promise.all(listRegionDefinitions().map(({ id }) => buildRegionIfStale(id, storeDirectory, cacheKey)));
+  await Promise.all(regionIds.map((regionId) => buildRegionIfStale(regionId, storeDirectory, cacheKey)));
   await writeCatalogue(storeDirectory);
 }

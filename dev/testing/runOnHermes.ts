@@ -46,6 +46,9 @@ async function bundleForHermes(modulePath: string): Promise<string> {
     target: 'es2016',
     platform: 'neutral',
     mainFields: ['browser', 'module', 'main'],
+    // FlexSearch imports this Node module dynamically, for workers that are never started here.
+    external: ['worker_threads'],
+    supported: { 'dynamic-import': false },
     logLevel: 'error',
   });
   const lowered = await transformAsync(outputFiles.map(({ text }) => text).join(''), {

@@ -21,10 +21,8 @@ export interface TrainingArea {
 
 /** The build runs in a child process, because jest's sandbox cannot load esbuild and slows arithmetic severely. */
 function prepareStoreDirectory(): string {
-  const output = execFileSync(process.execPath, ['--import', 'tsx', 'dev/packs/trainingStoreCommand.ts'], {
-    encoding: 'utf8',
-  }).trim();
-  return output.slice(output.lastIndexOf('\n') + 1);
+  const nodeArguments = ['--import', 'tsx', 'dev/packs/trainingStoreCommand.ts'];
+  return execFileSync(process.execPath, nodeArguments, { encoding: 'utf8' }).trim();
 }
 
 /** Prepared at import, so that a first build counts against no test's timeout. */

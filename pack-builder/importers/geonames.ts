@@ -11,7 +11,9 @@ const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 
 export async function parseGeonamesTowns(lines: Lines, bounds: BoundingBox): Promise<Town[]> {
   const towns: Town[] = [];
+  let isEmpty = true;
   for await (const line of lines) {
+    isEmpty = false;
     const fields = line.split('\t');
     if (fields.length !== FIELD_COUNT)
       throw new RangeError(`expected ${FIELD_COUNT} tab-separated fields, got ${fields.length}`);
@@ -22,5 +24,6 @@ export async function parseGeonamesTowns(lines: Lines, bounds: BoundingBox): Pro
     const population = parseOptionalNumber('population', fields[POPULATION_FIELD_INDEX] ?? '') || null;
     towns.push(createTown({ ...position, name, population, countryCode: countryCode || null }));
   }
+  if (isEmpty) throw new RangeError('the file is empty');
   return towns;
 }

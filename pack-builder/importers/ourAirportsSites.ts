@@ -60,6 +60,9 @@ const SURFACE_PATTERNS: readonly (readonly [RegExp, RunwaySurface])[] = [
 /** OurAirports' own key for a site that had no code when it was added, such as "US-0184". */
 const GENERATED_IDENT = /^[A-Z]{2}-/;
 
+/** Some rows have an open type although a note in the name, such as "[CLOSED]", says that the site is not usable. */
+const UNUSABLE_SITE_NOTE = /[[(][^\])]*\b(closed|abandoned|disused|under construction|duplicate|delete|bogus)\b/i;
+
 export interface OurAirportsPaths {
   readonly airports: string;
   readonly runways: string;
@@ -104,7 +107,7 @@ export async function importOurAirportsSites(paths: OurAirportsPaths, bounds: Bo
       );
     }
     const position = parseDecimalPosition(row.latitude_deg, row.longitude_deg);
-    if (siteClass === null || !containsPosition(bounds, position)) return;
+    if (siteClass === null || UNUSABLE_SITE_NOTE.test(row.name) || !containsPosition(bounds, position)) return;
     const site = createSite({
       ...siteClass,
       ...position,

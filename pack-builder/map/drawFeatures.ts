@@ -27,9 +27,9 @@ const DRAW_PASSES: readonly DrawPass[] = [
   { featureClass: 'countryBorder', color: chartColors.border, opacity: 0.8, widthPx: 6 },
   { featureClass: 'minorRoad', color: chartColors.road, opacity: 0.5, widthPx: 1.2 },
   { featureClass: 'secondaryRoad', color: chartColors.road, opacity: 0.75, widthPx: 2, minZoom: 8 },
-  { featureClass: 'primaryRoad', color: chartColors.roadCasing, opacity: 0.7, widthPx: 2.8 },
-  { featureClass: 'highway', color: chartColors.roadCasing, opacity: 0.65, widthPx: 8, minZoom: 5 },
-  { featureClass: 'highway', color: chartColors.highway, opacity: 1, widthPx: 5, minZoom: 5 },
+  { featureClass: 'primaryRoad', color: chartColors.roadCasing, opacity: 0.7, widthPx: 2.8, minZoom: 6 },
+  { featureClass: 'highway', color: chartColors.roadCasing, opacity: 0.65, widthPx: 8, minZoom: 6 },
+  { featureClass: 'highway', color: chartColors.highway, opacity: 1, widthPx: 5, minZoom: 6 },
   { featureClass: 'taxiway', color: chartColors.runway, opacity: 0.4, widthPx: 1.6, minZoom: 11 },
   { featureClass: 'runway', color: chartColors.runway, opacity: 1, widthPx: 5.5 },
 ];

@@ -2,11 +2,11 @@ import { subDays } from 'date-fns/subDays';
 
 import { createGeographicFeatureReader, parseGeojsonFeatures } from '../importers/geojson';
 import { extractProtomapsRegion, importProtomaps } from '../importers/protomaps';
-import type { RegionDefinition } from '../regionDefinitions';
+import { MAX_ZOOM, type RegionDefinition } from '../regionDefinitions';
 import sourceEditions from '../sourceEditions.json';
 import { findLocalSource, locateSource, type SourceOptions } from '../sources/locateSource';
 import { parseSourceBytes } from '../sources/readSource';
-import { getNaturalEarthFile, getProtomapsFile } from '../sources/sourceFiles';
+import { getNaturalEarthFile, getProtomapsFile, type SourceFile } from '../sources/sourceFiles';
 import type { FeatureClass, FeatureReader } from './chartFeature';
 
 export const OPENSTREETMAP_ATTRIBUTION = '© OpenStreetMap contributors';
@@ -23,16 +23,22 @@ export interface Basemap {
   readonly readFeatures: FeatureReader;
 }
 
-async function loadProtomapsBasemap(region: RegionDefinition, options: SourceOptions): Promise<Basemap> {
+/** Prefers an archive in the source directory, which may have more zoom levels than the region uses. */
+function selectProtomapsFile({ id, maxZoom }: RegionDefinition, options: SourceOptions): SourceFile {
   // The planet archive of the current day may not be published yet.
   const planetBuildDate = subDays(`${options.buildDate}T12:00Z`, 1).toISOString().slice(0, 10);
-  const sourcePath = await locateSource(
-    getProtomapsFile(region.id, region.maxZoom, planetBuildDate),
-    options,
-    (url, outputPath) =>
-      extractProtomapsRegion(url, outputPath, region, (fraction) =>
-        options.reportProgress('downloading the base map', fraction),
-      ),
+  for (let zoom = maxZoom; zoom <= MAX_ZOOM; zoom++) {
+    const file = getProtomapsFile(id, zoom, planetBuildDate);
+    if (findLocalSource(file.path, options)) return file;
+  }
+  return getProtomapsFile(id, maxZoom, planetBuildDate);
+}
+
+async function loadProtomapsBasemap(region: RegionDefinition, options: SourceOptions): Promise<Basemap> {
+  const sourcePath = await locateSource(selectProtomapsFile(region, options), options, (url, outputPath) =>
+    extractProtomapsRegion(url, outputPath, region, (fraction) =>
+      options.reportProgress('downloading the base map', fraction),
+    ),
   );
   const { editionDate, readFeatures } = await importProtomaps(sourcePath);
   return {

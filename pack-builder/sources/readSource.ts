@@ -77,7 +77,7 @@ export async function parseSourceLines<Result>(
 
 async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true }).replace(/\r\n?/g, '\n');
 }
 
 /** Streams the rows of a UTF-8 CSV file, whose header must have `columns`. An error names the file and the row. */
@@ -103,7 +103,7 @@ export async function visitCsvRows<Column extends string>(
       }
       rowNumber += 1;
     }
-    if (header === null) throw new Error('the file is empty');
+    if (rowNumber <= 2) throw new Error('the file has no data rows');
   } catch (cause) {
     throw createSourceError(`${sourcePath}, row ${rowNumber}`, cause);
   }

@@ -33,7 +33,7 @@ export interface ObstacleFilter {
 export interface Navdb {
   /**
    * Finds the points in which every word of `query` is a prefix of a code or of a word of the name, ignoring case and
-   * accents. An exact identifier ranks first, then whole-word matches, then prefix matches.
+   * accents. An exact identifier or town name ranks first, then whole-word matches, then prefix matches.
    */
   searchPoints(query: string, options: SearchOptions): NavPoint[];
   /** Returns every site, navaid and fix whose `ident` equals the argument, ignoring case, nearest first. */

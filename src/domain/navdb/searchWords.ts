@@ -48,9 +48,14 @@ export function normalizeIdent(ident: string): string {
   return splitSearchWords(ident).join('-');
 }
 
-/** For a point that matches `query`: 0 for an exact identifier, 1 for whole words, 2 for prefixes. */
+/** A town has no identifier, and its name takes that role. */
+export function getExactMatchKey({ ident, name }: NavPoint): string {
+  return normalizeIdent(ident ?? name);
+}
+
+/** For a point that matches `query`: 0 for an exact match, 1 for whole words, 2 for prefixes. */
 export function computeMatchRank(point: NavPoint, query: string): number {
-  if (point.ident !== null && normalizeIdent(point.ident) === normalizeIdent(query)) return 0;
+  if (getExactMatchKey(point) === normalizeIdent(query)) return 0;
   const pointWords = listPointWords(point);
   return splitSearchWords(query).every((word) => pointWords.includes(word)) ? 1 : 2;
 }

@@ -1,3 +1,4 @@
+import { isWorldwideBox } from '../geodesy/boxIntersection';
 import {
   getPackKey,
   isPackExpired,
@@ -84,15 +85,18 @@ function computeRegionStatus(packs: readonly DataPack[]): RegionStatus {
   return packs.some(({ isOnDevice }) => isOnDevice) ? 'partlyInstalled' : 'none';
 }
 
-/** Lists, by name, every region that is published or has a pack on the device. */
+function compareRegions(first: Region, second: Region): number {
+  const worldOrder = Number(isWorldwideBox(second.bounds)) - Number(isWorldwideBox(first.bounds));
+  return worldOrder || first.name.localeCompare(second.name);
+}
+
+/** Lists every region that is published or has a pack on the device: the world first, then by name. */
 export function listRegions(inventory: PackInventory, nowMs: number): RegionListing[] {
   const { publishedPacks, installedPacks, damagedPacks, downloads } = inventory;
   // Later entries take precedence, so the coverage shown is that of the installed data.
   const entries = [...downloads, ...publishedPacks, ...damagedPacks, ...installedPacks];
-  return [...new Map(entries.map(({ region }) => [region.id, region])).values()]
-    .sort((first, second) => first.name.localeCompare(second.name))
-    .map((region) => {
-      const packs = PACK_KINDS.flatMap((kind) => createDataPack(inventory, region.id, kind, nowMs) ?? []);
-      return { region, status: computeRegionStatus(packs), packs };
-    });
+  return [...new Map(entries.map(({ region }) => [region.id, region])).values()].sort(compareRegions).map((region) => {
+    const packs = PACK_KINDS.flatMap((kind) => createDataPack(inventory, region.id, kind, nowMs) ?? []);
+    return { region, status: computeRegionStatus(packs), packs };
+  });
 }

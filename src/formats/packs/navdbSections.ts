@@ -76,7 +76,11 @@ export function openNavdbSections(sections: Sections): Navdb {
 
   return {
     searchPoints: (query, options) => searchIndex.searchRows(query, options).map(getPoint),
-    findPointsByIdent: (ident, near) => searchIndex.findRowsByIdent(ident, near).map(getPoint),
+    findPointsByIdent: (ident, near) =>
+      searchIndex
+        .findRowsByIdent(ident, near)
+        .map(getPoint)
+        .filter(({ kind }) => kind !== 'town'),
     findNearestSites: (position, options) =>
       spatialIndex.findNearestSiteRows(position, options).map(getPoint).filter(isSite),
     findPointsInBox: (box, filter = {}) => spatialIndex.findRowsInBox(box, filter).map(getPoint),

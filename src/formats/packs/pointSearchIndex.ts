@@ -2,11 +2,16 @@ import { RADIANS_PER_DEGREE } from '../../domain/geodesy/angles';
 import type { LatLon } from '../../domain/geodesy/latLon';
 import type { SearchOptions } from '../../domain/navdb/navdb';
 import type { NavPoint } from '../../domain/navdb/navPoint';
-import { listPointWords, normalizeIdent, splitSearchWords } from '../../domain/navdb/searchWords';
+import { getExactMatchKey, listPointWords, normalizeIdent, splitSearchWords } from '../../domain/navdb/searchWords';
 import { encodeInvertedIndex, openInvertedIndex } from './invertedIndex';
 import { getSection, type Sections } from './sectionFile';
 
 type RowList = ArrayLike<number>;
+
+interface Candidate {
+  readonly row: number;
+  readonly cost: number;
+}
 
 export interface PointSearchIndex {
   searchRows(query: string, options: SearchOptions): number[];
@@ -21,7 +26,7 @@ function computeUnitVector({ lat, lon }: LatLon): [number, number, number] {
 }
 
 export function encodePointSearchIndex(points: readonly NavPoint[]): Sections {
-  const identsByRow = points.map(({ ident }) => (ident === null ? [] : [normalizeIdent(ident)]));
+  const identsByRow = points.map((point) => [getExactMatchKey(point)]);
   return {
     ...encodeInvertedIndex('idents', identsByRow),
     ...encodeInvertedIndex('words', points.map(listPointWords)),
@@ -45,30 +50,35 @@ function intersectRowLists(rowLists: readonly RowList[], rowCount: number): RowL
     });
 }
 
+function keepBestCandidates(candidates: Candidate[], limit: number): Candidate[] {
+  return candidates
+    .sort((first, second) => first.cost - second.cost || first.row - second.row)
+    .filter(({ row }, index) => row !== candidates[index + 1]?.row)
+    .slice(0, limit);
+}
+
 /** Returns up to `limit` distinct rows, nearest first. Without `near` they are in row order, which is display priority. */
 function selectBestRows(rows: RowList, unitVectors: Float32Array, { near, limit }: SearchOptions): number[] {
   const [nearX, nearY, nearZ] = near ? computeUnitVector(near) : [0, 0, 0];
-  const bestRows: number[] = [];
-  const bestCosts: number[] = [];
+  let candidates: Candidate[] = [];
   let maxCost = Infinity;
   for (let index = 0, { length } = rows; index < length; index++) {
     const row = rows[index] ?? 0;
     const deltaX = (unitVectors[3 * row] ?? 0) - nearX;
+    // One axis is enough to reject most rows of a long list.
+    if (near && deltaX * deltaX > maxCost) continue;
     const deltaY = (unitVectors[3 * row + 1] ?? 0) - nearY;
     const deltaZ = (unitVectors[3 * row + 2] ?? 0) - nearZ;
     const cost = near ? deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ : row;
-    if (cost >= maxCost || bestRows.includes(row)) continue;
+    if (cost > maxCost) continue;
 
-    let rank = Math.min(bestRows.length, limit - 1);
-    for (; rank > 0 && (bestCosts[rank - 1] ?? 0) > cost; rank--) {
-      bestRows[rank] = bestRows[rank - 1] ?? 0;
-      bestCosts[rank] = bestCosts[rank - 1] ?? 0;
+    candidates.push({ row, cost });
+    if (candidates.length > 2 * limit) {
+      candidates = keepBestCandidates(candidates, limit);
+      maxCost = candidates[limit - 1]?.cost ?? Infinity;
     }
-    bestRows[rank] = row;
-    bestCosts[rank] = cost;
-    maxCost = bestCosts[limit - 1] ?? Infinity;
   }
-  return bestRows;
+  return keepBestCandidates(candidates, limit).map(({ row }) => row);
 }
 
 export function openPointSearchIndex(sections: Sections): PointSearchIndex {

@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getPackKey, type PublishedPack, type RegionPack } from '../../../domain/packs/dataPack';
+import { computePackSizeBytes, getPackKey, type PublishedPack, type RegionPack } from '../../../domain/packs/dataPack';
 import type { DownloadFailure, PackDownload } from '../../../domain/packs/packDownload';
 import { memoizeByScope, type UserScope } from '../../../services/UserScope';
 import { getPackLibrary } from '../library/packLibrary';
 import { getPackStorage, readManifests } from '../library/packStorage';
 import { assertFreeSpace, classifyDownloadError, transferPack } from './transferPack';
 
-/** Limits the renders that progress causes. */
-const PROGRESS_STEP_BYTES = 250_000;
+/** Limits the renders that the progress of one download causes. */
+const PROGRESS_STEP_COUNT = 50;
 
 interface DownloadsState {
   readonly downloads: readonly PackDownload[];
@@ -78,7 +78,7 @@ function createPackDownloader(scope: UserScope): PackDownloader {
     let downloadedBytes = previous?.pack.buildId === pack.buildId ? previous.downloadedBytes : 0;
 
     function reportProgress(byteCount: number): void {
-      if (signal.aborted || byteCount < downloadedBytes + PROGRESS_STEP_BYTES) return;
+      if (signal.aborted || byteCount < downloadedBytes + computePackSizeBytes(pack) / PROGRESS_STEP_COUNT) return;
       downloadedBytes = byteCount;
       setDownload(pack, { ...regionPack, downloadedBytes, failure: null });
     }
@@ -86,6 +86,7 @@ function createPackDownloader(scope: UserScope): PackDownloader {
     setDownload(pack, { ...regionPack, downloadedBytes, failure: null });
     try {
       await assertFreeSpace(scope, pack);
+      if (signal.aborted) return null;
       await storage.downloadManifests.writeDocument(getPackKey(pack), regionPack);
       await previousTasks;
       await assertFreeSpace(scope, pack);

@@ -46,7 +46,8 @@ export function RegionCard({ listing, nowMs, hasCatalogue, isSelected, onSelect 
   const [deletion, setDeletion] = useState<PackDeletion | null>(null);
   const { region, status, packs } = listing;
   const { name } = region;
-  const hasNoNewerCycle = hasCatalogue && packs.some(({ state, offer }) => state === 'expired' && offer === null);
+  const hasNoNewerCycle =
+    hasCatalogue && status === 'expired' && packs.some(({ state, offer }) => state === 'expired' && offer === null);
 
   return (
     <View style={[styles.card, isSelected && styles.selectedCard]}>

@@ -7,6 +7,7 @@ import type { Region } from '../../../domain/packs/dataPack';
 
 export const REGION_TARGET_KIND = 'region';
 const LABEL_PRIORITY = 500;
+const FILL_OPACITY = 0.08;
 
 export interface RegionOutline {
   readonly region: Region;
@@ -15,11 +16,11 @@ export interface RegionOutline {
 }
 
 function createPolygon({ region, isInstalled, isSelected }: RegionOutline): MapPolygon {
-  const fillColor = isInstalled ? colors.success : mapColors.casing;
+  const fillColor = isInstalled ? colors.success : mapColors.marker;
   return {
     ring: listBoxOutline(region.bounds),
-    fillColor: applyOpacity(isSelected ? colors.accent : fillColor, 0.16),
-    stroke: { color: mapColors.marker, width: isSelected ? 2.5 : 1.5, dash: isInstalled ? undefined : [5, 4] },
+    fillColor: applyOpacity(isSelected ? colors.accent : fillColor, FILL_OPACITY),
+    stroke: { color: mapColors.marker, width: isSelected ? 2.5 : 1.5, dash: isInstalled ? undefined : [4, 2] },
     target: { kind: REGION_TARGET_KIND, id: region.id },
   };
 }
