@@ -2,6 +2,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { enableScreens } from 'react-native-screens';
 
 import { colors } from '../src/config/theme';
+import { reportLayoutMoves } from './reportLayoutMoves';
 
 /** Makes the page behave as a device does: overlay scroll bars, and no text selection during a drag. */
 const PAGE_STYLE = `
@@ -11,6 +12,7 @@ const PAGE_STYLE = `
 `;
 
 export async function prepareBrowser(): Promise<void> {
+  reportLayoutMoves();
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
   // Without it, the previous tab shows through a transparent screen.
   enableScreens();

@@ -6,6 +6,7 @@ import { fetchSampleRegions, installSamplePacks } from '../packs/installSamplePa
 import { buildSampleMission } from './buildSampleMission';
 import { COLORADO_MISSIONS } from './coloradoMissions';
 import { createSampleAircraft } from './sampleAircraft';
+import { TRAINING_MISSIONS } from './trainingMissions';
 
 /** Revision 0 and not dirty: a sample is pushed only once edited, and a synced edit replaces it without a conflict. */
 function createSampleEntry<Item extends { readonly id: string }>(record: Item): [string, StoredRecord<Item>] {
@@ -24,7 +25,7 @@ export async function seedSampleData(scope: UserScope): Promise<void> {
 
   let idCount = 0;
   const context = { userId, nowMs: services.clock.getEpochMs(), createId: () => `sample-${++idCount}` };
-  const samples = regions.some(({ id }) => id === 'colorado') ? COLORADO_MISSIONS : [];
+  const samples = regions.some(({ id }) => id === 'colorado') ? COLORADO_MISSIONS : TRAINING_MISSIONS;
   const missions = samples.map((sample) => buildSampleMission(sample, context));
   const [aircraftStore, missionStore] = [getAircraftStore(scope), getMissionStore(scope)];
   await Promise.all([aircraftStore.loadRecords(), missionStore.loadRecords()]);

@@ -16,15 +16,17 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', tone, color, align, style, ...textProps }: AppTextProps): ReactElement {
   const variantColor = variant === 'secondary' || variant === 'label' ? colors.textSecondary : colors.textPrimary;
   const textColor = color ?? (tone ? tones[tone].foreground : variantColor);
+  // Inter's tabular figures also widen the hyphen, which splits words such as "take-off".
+  const hasHyphen = typeof textProps.children === 'string' && textProps.children.includes('-');
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, typography[variant], { color: textColor, textAlign: align }, style]}
+      style={[!hasHyphen && styles.tabularFigures, typography[variant], { color: textColor, textAlign: align }, style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabularFigures: { fontVariant: ['tabular-nums'] },
 });

@@ -46,7 +46,7 @@ export function createFormatters(units: UnitPreferences, fuelDensityKgPerL: numb
     const unit = getUnit(kind);
     const decimals = numberFormat?.decimals ?? unit.decimals;
     return {
-      value: formatNumber(convertToDisplay(value, unit), { ...numberFormat, decimals }),
+      value: formatNumber(convertToDisplay(value, unit), { isGrouped: kind !== 'pressure', ...numberFormat, decimals }),
       unit: unitLabels[unit.id],
     };
   }

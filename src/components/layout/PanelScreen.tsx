@@ -12,6 +12,8 @@ interface PanelScreenProps {
   readonly hasBottomInset?: boolean;
   /** Hides the panel and keeps its content mounted. */
   readonly isHidden?: boolean;
+  /** Lays out the content without the panel's surface, and lets touches through. */
+  readonly isTransparent?: boolean;
   readonly children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function PanelScreen({
   variant,
   hasBottomInset = false,
   isHidden = false,
+  isTransparent = false,
   children,
 }: PanelScreenProps): ReactElement {
   const { isWide, safeArea, contentInsets, workPanelWidth } = useLayout();
@@ -31,7 +34,9 @@ export function PanelScreen({
   ];
   return (
     <View style={[styles.screen, variant === 'wide' && styles.scrim, isHidden && styles.hidden]}>
-      <Panel style={[styles.panel, isWide ? floatingStyle : fullScreenStyle]}>{children}</Panel>
+      <Panel style={[styles.panel, isWide ? floatingStyle : fullScreenStyle, isTransparent && styles.transparent]}>
+        {children}
+      </Panel>
     </View>
   );
 }
@@ -40,6 +45,11 @@ const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
   hidden: { display: 'none' },
+  transparent: {
+    pointerEvents: 'box-none',
+    backgroundColor: colors.transparent,
+    boxShadow: `0 0 0 ${colors.transparent}`,
+  },
   panel: { position: 'absolute' },
   fullScreen: { inset: 0, borderWidth: 0, borderRadius: 0 },
 });

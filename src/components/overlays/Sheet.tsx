@@ -22,6 +22,8 @@ export const NON_MODAL_MAX_HEIGHT_FRACTION = 0.56;
 interface SheetProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Called once the sheet has slid into view, when a field can take focus. */
+  readonly onOpen?: () => void;
   readonly onClose: () => void;
   /** Asks before the user's dismissal calls `onClose`. */
   readonly hasUnsavedChanges?: boolean;
@@ -84,6 +86,7 @@ function SheetSurface(props: SheetProps): ReactElement {
         <BottomSheet
           {...SHEET_PROPS}
           snapPoints={[Math.max(sheetHeight, SHEET_HANDLE_HEIGHT)]}
+          onChange={(snapIndex) => snapIndex >= 0 && props.onOpen?.()}
           enablePanDownToClose={!props.hasUnsavedChanges}
           onClose={onClose}
         >

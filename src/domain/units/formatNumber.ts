@@ -6,6 +6,8 @@ export interface NumberFormat {
   readonly rounding?: Rounding;
   /** Prefixes a positive value with `+`. */
   readonly isSigned?: boolean;
+  /** Separates thousands. Defaults to true. */
+  readonly isGrouped?: boolean;
 }
 
 const MINUS_SIGN = '−';
@@ -19,11 +21,14 @@ export function roundNumber(value: number, decimals: number, rounding: Rounding 
   return Math.round(value * factor) / factor;
 }
 
-export function formatNumber(value: number, { decimals = 0, rounding, isSigned = false }: NumberFormat = {}): string {
+export function formatNumber(
+  value: number,
+  { decimals = 0, rounding, isSigned = false, isGrouped = true }: NumberFormat = {},
+): string {
   const rounded = roundNumber(value, decimals, rounding);
   const digits = Math.abs(rounded)
     .toFixed(decimals)
-    .replace(/^\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
+    .replace(/^\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, isGrouped ? ',' : ''));
   if (rounded < 0) return MINUS_SIGN + digits;
   return isSigned && rounded > 0 ? `+${digits}` : digits;
 }

@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { PanelScreen } from '../../components/layout/PanelScreen';
 import { useMapPadding } from '../../components/map/useMapPadding';
 import { sizes, spacing } from '../../config/theme';
 import { type Layout, useLayout } from '../../hooks/useLayout';
 import { EditorHeader } from './EditorHeader';
 import { MAP_OVERLAY_HOST_NAME } from './EditorMapOverlay';
-import { computeSheetHeight, EditorSheet } from './EditorSheet';
+import { computeSheetHeight, EditorPanel } from './EditorPanel';
 import { EditorTabBar } from './EditorTabBar';
 import { EditorTotals } from './EditorTotals';
 import { ExpandPanelButton } from './ExpandPanelButton';
@@ -57,7 +56,6 @@ export function EditorFrame({ activeTab, menuButton, renderStatusActions, childr
   useMapPadding(mapInsets);
 
   const hasFooterActions = isWide ? isMapTab : panelSize === 'expanded';
-  const tabBar = <EditorTabBar activeTab={activeTab} />;
   const content = (
     <>
       <EditorHeader isMapTab={isMapTab}>
@@ -77,14 +75,9 @@ export function EditorFrame({ activeTab, menuButton, renderStatusActions, childr
         <PortalProvider shouldAddRootHost={false}>
           <PortalHost name={MAP_OVERLAY_HOST_NAME} />
           {isWide && isCollapsed && <ExpandPanelButton />}
-          {isWide ? (
-            <PanelScreen variant={isMapTab ? 'work' : 'wide'} isHidden={isCollapsed}>
-              {content}
-              {tabBar}
-            </PanelScreen>
-          ) : (
-            <EditorSheet tabBar={tabBar}>{content}</EditorSheet>
-          )}
+          <EditorPanel isMapTab={isMapTab} tabBar={<EditorTabBar activeTab={activeTab} />}>
+            {content}
+          </EditorPanel>
         </PortalProvider>
       </Portal.Host>
     </EditorFrameContext>

@@ -20,7 +20,10 @@ export function StorageNotice(): ReactElement {
   const { fileProblems, failedWrites } = useStore(healthStore);
   const writeRetries = Object.values(failedWrites);
   const unreadableCount = fileProblems.filter(({ reason }) => reason === 'unreadable').length;
-  const retryAction = { label: t('retry'), onPress: () => writeRetries.forEach((retryWrite) => void retryWrite()) };
+  const retryAction = {
+    label: t('storage.retrySave'),
+    onPress: () => writeRetries.forEach((retryWrite) => void retryWrite()),
+  };
   const dismissAction = { label: t('storage.dismiss'), onPress: () => healthStore.setState({ fileProblems: [] }) };
 
   return (

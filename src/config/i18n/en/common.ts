@@ -73,6 +73,7 @@ export const common = {
     loadFailedTitle: 'Your saved work could not be opened',
     loadFailedMessage: 'The storage on this device did not respond. Nothing was changed.',
     dismiss: 'Dismiss',
+    retrySave: 'Retry saving',
   },
   units: {
     nm: 'NM',

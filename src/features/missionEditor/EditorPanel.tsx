@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PanelScreen } from '../../components/layout/PanelScreen';
 import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from '../../components/overlays/sheetProps';
 import { sizes } from '../../config/theme';
 import { type Layout, useLayout } from '../../hooks/useLayout';
@@ -11,6 +12,7 @@ const SNAP_SIZES: readonly PanelSize[] = ['collapsed', 'regular', 'expanded'];
 /** The handle, header and totals. */
 const COLLAPSED_SHEET_HEIGHT = 124;
 const REGULAR_HEIGHT_FRACTION = 0.5;
+const FIXED_SHEET_PROPS = { handleComponent: null, backgroundComponent: null, onChange: undefined };
 
 /** Returns the sheet's height above the tab bar. */
 export function computeSheetHeight({ height, safeArea }: Layout, size: PanelSize): number {
@@ -19,30 +21,38 @@ export function computeSheetHeight({ height, safeArea }: Layout, size: PanelSize
   return size === 'expanded' ? availableHeight : Math.round(availableHeight * REGULAR_HEIGHT_FRACTION);
 }
 
-interface EditorSheetProps {
+interface EditorPanelProps {
+  readonly isMapTab: boolean;
   readonly tabBar: ReactNode;
   readonly children: ReactNode;
 }
 
-/** The editor's panel in the narrow layout: a bottom sheet above a fixed tab bar. */
-export function EditorSheet({ tabBar, children }: EditorSheetProps): ReactElement {
+/**
+ * A bottom sheet above a fixed tab bar. In the wide layout the sheet is fixed open inside a floating panel: both
+ * layouts render one component tree, so that rotating a tablet keeps the state of an open form.
+ */
+export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): ReactElement {
   const layout = useLayout();
-  const { top, left, right } = layout.safeArea;
+  const { isWide } = layout;
   const { panelSize, setPanelSize } = useEditorFrame();
   const fullHeight = computeSheetHeight(layout, 'expanded');
   const [containerHeight, setContainerHeight] = useState(fullHeight);
   // The container is shorter than fullHeight while the keyboard is open. Snap points must remain distinct.
   const snapHeights = SNAP_SIZES.map((size, index) =>
-    Math.min(computeSheetHeight(layout, size), containerHeight - SNAP_SIZES.length + index),
+    Math.min(computeSheetHeight(layout, size), containerHeight - (SNAP_SIZES.length - 1 - index)),
   );
-  const snapIndex = SNAP_SIZES.indexOf(panelSize);
-  const contentHeight = (snapHeights[snapIndex] ?? containerHeight) - SHEET_HANDLE_HEIGHT;
+  const snapIndex = SNAP_SIZES.indexOf(isWide ? 'expanded' : panelSize);
+  const contentHeight = (snapHeights[snapIndex] ?? containerHeight) - (isWide ? 0 : SHEET_HANDLE_HEIGHT);
 
   return (
-    <View style={[styles.container, { paddingTop: top }]}>
+    <PanelScreen
+      variant={isMapTab || !isWide ? 'work' : 'wide'}
+      isTransparent={!isWide}
+      isHidden={isWide && panelSize === 'collapsed'}
+    >
       <View
         style={styles.container}
-        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height || fullHeight)}
+        onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height || containerHeight)}
       >
         <BottomSheet
           {...SHEET_PROPS}
@@ -50,12 +60,13 @@ export function EditorSheet({ tabBar, children }: EditorSheetProps): ReactElemen
           snapPoints={snapHeights}
           index={snapIndex}
           onChange={(index) => setPanelSize(SNAP_SIZES[index] ?? panelSize)}
+          {...(isWide && FIXED_SHEET_PROPS)}
         >
-          <View style={{ height: contentHeight, paddingLeft: left, paddingRight: right }}>{children}</View>
+          <View style={{ height: contentHeight }}>{children}</View>
         </BottomSheet>
       </View>
       {tabBar}
-    </View>
+    </PanelScreen>
   );
 }
 
