@@ -10,7 +10,7 @@ import { indexByWaypoint } from './indexByWaypoint';
 import { computeMinimumFuelBeforeKg } from './minimumFuel';
 import type { MissionPlan } from './missionPlan';
 import type { PlanContext } from './planContext';
-import type { CheckStatus, CruiseCheck, HoverCheck, PlanRow, RowEstimate } from './planRow';
+import type { CheckStatus, CruiseCheck, PlanRow, RowEstimate } from './planRow';
 import type { PlanAir, PlanState, PlanStep } from './planStep';
 import { getWaypointAltFt, type ResolvedWaypoint } from './routeAltitudes';
 

@@ -1,6 +1,5 @@
 import { normalizeSignedAngleDeg } from '../geodesy/angles';
 import { computeDestination, solveGeodesic } from '../geodesy/geodesic';
-import type { LatLon } from '../geodesy/latLon';
 import type { PathLeg } from '../route/routePath';
 import { solveWindTriangle } from '../route/windTriangle';
 import { MINUTES_PER_HOUR, MS_PER_HOUR } from '../units/conversionFactors';

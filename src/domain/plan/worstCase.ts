@@ -7,7 +7,7 @@ import type { TimedActivity } from './timeline';
 export const WORST_CASE_BURN_FRACTION = 0.7;
 
 /** Added to the temperature where ISA is assumed. */
-export const WORST_CASE_ISA_DEVIATION_C = 25;
+const WORST_CASE_ISA_DEVIATION_C = 25;
 
 export function computeWorstCaseTempC({ tempC, tempSource }: PlanAir): number {
   return tempSource === 'standard' ? tempC + WORST_CASE_ISA_DEVIATION_C : tempC;

@@ -56,7 +56,13 @@ export function PerformanceOverview({ isRowOpen, onOpenRow }: PerformanceOvervie
     />
   );
   const fuelCard = <FuelCard plan={plan} selectedPoint={selectedEstimate?.arrival ?? null} style={styles.chartCard} />;
-  const sceneCard = <TimeOnSceneCard steps={plan.steps} waypoints={plan.mission.waypoints} />;
+  const sceneCard = (
+    <TimeOnSceneCard
+      steps={plan.steps}
+      waypoints={plan.mission.waypoints}
+      style={arrangement === 'split' && styles.tableSection}
+    />
+  );
   const footnote = plan.rows.some(isSiteTemperatureAssumed) ? (
     <AppText variant="secondary" style={styles.footnote}>
       {t('row.isaFootnote')}
@@ -70,7 +76,16 @@ export function PerformanceOverview({ isRowOpen, onOpenRow }: PerformanceOvervie
           {totals}
           <View style={styles.table}>
             <TableHeader />
-            <PerformanceList variant="table" onOpenRow={onOpenRow} ListFooterComponent={footnote} />
+            <PerformanceList
+              variant="table"
+              onOpenRow={onOpenRow}
+              ListFooterComponent={
+                <>
+                  {footnote}
+                  {sceneCard}
+                </>
+              }
+            />
           </View>
           {warningCard}
         </View>
@@ -81,7 +96,6 @@ export function PerformanceOverview({ isRowOpen, onOpenRow }: PerformanceOvervie
         >
           {envelopeCard}
           {fuelCard}
-          {sceneCard}
         </ScrollView>
       </View>
     );
@@ -120,6 +134,7 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', gap: spacing.md },
   tableColumn: { flex: 1, gap: spacing.md },
   table: { flex: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.card },
+  tableSection: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.control },
   chartColumn: { width: CHART_COLUMN_WIDTH, flexGrow: 0, borderRadius: radii.card },
   charts: { flexGrow: 1, gap: spacing.md },
   chartCard: { flexGrow: 1 },

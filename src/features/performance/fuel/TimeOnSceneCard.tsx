@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -15,16 +15,17 @@ import { getShortfallTone } from './getShortfallTone';
 interface TimeOnSceneCardProps {
   readonly steps: readonly PlanStep[];
   readonly waypoints: readonly Waypoint[];
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** The extra time and the time to leave of each hover and search among `steps`. Renders nothing without one. */
-export function TimeOnSceneCard({ steps, waypoints }: TimeOnSceneCardProps): ReactElement | null {
+export function TimeOnSceneCard({ steps, waypoints, style }: TimeOnSceneCardProps): ReactElement | null {
   const { t } = useTranslation('performance');
   const { formatQuantity, formatQuantityParts, formatTime } = useFormatters();
   if (!steps.some(({ timeOnScene }) => timeOnScene)) return null;
 
   return (
-    <Card title={t('scene.title')}>
+    <Card title={t('scene.title')} style={style}>
       {steps.map(
         ({ kind, action, waypointIndex, durationMin, timeOnScene }) =>
           timeOnScene && (

@@ -12,14 +12,14 @@ import { COLUMN_KEYS, type ColumnKey, getColumnUnits } from './summarizeRow';
 
 /** In dp at the table's least width, from which every column grows in proportion. */
 const COLUMN_WIDTHS: Record<ColumnKey | 'waypoint', number> = {
-  waypoint: 164,
+  waypoint: 160,
   eta: 48,
   fuel: 60,
   weight: 66,
   cg: 62,
   wind: 66,
   power: 132,
-  ceiling: 74,
+  ceiling: 78,
   margin: 84,
 };
 
