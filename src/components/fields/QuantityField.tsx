@@ -20,6 +20,8 @@ export interface QuantityFieldProps extends FieldProps, QuantityRules {
   /** The value that applies while an optional field is empty; shown as its placeholder. */
   readonly defaultValue?: number | null;
   readonly placeholder?: string;
+  /** For a field in a table, whose column header shows the unit. */
+  readonly isUnitHidden?: boolean;
   readonly validity?: FieldValidity;
   readonly autoFocus?: boolean;
   readonly onBlur?: () => void;
@@ -40,7 +42,19 @@ function getKeyboardType(kind: QuantityKind, min: number): KeyboardTypeOptions {
 
 /** The input for every number: converts the user's unit, reads a decimal comma, and shows format and range errors. */
 export function QuantityField(props: QuantityFieldProps): ReactElement {
-  const { kind, value, onChange, min, max, isOptional, defaultValue = null, validity, onBlur, ...fieldProps } = props;
+  const {
+    kind,
+    value,
+    onChange,
+    min,
+    max,
+    isOptional,
+    defaultValue = null,
+    isUnitHidden,
+    validity,
+    onBlur,
+    ...fieldProps
+  } = props;
   const { getUnit, getUnitLabel } = useFormatters();
   const unit = getUnit(kind);
   const [draft, setDraft] = useState<Draft | null>(null);
@@ -80,7 +94,7 @@ export function QuantityField(props: QuantityFieldProps): ReactElement {
       {...fieldProps}
       value={draft?.text ?? formatQuantityEntry(value, unit)}
       error={draft?.error ?? fieldProps.error}
-      suffix={getUnitLabel(kind)}
+      suffix={isUnitHidden ? undefined : getUnitLabel(kind)}
       keyboardType={getKeyboardType(kind, min)}
       returnKeyType="done"
       selectTextOnFocus
