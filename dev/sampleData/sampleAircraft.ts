@@ -4,7 +4,7 @@ import { getTypeModel } from '../../src/domain/aircraft/typeModels';
 
 // Every figure in this file is illustrative. None comes from a flight manual or a weighing record.
 
-export const SAMPLE_AIRCRAFT_IDS = {
+const SAMPLE_AIRCRAFT_IDS = {
   h225: '5a3c1e00-0000-4000-8000-000000000225',
   aw139: '5a3c1e00-0000-4000-8000-000000000139',
   r66: '5a3c1e00-0000-4000-8000-000000000066',

@@ -23,6 +23,7 @@ describe('validateItemValues', () => {
     [{ seat: '1A' }, { seat: 'Passenger 1 has this seat on one of these sectors' }],
     [{ seat: '1A', offIndex: 2 }, {}],
     [{ count: 19 }, { count: 'Only 18 seats are free' }],
+    [{ weightKg: null }, { weightKg: 'Enter a value' }],
     [{ weightKg: 800 }, { weightKg: 'Enter a plausible weight' }],
   ])('gives %o the errors %o', (overrides, expectedErrors) => {
     expect(validateItemValues({ ...NEW_PASSENGER, ...overrides }, context)).toEqual(expectedErrors);
