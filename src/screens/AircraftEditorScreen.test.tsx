@@ -83,7 +83,7 @@ describe('existing aircraft', () => {
     const { getStoredAircraft } = await openEditor();
 
     await pressControl('radio', 'Balance');
-    await fillField('CG envelope, row 2, Arm', '5.1');
+    await fillField('CG envelope, row 2, Arm (m)', '5.1');
     await pressButton('Save');
 
     expect(screen.getByText(/The envelope crosses itself/)).toBeOnTheScreen();
