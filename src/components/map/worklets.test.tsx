@@ -1,6 +1,7 @@
 import { makeMutable } from 'react-native-reanimated';
 import { isWorkletFunction } from 'react-native-worklets';
 
+import { createCameraFixture } from '../../../dev/testing/mapFixtures';
 import { computeDpPerNm } from '../../domain/geodesy/mercator';
 import * as cameraMotion from './camera/cameraMotion';
 import { computeBoxCenter, computeVisibleArea } from './camera/visibleArea';
@@ -44,7 +45,7 @@ describe('code that runs on the UI thread', () => {
 
   it('calls only worklets in gesture callbacks', () => {
     const context = {
-      cameraState: {} as cameraMotion.CameraState,
+      cameraState: { camera: makeMutable(createCameraFixture()) } as cameraMotion.CameraState,
       scene: makeMutable(null),
       isDragEnabled: true,
       isInertiaEnabled: true,

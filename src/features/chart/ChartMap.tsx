@@ -24,7 +24,7 @@ function ChartContent(): ReactElement | null {
     <View aria-hidden style={[styles.map, isNight && styles.nightMap]}>
       {onlineMapType ? <OnlineBaseMap mapType={onlineMapType} /> : <TileLayer />}
       {onlineMapType && isNight && <View style={styles.nightShade} />}
-      <AeronauticalLayers />
+      <AeronauticalLayers hasBaseTownNames={onlineMapType === 'map' || onlineMapType === 'terrain'} />
       <MapHost isNight={isNight} />
     </View>
   );

@@ -31,9 +31,11 @@ function AeronauticalLayer({ layer }: { readonly layer: ChartLayer }): null {
   return null;
 }
 
-/** The navdb's features, for each layer that the layer picker has switched on. */
-export function AeronauticalLayers(): ReactElement[] {
+/** The navdb's features, for each layer that the layer picker has switched on and the base map lacks. */
+export function AeronauticalLayers({ hasBaseTownNames }: { readonly hasBaseTownNames: boolean }): ReactElement[] {
   const { hiddenLayers } = useChartSettings();
-  const visibleLayers = CHART_LAYERS.filter((layer) => !hiddenLayers.includes(layer));
+  const visibleLayers = CHART_LAYERS.filter(
+    (layer) => !hiddenLayers.includes(layer) && !(layer === 'towns' && hasBaseTownNames),
+  );
   return visibleLayers.map((layer) => <AeronauticalLayer key={layer} layer={layer} />);
 }

@@ -9,7 +9,7 @@ const MIN_PRIORITY_STEPS: Record<NavPointKind, ZoomSteps> = {
   airport: [
     [5, 90],
     [6.8, 70],
-    [9.6, 0],
+    [9, 0],
   ],
   heliport: [[8.2, 0]],
   navaid: [

@@ -1,9 +1,10 @@
 import type { MapLabel, MapMarker, MapView } from '../../../components/map';
-import { computeDisplayPriority, MAX_DISPLAY_PRIORITY } from '../../../domain/navdb/displayPriority';
-import type { Fix, Navaid, NavaidType, NavPoint, Site, Town } from '../../../domain/navdb/navPoint';
+import { computeDisplayPriority } from '../../../domain/navdb/displayPriority';
+import type { Fix, Navaid, NavaidType, NavPoint, Site } from '../../../domain/navdb/navPoint';
 import type { ChartFeature } from '../chartFeature';
 import { getChartPalette } from './chartPalette';
 import { getChartSymbol, type ChartSymbolName } from './chartSymbols';
+import { getTownAppearance } from './getTownAppearance';
 
 type Appearance = Partial<Pick<MapMarker, 'symbol' | 'label' | 'bearingDeg' | 'priority' | 'spacing'>>;
 
@@ -24,13 +25,7 @@ const SYMBOL_SPACING_DP = 10;
 const PAVED_AIRPORT_PRIORITY = 56;
 /** Below every obstacle, so that a name does not hide a hazard. */
 const MINOR_LABEL_PRIORITY = 34;
-/** From this zoom, town names rank below `MINOR_LABEL_PRIORITY`. */
-const MIN_HAZARD_ZOOM = 10.4;
-const TOWN_SPACING_DP = 9;
-const CITY_POPULATION = 300_000;
-const VILLAGE_POPULATION = 5000;
-const MIN_OFFSET_NAME_ZOOM = 5;
-const MIN_PROMINENT_CITY_ZOOM = 6.5;
+const MIN_AIRSTRIP_ZOOM = 9.8;
 
 function createSiteLabel({ ident }: Site, isNight: boolean): MapLabel {
   return { text: ident, color: getChartPalette(isNight).site, fontSize: 11, isBold: true };
@@ -44,7 +39,8 @@ function getMinorSiteAppearance(site: Site, symbolName: ChartSymbolName, { isNig
 
 function getAirportAppearance(airport: Site, view: MapView): Appearance {
   const [runway] = airport.runways;
-  if (airport.size === 'small' && runway?.surface !== 'paved') return getMinorSiteAppearance(airport, 'airstrip', view);
+  const isAirstrip = airport.size === 'small' && runway?.surface !== 'paved';
+  if (isAirstrip) return view.zoom < MIN_AIRSTRIP_ZOOM ? {} : getMinorSiteAppearance(airport, 'airstrip', view);
 
   const bearingDeg = runway?.headingTrueDeg ?? undefined;
   return {
@@ -59,25 +55,6 @@ function getNavaidAppearance(point: Navaid | Fix, { isNight }: MapView): Appeara
   return {
     symbol: getChartSymbol(point.kind === 'fix' ? 'fix' : NAVAID_SYMBOLS[point.type], isNight),
     label: { text: point.ident, color: getChartPalette(isNight).navaid, fontSize: point.kind === 'fix' ? 10 : 11 },
-  };
-}
-
-function getTownAppearance(town: Town, { isNight, zoom }: MapView): Appearance {
-  const { name, population } = town;
-  const priorityScale = zoom >= MIN_HAZARD_ZOOM ? MINOR_LABEL_PRIORITY / MAX_DISPLAY_PRIORITY : 1;
-  const isProminent = (population ?? 0) >= CITY_POPULATION && zoom >= MIN_PROMINENT_CITY_ZOOM;
-  const regularFontSize = (population ?? 0) < VILLAGE_POPULATION ? 11 : 12;
-  return {
-    priority: computeDisplayPriority(town) * priorityScale,
-    spacing: isProminent ? 0 : TOWN_SPACING_DP,
-    label: {
-      text: name,
-      color: getChartPalette(isNight).town,
-      fontSize: isProminent ? 14.5 : regularFontSize,
-      // At an overview zoom, an offset name would lie hundreds of miles from its town.
-      sides: zoom < MIN_OFFSET_NAME_ZOOM ? ['center'] : ['center', 'top', 'bottom', 'right', 'left'],
-      gaps: isProminent ? [10, 24, 40] : [10],
-    },
   };
 }
 

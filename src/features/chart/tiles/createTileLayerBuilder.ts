@@ -26,9 +26,9 @@ const TILE_ZOOM_BIAS = 0.3;
 const PREVIEW_ZOOM_DIFFERENCE = 3;
 /** Compresses the pale chart into dark blue-greys. It does not invert, which would turn ridges into valleys. */
 const NIGHT_COLOR_MATRIX = [
-  [0.4, 0.15, 0, 0, -0.3],
-  [0.12, 0.44, 0, 0, -0.29],
-  [-0.05, 0.15, 0.48, 0, -0.25],
+  [0.36, 0.18, 0, 0, -0.3],
+  [0.08, 0.47, 0, 0, -0.29],
+  [0.08, 0.16, 0.33, 0, -0.27],
   [0, 0, 0, 1, 0],
 ].flat();
 
