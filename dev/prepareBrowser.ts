@@ -11,8 +11,14 @@ const PAGE_STYLE = `
   body { user-select: none; }
 `;
 
+/** A browser scrolls a view with `overflow: hidden` to reveal a focused field. On a device only a ScrollView scrolls. */
+function resetClippedViewScroll({ target }: Event): void {
+  if (target instanceof HTMLDivElement && !('getScrollableNode' in target)) target.scrollTo(0, 0);
+}
+
 export async function prepareBrowser(): Promise<void> {
   reportLayoutMoves();
+  document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
   document.head.append(Object.assign(document.createElement('style'), { textContent: PAGE_STYLE }));
   // Without it, the previous tab shows through a transparent screen.
   enableScreens();
