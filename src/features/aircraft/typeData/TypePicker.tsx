@@ -32,7 +32,7 @@ export function TypePicker({ selectedTypeModelId, onSelect }: TypePickerProps): 
       <HelicopterCard
         key={typeModel.id}
         title={typeModel.name}
-        subtitle={`${typeModel.manufacturer} · ${t('typeData.mtow')} ${mtow}`}
+        subtitle={`${typeModel.manufacturer}\n${t('typeData.mtow')} ${mtow}`}
         accessibilityLabel={t('typeData.choose', { name: typeModel.name })}
         accessibilityHint={missingText}
         isSelected={typeModel.id === selectedTypeModelId}
