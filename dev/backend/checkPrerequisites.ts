@@ -12,12 +12,12 @@ const PREREQUISITES = [
   { probe: 'java -version', message: 'Java is missing: the Firestore emulator needs a JDK, version 17 or later.' },
 ];
 
-async function assertPortAvailable(port: number): Promise<void> {
+export async function assertPortAvailable(port: number): Promise<void> {
   const server = createServer();
   try {
     await once(server.listen(port, LOOPBACK_HOST), 'listening');
   } catch {
-    throw new Error(`Port ${port} is in use: stop the other Hoverline backend or the process that listens there.`);
+    throw new Error(`Port ${port} is in use: stop the other Hoverline command or the process that listens there.`);
   }
   await once(server.close(), 'close');
 }

@@ -1,15 +1,12 @@
 import { existsSync, mkdirSync, mkdtempSync, openSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as waitMs } from 'node:timers/promises';
 
 import { getSubscriptionEndpoint } from '../../src/contract/accountEndpoints';
 import { getBackendProfile, getFunctionsUrl, PROJECT_ID } from './backendAddresses';
 import type { ProcessSupervisor } from './ProcessSupervisor';
+import { waitForHttpStatus } from './waitForHttpStatus';
 import { getEmulatorProjectDirectory, writeEmulatorProject } from './writeEmulatorProject';
-
-const STARTUP_TIMEOUT_MS = 240_000;
-const POLL_INTERVAL_MS = 500;
 
 export function getEmulatorLogPath(): string {
   return path.relative('.', path.join(getEmulatorProjectDirectory(), 'emulators.log'));
@@ -45,21 +42,6 @@ function getPersistenceArguments(): string[] {
   return [...(hasExport ? ['--import', dataDirectory] : []), '--export-on-exit', dataDirectory];
 }
 
-/** The emulators report ready even when the functions fail to load, so readiness is a function's own 401. */
-async function waitForFunctions(): Promise<void> {
-  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
-    const response = await fetch(`${getFunctionsUrl()}/${getSubscriptionEndpoint.name}`, {
-      method: 'POST',
-      signal,
-    }).catch(() => null);
-    if (response?.status === 401) return;
-    await waitMs(POLL_INTERVAL_MS);
-  }
-  throw new Error(`The functions did not load within ${STARTUP_TIMEOUT_MS} ms: see ${getEmulatorLogPath()}`);
-}
-
 export async function startEmulators(supervisor: ProcessSupervisor): Promise<void> {
   await writeEmulatorProject();
   const logFile = openSync(getEmulatorLogPath(), 'w');
@@ -74,5 +56,6 @@ export async function startEmulators(supervisor: ProcessSupervisor): Promise<voi
   cli.once('exit', (exitCode) => {
     if (!cli.killed) console.error(`The Firebase emulators exited with code ${exitCode}: see ${getEmulatorLogPath()}`);
   });
-  await waitForFunctions();
+  // The emulators report ready even when the functions fail to load, so readiness is a function's own answer to GET.
+  await waitForHttpStatus(`${getFunctionsUrl()}/${getSubscriptionEndpoint.name}`, 405, getEmulatorLogPath());
 }

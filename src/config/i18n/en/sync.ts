@@ -14,9 +14,9 @@ export const sync = {
   },
   state: { synced: 'Synced', local: 'Not synced', conflict: 'Conflict', failed: 'Sync failed' },
   notices: {
-    conflictTitle_one: 'Changed on two devices',
-    conflictTitle_other: '{{count}} items changed on two devices',
-    conflictMessage: 'Both copies are kept until you choose.',
+    conflictTitle_one: '1 sync conflict',
+    conflictTitle_other: '{{count}} sync conflicts',
+    conflictMessage: 'Changed on two devices. Both copies are kept.',
     review: 'Review',
     lapsedTitle_one: '1 change is kept on this device',
     lapsedTitle_other: '{{count}} changes are kept on this device',
