@@ -94,10 +94,10 @@ describe('downloadWeatherSet', () => {
     },
   );
 
-  it('covers 2 hours before the departure to 6 hours after the landing', async () => {
+  it('covers 6 hours before the departure to 6 hours after the landing', async () => {
     const { time } = (await (await startProviders()).downloadWeather()).grid;
 
-    expect([time[0], time.at(-1)]).toEqual(['2027-01-10T14:00:00.000Z', '2027-01-10T23:00:00.000Z']);
+    expect([time[0], time.at(-1)]).toEqual(['2027-01-10T10:00:00.000Z', '2027-01-10T23:00:00.000Z']);
   });
 
   it('returns each report of the area once, and no distant SIGMET', async () => {

@@ -24,10 +24,6 @@ function classifyValue(value: number, limits: typeof CEILING_LIMITS_FT): FlightC
   return value <= limits.mvfr ? 'mvfr' : 'vfr';
 }
 
-export function classifyVisibility(visKm: number): FlightCategory {
-  return classifyValue(visKm, VISIBILITY_LIMITS_KM);
-}
-
 /** An unknown (null) category leaves the result unknown, unless another one already rules out visual flight. */
 export function selectWorstCategory(categories: readonly (FlightCategory | null)[]): FlightCategory | null {
   const worst = FLIGHT_CATEGORIES.findLast((category) => categories.includes(category)) ?? null;
@@ -37,7 +33,7 @@ export function selectWorstCategory(categories: readonly (FlightCategory | null)
 export function computeFlightCategory({ visibility, ceilingFt }: ReportedConditions): FlightCategory | null {
   const heightFt = ceilingFt === 'none' ? Infinity : ceilingFt;
   return selectWorstCategory([
-    visibility && classifyVisibility(visibility.visKm),
+    visibility && classifyValue(visibility.visKm, VISIBILITY_LIMITS_KM),
     heightFt === null ? null : classifyValue(heightFt, CEILING_LIMITS_FT),
   ]);
 }

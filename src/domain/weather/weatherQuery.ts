@@ -13,8 +13,7 @@ export const MAX_QUERY_SITE_COUNT = 100;
 const AREA_MARGIN_NM = 30;
 const MAX_AREA_SPAN_DEG = 50;
 /** The departure can move by this much, or the flight take longer, without a new download. */
-const EARLY_MARGIN_MS = 2 * MS_PER_HOUR;
-const LATE_MARGIN_MS = 6 * MS_PER_HOUR;
+const PERIOD_MARGIN_MS = 6 * MS_PER_HOUR;
 
 export interface QuerySite extends LatLon {
   /** ICAO location indicator, where the site may have reports of its own. */
@@ -58,8 +57,8 @@ export function computeForecastArea({ bounds }: WeatherQuery): BoundingBox {
 
 /** Whole hours, within what the provider has. */
 export function computeForecastPeriod(query: WeatherQuery, provider: ForecastProviderInfo, nowMs: number): TimeRange {
-  const startMs = Math.max(Date.parse(query.startAt) - EARLY_MARGIN_MS, nowMs - provider.pastHours * MS_PER_HOUR);
-  const endMs = Math.min(Date.parse(query.endAt) + LATE_MARGIN_MS, nowMs + provider.forecastHours * MS_PER_HOUR);
+  const startMs = Math.max(Date.parse(query.startAt) - PERIOD_MARGIN_MS, nowMs - provider.pastHours * MS_PER_HOUR);
+  const endMs = Math.min(Date.parse(query.endAt) + PERIOD_MARGIN_MS, nowMs + provider.forecastHours * MS_PER_HOUR);
   return {
     startMs: Math.floor(startMs / MS_PER_HOUR) * MS_PER_HOUR,
     endMs: Math.ceil(endMs / MS_PER_HOUR) * MS_PER_HOUR,

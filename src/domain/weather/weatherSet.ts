@@ -2,7 +2,7 @@ import { MS_PER_HOUR } from '../units/conversionFactors';
 import type { AeroReport } from './aeroReport';
 
 export const MAX_WEATHER_SET_BYTES = 500_000;
-export const STALE_WEATHER_AGE_MS = 6 * MS_PER_HOUR;
+const STALE_WEATHER_AGE_MS = 6 * MS_PER_HOUR;
 
 /** Each axis has at least two entries. */
 export interface GridAxes {
