@@ -91,9 +91,26 @@ describe('position', () => {
   });
 });
 
+describe('the position source in Settings', () => {
+  it('connects to a TCP host only when its address is complete', async () => {
+    const { services } = await renderApp({ device: 'tablet' });
+    await pressControl('tab', 'Settings');
+    await pressButton(/^Source/);
+    await pressButton('NMEA 0183 over TCP');
+    const enterHost = async (text: string) => {
+      await fillField('Host', text);
+      await act(async () => fireEvent(screen.getByLabelText('Host'), 'blur'));
+      return services.positionSources.lastOnboardLink;
+    };
+
+    expect(await enterHost('127.0.0')).not.toMatchObject({ host: '127.0.0' });
+    expect(await enterHost('127.0.0.1')).toEqual({ protocol: 'nmeaTcp', host: '127.0.0.1', port: 10_110 });
+  });
+});
+
 describe('marks', () => {
   it('acceptance 8: saves a user point with source inflightMark on one tap', async () => {
-    const { scope, emitFix } = await renderFlight({ mission: null });
+    const { services, scope, emitFix } = await renderFlight({ mission: null });
     await emitFix(EN_ROUTE_POSITION);
 
     await pressButton('Mark position');
@@ -102,6 +119,7 @@ describe('marks', () => {
       { name: 'MARK 1', source: 'inflightMark', ...EN_ROUTE_POSITION },
     ]);
     expect(screen.getByText('MARK 1 saved')).toBeOnTheScreen();
+    expect(services.cockpit.confirmationCount).toBe(1);
   });
 
   it('starts a search from a mark, with a countdown to the time to leave', async () => {
@@ -111,7 +129,7 @@ describe('marks', () => {
     for (const label of ['Mark position', 'Open', 'Search…', 'Start search']) await pressButton(label);
     await emitFix(getOffsetPosition([0, 1.05]));
 
-    expect(screen.getByLabelText(/^Search leg 1 of \d+: MARK 1$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Leg 1\/10 · then \d{3}°M: MARK 1$/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Leave scene in: 1:\d\d:\d\d/)).toBeOnTheScreen();
   });
 });
@@ -167,7 +185,7 @@ describe('guidance', () => {
     await emitFix(EN_ROUTE_POSITION);
 
     expect(screen.getByLabelText('Distance: 9.0 NM')).toBeOnTheScreen();
-    expect(screen.getByText('The saved mission has changed')).toBeOnTheScreen();
+    expect(screen.getByText('Mission changed')).toBeOnTheScreen();
   });
 });
 
@@ -196,6 +214,28 @@ describe('terrain awareness', () => {
 });
 
 describe('recording', () => {
+  it('continues on another screen, which is no longer kept awake', async () => {
+    const { services, flyNorth } = await renderFlight({ mission: null, device: 'phone' });
+    for (const label of ['Start trace', 'Flight menu']) await pressButton(label);
+    expect(services.cockpit.isInFlightMode).toBe(true);
+
+    await pressButton('Back to planning');
+    await flyNorth(1, 3);
+
+    expect(services.cockpit.isInFlightMode).toBe(false);
+    expect(services.traceRecording.backgroundLocation.isRunning).toBe(true);
+    expect(await services.traceRecording.writer.closeTrace()).toHaveLength(3);
+  });
+
+  it('warns when background updates are refused', async () => {
+    const { services } = await renderFlight({ mission: null, device: 'phone' });
+    services.traceRecording.backgroundLocation.isRefusing = true;
+
+    await pressButton('Start trace');
+
+    expect(screen.getByText('Keep Hoverline on screen')).toBeOnTheScreen();
+  });
+
   it('links the trace and makes the planned mission flown on stopping', async () => {
     const { scope, flyNorth } = await renderFlight();
     await pressButton('Start trace');
@@ -206,6 +246,17 @@ describe('recording', () => {
 
     expect(getTraceStore(scope).listRecords()).toMatchObject([{ missionId: FLIGHT_MISSION.id, pointCount: 3 }]);
     expect(getMissionStore(scope).getRecord(FLIGHT_MISSION.id)?.status).toBe('flown');
+  });
+
+  it('saves the trace under its mission and keeps recording when the mission is cleared', async () => {
+    const { scope, flyNorth } = await renderFlight();
+    await pressButton('Start trace');
+    await flyNorth(1, 2);
+
+    for (const label of ['Next: B', 'Change mission', 'Fly without a mission']) await pressButton(label);
+
+    expect(getTraceStore(scope).listRecords()).toMatchObject([{ missionId: FLIGHT_MISSION.id }]);
+    expect(screen.getByLabelText('Stop trace')).toBeOnTheScreen();
   });
 
   it('returns to the active leg and the trace after an offline cold start, with no network call', async () => {
@@ -231,5 +282,19 @@ describe('recording', () => {
     expect(screen.getByLabelText('Stop trace')).toHaveTextContent('2:00');
     expect(screen.getByText('The trace has a gap')).toBeOnTheScreen();
     expect(networkSpies.map((spy) => spy.mock.calls.length)).toEqual([0, 0, 0]);
+  });
+
+  it('saves a trace that was left running overnight instead of resuming it', async () => {
+    const firstRun = await renderFlight({ mission: null, device: 'phone' });
+    await pressButton('Start trace');
+    await firstRun.flyNorth(1, 3);
+    screen.unmount();
+    const services = createFakeServices(firstRun.services.fileStore);
+    services.clock.advanceTime(12 * 3_600_000);
+
+    const { scope } = await renderApp({ services, device: 'phone' });
+
+    expect(getTraceStore(scope).listRecords()).toMatchObject([{ pointCount: 3 }]);
+    expect(screen.queryByLabelText('Flight menu')).toBeNull();
   });
 });

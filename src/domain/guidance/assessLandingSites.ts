@@ -13,9 +13,7 @@ import { MS_PER_HOUR } from '../units/conversionFactors';
 import { computeReserveFuelKg, type FlightContext } from './flight';
 import type { LandingSite, NearbySite } from './landingSite';
 import { computeFuelAfterKg } from './navigationData';
-
-/** Below this ground speed the aircraft would accelerate to divert, so its cruise speed gives the time. */
-const MIN_TRANSIT_SPEED_KT = 40;
+import { MIN_TRANSIT_SPEED_KT } from './sequencing';
 
 export interface SiteHoverCheck {
   readonly assessment: HoverAssessment;
@@ -42,6 +40,7 @@ export function assessLandingSites(
   const { flight, plan } = context;
   const { gsKt } = ownship;
   const variationDeg = computeMagneticVariationDeg(ownship, nowMs);
+  // From a hover the aircraft would accelerate to divert, so its cruise speed gives the time.
   const speedKt = gsKt !== null && gsKt >= MIN_TRANSIT_SPEED_KT ? gsKt : flight.aircraft?.cruiseSpeedKt;
   const reserveFuelKg = computeReserveFuelKg(context) ?? 0;
   const resolveWeather = createWeatherResolver(

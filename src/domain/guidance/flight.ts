@@ -32,6 +32,8 @@ export interface Flight {
   readonly payloadKg: number | null;
   readonly guidance: Guidance;
   readonly fuel: FuelEstimate | null;
+  /** The planned fuel after refuelling at the site where the aircraft has landed. It applies on leaving. */
+  readonly pendingUplift: (LatLon & { readonly fuelKg: number }) | null;
   /** Where forward flight began; null until then. */
   readonly departedFrom: LatLon | null;
 }
@@ -42,6 +44,7 @@ export const NO_FLIGHT: Flight = {
   payloadKg: null,
   guidance: INITIAL_GUIDANCE,
   fuel: null,
+  pendingUplift: null,
   departedFrom: null,
 };
 

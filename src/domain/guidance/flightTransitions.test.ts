@@ -6,17 +6,18 @@ import {
   createOwnshipAt,
   FLIGHT_START_MS,
   startFlightFixture,
+  updateFlightFixture,
 } from '../../../dev/testing/flightFixtures';
 import { createLandingAction, saveAction } from '../mission/actionEdits';
 import type { LandingParams } from '../mission/legAction';
 import type { Flight } from './flight';
-import { applyFlightEvent, clearMission, selectMission } from './flightTransitions';
+import { applyFlightEvent, clearMission, correctFuel, selectMission } from './flightTransitions';
 import { computeFuelOnBoardKg } from './fuelEstimate';
-import { INITIAL_GUIDANCE } from './guidance';
+import { goDirectToLeg, INITIAL_GUIDANCE } from './guidance';
 
 const HALF_HOUR_LATER_MS = FLIGHT_START_MS + 1_800_000;
 const mission = createOffsetMission([0, 10], [0, 20]);
-const AIRBORNE = createOwnshipAt([0, 1]);
+const AIRBORNE = createOwnshipAt([0, 0]);
 const LANDED_AT_B = createOwnshipAt([0, 10], { gsKt: 0 });
 
 function getFuelKg({ fuel }: Flight, nowMs = HALF_HOUR_LATER_MS) {
@@ -48,20 +49,40 @@ describe('the fuel estimate', () => {
     );
   });
 
-  it('takes the planned uplift on leaving a refuelling stop', () => {
-    const { flight } = applyOwnships(startFlightWithLanding({ fillToFuelKg: 2000 }), [
-      AIRBORNE,
-      LANDED_AT_B,
-      createOwnshipAt([0, 11]),
-    ]);
+  it('counts 3 min of burn when the first fix is 7 NM out at 140 kt', () => {
+    const { flight } = applyOwnships(startFlightFixture(mission), [createOwnshipAt([0, 7])]);
 
-    expect(getFuelKg(flight, FLIGHT_START_MS)).toBe(2000);
+    expect(getFuelKg(flight, FLIGHT_START_MS)).toBeCloseTo(1500 - 35.6, 3);
+  });
+});
+
+describe('a planned uplift to 2,000 kg', () => {
+  const approaching = applyOwnships(startFlightWithLanding({ fillToFuelKg: 2000 }), [AIRBORNE]);
+  const landed = applyOwnships(approaching, [LANDED_AT_B]);
+
+  function getFuelSevenNmAfterKg(flight: Flight) {
+    return getFuelKg(
+      applyOwnships(updateFlightFixture(landed, flight), [createOwnshipAt([0, 17])]).flight,
+      FLIGHT_START_MS,
+    );
+  }
+
+  it('applies on leaving the stop', () => {
+    expect(getFuelSevenNmAfterKg(landed.flight)).toBeCloseTo(2000 - 35.6, 3);
   });
 
-  it('takes no uplift when the refuelling stop is skipped', () => {
-    const context = applyOwnships(startFlightWithLanding({ fillToFuelKg: 2000 }), [AIRBORNE]);
+  it('applies when the aircraft leaves on a direct-to', () => {
+    const guidance = goDirectToLeg(landed.flight.guidance, 1, LANDED_AT_B);
 
-    expect(getFuelKg(applyFlightEvent(context, 'passed', FLIGHT_START_MS), FLIGHT_START_MS)).toBe(1500);
+    expect(getFuelSevenNmAfterKg({ ...landed.flight, guidance })).toBeCloseTo(2000 - 35.6, 3);
+  });
+
+  it('does not apply when the stop is skipped', () => {
+    expect(getFuelSevenNmAfterKg(applyFlightEvent(approaching, 'passed'))).toBe(1500);
+  });
+
+  it('does not replace a gauge reading taken at the stop', () => {
+    expect(getFuelSevenNmAfterKg(correctFuel(landed.flight, 1700, FLIGHT_START_MS))).toBe(1700);
   });
 });
 

@@ -2,10 +2,10 @@ import type { Aircraft } from '../aircraft/aircraft';
 import { getStartFuelKg } from '../mission/loadEdits';
 import type { Mission } from '../mission/mission';
 import type { Ownship } from '../position/ownship';
-import { MIN_NAVIGATION_SPEED_KT } from '../position/positionFix';
+import { advanceFuel } from './advanceFuel';
 import { createFlightContext, type Flight, type FlightContext, isUnderway, NO_FLIGHT } from './flight';
-import { createFuelEstimate, setBurnRate } from './fuelEstimate';
-import { applyLegEvent, type Guidance } from './guidance';
+import { createFuelEstimate } from './fuelEstimate';
+import { applyLegEvent } from './guidance';
 import { detectLegEvent, FORWARD_FLIGHT_SPEED_KT, type LegEvent } from './sequencing';
 
 /** No guidance state survives. In the air, the same aircraft keeps its fuel estimate. */
@@ -37,36 +37,22 @@ export function clearMission(context: FlightContext): Flight {
 /** Returns `context.flight` itself when the fix changes nothing. */
 export function advanceFlight(context: FlightContext, ownship: Ownship, nowMs: number): Flight {
   const event = context.active && detectLegEvent(context.active, ownship);
-  const sequencedContext = event ? createFlightContext(applyFlightEvent(context, event, nowMs), context.plan) : context;
+  const sequencedContext = event ? createFlightContext(applyFlightEvent(context, event), context.plan) : context;
   const { flight } = sequencedContext;
-  if (flight.departedFrom === null && (ownship.gsKt ?? 0) < FORWARD_FLIGHT_SPEED_KT) return flight;
-
-  const departedFrom = flight.departedFrom ?? { lat: ownship.lat, lon: ownship.lon };
-  const fuel = flight.fuel && setBurnRate(flight.fuel, selectBurnKgPerH(sequencedContext, ownship), nowMs);
-  return departedFrom === flight.departedFrom && fuel === flight.fuel ? flight : { ...flight, departedFrom, fuel };
+  if (flight.departedFrom) return advanceFuel(sequencedContext, ownship, nowMs);
+  if ((ownship.gsKt ?? 0) < FORWARD_FLIGHT_SPEED_KT) return flight;
+  return { ...advanceFuel(sequencedContext, ownship, nowMs), departedFrom: { lat: ownship.lat, lon: ownship.lon } };
 }
 
-export function applyFlightEvent(context: FlightContext, event: LegEvent, nowMs: number): Flight {
-  const { flight, active, flightBurnKgPerH } = context;
+export function applyFlightEvent({ flight, active, phase }: FlightContext, event: LegEvent): Flight {
   if (!active) return flight;
 
   const guidance = applyLegEvent(flight.guidance, active, event);
-  const fuelKg = getRefuelledFuelKg(context, guidance);
-  return {
-    ...flight,
-    guidance,
-    fuel: fuelKg === null ? flight.fuel : createFuelEstimate(fuelKg, flightBurnKgPerH ?? 0, nowMs),
-  };
+  const fuelKg = event === 'arrived' && !guidance.diversion ? (phase?.fillToFuelKg ?? null) : null;
+  return { ...flight, guidance, pendingUplift: fuelKg === null ? flight.pendingUplift : { ...active.leg.to, fuelKg } };
 }
 
-/** Returns the planned fuel when `nextGuidance` leaves a refuelling stop at which the aircraft has landed, else null. */
-export function getRefuelledFuelKg({ flight, phase }: FlightContext, nextGuidance: Guidance): number | null {
-  const isLeavingStop = flight.guidance.hasArrived && nextGuidance.legIndex > flight.guidance.legIndex;
-  return isLeavingStop && phase ? phase.fillToFuelKg : null;
-}
-
-function selectBurnKgPerH({ flight, phase, flightBurnKgPerH }: FlightContext, { gsKt }: Ownship): number {
-  const isAtRouteStop = flight.guidance.hasArrived && flight.guidance.diversion === null;
-  const isStationary = gsKt !== null && gsKt < MIN_NAVIGATION_SPEED_KT;
-  return phase && isAtRouteStop && isStationary ? phase.stationaryBurnKgPerH : (flightBurnKgPerH ?? 0);
+/** A gauge reading at a refuelling stop replaces the planned uplift. */
+export function correctFuel(flight: Flight, fuelKg: number, nowMs: number): Flight {
+  return { ...flight, fuel: createFuelEstimate(fuelKg, flight.fuel?.burnKgPerH ?? 0, nowMs), pendingUplift: null };
 }

@@ -23,8 +23,6 @@ export function computeFuelOnBoardKg(estimate: FuelEstimate, nowMs: number): num
   return estimate.enteredFuelKg - computeBurnedFuelKg(estimate, nowMs);
 }
 
-/** Returns `estimate` itself when the rate is unchanged. */
 export function setBurnRate(estimate: FuelEstimate, burnKgPerH: number, nowMs: number): FuelEstimate {
-  if (burnKgPerH === estimate.burnKgPerH) return estimate;
   return { ...estimate, burnedKg: computeBurnedFuelKg(estimate, nowMs), burnKgPerH, updatedAtMs: nowMs };
 }

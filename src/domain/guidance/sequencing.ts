@@ -7,8 +7,10 @@ import type { GuidanceLeg } from './guidanceLeg';
 
 /** Separates a hover or a landing from forward flight, so that a reconnaissance pass is not an arrival. */
 export const FORWARD_FLIGHT_SPEED_KT = 15;
+/** Above this ground speed the aircraft is neither taking off nor manoeuvring at a site. */
+export const MIN_TRANSIT_SPEED_KT = 40;
 const ARRIVAL_RADIUS_NM = 0.25;
-const DEPARTURE_RADIUS_NM = 0.5;
+export const DEPARTURE_RADIUS_NM = 0.5;
 const RIGHT_ANGLE_DEG = 90;
 const EARLY_TURN_RADIUS_NM = 1;
 

@@ -16,7 +16,7 @@ import { computeSceneCountdown } from './timeOnScene';
 // The 70 NM home take 30 min at 140 kt, and the reserve is 30 min: 712 kg in all.
 const mission = saveAction(createOffsetMission([0, 10], [0, 80]), createHoverAction('hover', 'waypoint-1'));
 const HOVERING = createOwnshipAt([0, 10], { gsKt: 0 });
-const enRoute = applyOwnships(startFlightFixture(mission), [createOwnshipAt([0, 1])]);
+const enRoute = applyOwnships(startFlightFixture(mission), [createOwnshipAt([0, 0])]);
 const onScene = applyOwnships(enRoute, [HOVERING]);
 
 describe('computeSceneCountdown', () => {
@@ -38,7 +38,7 @@ describe('computeSceneCountdown', () => {
   });
 
   it('with no mission keeps the flight back to the departure and the reserve', () => {
-    const hovering = createOwnshipAt([0, 36], { gsKt: 0 });
+    const hovering = createOwnshipAt([0, 35], { gsKt: 0 });
     const target = { ...hovering, name: 'MARK', description: null, stopKind: 'hover' } as const;
     const guidance = startDiversion(INITIAL_GUIDANCE, createOwnshipAt([0, 1]), target, null);
     const context = applyOwnships(updateFlightFixture({ ...enRoute, plan: null }, { mission: null, guidance }), [

@@ -7,7 +7,7 @@ export type FixQuality = 'live' | 'stale' | 'lost';
 
 export interface FixArrival {
   readonly source: PositionSourceKind;
-  /** From the monotonic clock. */
+  /** From a clock that never decreases. */
   readonly receivedAtMs: number;
 }
 

@@ -12,7 +12,7 @@ const VERTICAL_SPEED_TIME_CONSTANT_MS = 5000;
 export interface ReceivedFix {
   readonly source: PositionSourceKind;
   readonly fix: PositionFix;
-  /** From the monotonic clock. */
+  /** From a clock that never decreases. */
   readonly receivedAtMs: number;
 }
 

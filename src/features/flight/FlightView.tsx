@@ -7,7 +7,9 @@ import { Button } from '../../components/Button';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { FormattersProvider } from '../../components/FormattersProvider';
 import { MapGestureSurface, type MapPressEvent, useMapPadding } from '../../components/map';
+import { Notice } from '../../components/Notice';
 import { NON_MODAL_MAX_HEIGHT_FRACTION } from '../../components/overlays/Sheet';
+import { i18n } from '../../config/i18n/i18n';
 import { sizes } from '../../config/theme';
 import { convertRoutePointToTarget } from '../../domain/guidance/guidanceLeg';
 import type { RoutePoint } from '../../domain/mission/mission';
@@ -28,6 +30,11 @@ import { useOpenPanel, usePanelActions } from './panels/panelStore';
 import { useFlightActions } from './state/flightActions';
 import { useFlightSettings } from './state/flightSettingsStore';
 import { useFlight } from './state/flightStore';
+
+function renderLayerFailure(retryRender: () => void): ReactElement {
+  const action = { label: i18n.t('retry'), size: 'flight', onPress: retryRender } as const;
+  return <Notice tone="danger" title={i18n.t('crash.title')} action={action} style={styles.layerFailure} />;
+}
 
 /** The in-flight screen: moving map, instruments, tools and panels. It does not render on a fix. */
 export function FlightView(): ReactElement {
@@ -68,7 +75,7 @@ export function FlightView(): ReactElement {
 
   return (
     <FormattersProvider fuelDensityKgPerL={fuelDensityKgPerL}>
-      <ErrorBoundary renderFallback={() => null}>
+      <ErrorBoundary renderFallback={renderLayerFailure}>
         <FlightLayers followMode={isFollowing ? orientation : null} />
         <MapGestureSurface onTap={handleMapTap} onUserPan={() => setIsFollowing(false)} />
       </ErrorBoundary>
@@ -105,5 +112,6 @@ export function FlightView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  layerFailure: { position: 'absolute', top: '45%', alignSelf: 'center' },
   bar: { pointerEvents: 'box-none' },
 });

@@ -13,8 +13,13 @@ import { getAdvisoryTracker, getAwarenessStore, NO_AWARENESS } from './awareness
 const MIN_EVALUATION_INTERVAL_MS = 750;
 const UNKNOWN_TERRAIN: TerrainAhead = { groundElevationFt: null, samples: [] };
 
-/** Evaluates the path ahead as fixes arrive. Returns the function that stops it. */
-export function startTerrainAwareness(scope: UserScope, elevationReader: ElevationReader, navdb: Navdb): () => void {
+/** Evaluates the path ahead as fixes arrive, and calls `onAlert` once per hazard. Returns the function that stops it. */
+export function startTerrainAwareness(
+  scope: UserScope,
+  elevationReader: ElevationReader,
+  navdb: Navdb,
+  onAlert: (hazard: Hazard) => void,
+): () => void {
   const store = getAwarenessStore(scope);
   let evaluatedAtMs = -Infinity;
   let isEvaluating = false;
@@ -34,7 +39,7 @@ export function startTerrainAwareness(scope: UserScope, elevationReader: Elevati
       ownship.receivedAtMs,
     );
     store.setState({ terrain, hazard });
-    if (shouldAlert) scope.services.cockpit.vibrateAlert();
+    if (shouldAlert && hazard) onAlert(hazard);
   }
 
   function handlePosition(state: PositionState): void {

@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Panel } from '../../../components/layout/Panel';
 import { colors, sizes, spacing, type Tone, tones } from '../../../config/theme';
+import { useFlightLayout } from '../layout/useFlightLayout';
 
 export interface BannerProps {
   readonly tone: Tone;
@@ -31,17 +32,25 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const { t } = useTranslation('flight');
+  const { isNarrow, isShort } = useFlightLayout();
+  const isLarge = isUrgent && !isNarrow && !isShort;
   const { foreground, border } = tones[tone];
   const urgentColor = isUrgent ? colors.onAccent : undefined;
   return (
-    <Panel style={[styles.banner, { borderColor: border }, isUrgent && { backgroundColor: foreground }]}>
+    <Panel
+      style={[
+        styles.banner,
+        { borderColor: border },
+        isUrgent && [styles.urgentBanner, { backgroundColor: foreground }],
+      ]}
+    >
       <Icon size={26} color={urgentColor ?? foreground} />
       <View accessible role={isUrgent ? 'alert' : 'status'} style={styles.text}>
-        <AppText variant={isUrgent ? 'value' : 'heading'} color={urgentColor}>
+        <AppText variant={isLarge ? 'value' : 'heading'} color={urgentColor}>
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant={isUrgent ? 'strong' : 'secondary'} color={urgentColor}>
+          <AppText variant={isLarge ? 'strong' : 'secondary'} color={urgentColor}>
             {detail}
           </AppText>
         )}
@@ -68,9 +77,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.flightTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    padding: 6,
-    paddingLeft: spacing.lg,
+    padding: 3,
+    paddingLeft: 14,
   },
-  text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 2 },
-  action: { borderRadius: 16 },
+  // The dark frame separates a red banner from red terrain.
+  urgentBanner: { padding: 0, borderWidth: 4, borderColor: colors.panel },
+  text: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  action: { marginRight: 3, borderRadius: 18 },
 });

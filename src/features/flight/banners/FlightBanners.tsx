@@ -26,24 +26,32 @@ import { PositionBanner } from './PositionBanner';
 /** The controls come first, so that a banner that appears or leaves never moves them. */
 export function FlightBanners(): ReactElement {
   const { t } = useTranslation('flight');
-  const { isPortrait } = useFlightLayout();
+  const { isPortrait, isNarrow, isShort } = useFlightLayout();
   const { isMuted } = useFlightSettings();
   const plan = useFlight((context) => context.plan);
   const hasPosition = useHasPosition();
   const isAltitudeUnknown = usePosition((state) => selectCurrentOwnship(state)?.altFt === null);
   const isWriteFailing = useLiveTrace((state) => state.isWriteFailing);
 
+  // On a phone the pills wrap, so they go below the banners, which a sheet would otherwise hide.
+  const isPhone = isNarrow || isShort;
+  const pills = (
+    <View style={[styles.row, styles.pills, !isPhone && styles.inlinePills]}>
+      {!isPortrait && <SourcePill isOnMap />}
+      <SchedulePill />
+      {isMuted && <MapPill icon={BellOff} tone="caution" label={t('banners.muted')} />}
+      {isAltitudeUnknown && <MapPill icon={Mountain} tone="caution" label={t('banners.noAltitude')} />}
+      {plan && <WeatherOverlay plan={plan} size="flight" />}
+      <NotCurrentBanner isStatic />
+    </View>
+  );
+
   return (
     <>
       <View style={styles.row}>
         <GuidanceButtons />
         <SceneCountdown />
-        {!isPortrait && <SourcePill isOnMap />}
-        <SchedulePill />
-        {isMuted && <MapPill icon={BellOff} tone="caution" label={t('banners.muted')} />}
-        {isAltitudeUnknown && <MapPill icon={Mountain} tone="caution" label={t('banners.noAltitude')} />}
-        {plan && <WeatherOverlay plan={plan} size="flight" />}
-        <NotCurrentBanner isStatic />
+        {!isPhone && pills}
       </View>
       {hasPosition ? <HazardBanner /> : <PositionBanner />}
       {isWriteFailing && (
@@ -56,6 +64,7 @@ export function FlightBanners(): ReactElement {
       )}
       <MessageBanner />
       <MissionChangedBanner />
+      {isPhone && pills}
     </>
   );
 }
@@ -69,4 +78,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  pills: { alignItems: 'center' },
+  inlinePills: { flex: 1, alignSelf: 'center' },
 });

@@ -16,6 +16,7 @@ export interface InstrumentProps {
   readonly color?: string;
   /** Shows this label on the same line as a smaller value. */
   readonly inlineLabel?: string;
+  readonly maxFontSize?: number;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -27,10 +28,11 @@ export function Instrument({
   tone,
   color,
   inlineLabel,
+  maxFontSize = Infinity,
   style,
 }: InstrumentProps): ReactElement {
   const { instrumentFontSize } = useFlightLayout();
-  const fontSize = inlineLabel ? INLINE_FONT_SIZE : instrumentFontSize;
+  const fontSize = inlineLabel ? INLINE_FONT_SIZE : Math.min(instrumentFontSize, maxFontSize);
   return (
     <View
       accessible
@@ -74,7 +76,7 @@ export function Instrument({
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   shrinkable: { flexShrink: 1 },
   unit: { flexShrink: 0 },
 });

@@ -6,6 +6,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { colors, sizes, spacing } from '../../../config/theme';
+import { computeMagneticBearingDeg } from '../../../domain/position/magneticBearing';
+import { MS_PER_HOUR } from '../../../domain/units/conversionFactors';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useNow } from '../../../hooks/useNow';
 import { usePanelActions } from '../panels/panelStore';
 import { useFlight } from '../state/flightStore';
 import { Instrument } from './Instrument';
@@ -13,6 +17,8 @@ import { Instrument } from './Instrument';
 /** Names the end of the active leg, and opens the route. */
 export function TargetButton({ style }: { readonly style: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation('flight');
+  const { formatBearing } = useFormatters();
+  const nowMs = useNow(MS_PER_HOUR);
   const { openPanel } = usePanelActions();
   const { active, flight } = useFlight((context) => context);
   const openRoute = (): void => openPanel({ kind: flight.mission ? 'route' : 'missions' });
@@ -40,7 +46,10 @@ export function TargetButton({ style }: { readonly style: StyleProp<ViewStyle> }
   const { name, description, pattern } = active.leg;
   const enRouteKey = flight.guidance.diversion || flight.guidance.direct ? 'directTo' : 'next';
   const mode = t(`instruments.${active.hasArrived ? 'at' : enRouteKey}`);
-  const label = pattern ? t('instruments.searchLeg', pattern) : [mode, description].filter(Boolean).join(' · ');
+  const nextCourseDeg = computeMagneticBearingDeg(active.nextLeg?.courseTrueDeg ?? null, active.leg.to, nowMs);
+  const nextCourse = active.nextLeg && t('instruments.thenCourse', { course: formatBearing(nextCourseDeg, 'M') });
+  const labelParts = pattern ? [t('instruments.searchLeg', pattern), nextCourse] : [mode, description];
+  const label = labelParts.filter(Boolean).join(' · ');
   return (
     <Touchable
       accessibilityLabel={`${label}: ${name}`}

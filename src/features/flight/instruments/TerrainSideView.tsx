@@ -36,15 +36,17 @@ export function TerrainSideView({ style }: { readonly style: StyleProp<ViewStyle
   const size = useElementSize();
   const ownship = usePosition(selectCurrentOwnship);
   const samples = useAwareness(({ terrain }) => terrain?.samples) ?? [];
+  const isPathBlocked = useAwareness(({ hazard }) => hazard?.kind === 'terrain');
 
   const view = ownship && computeSideView(samples, ownship.altFt, projectPath(ownship), size);
   const hasUnknownTerrain = samples.some(({ elevationFt }) => elevationFt === null);
+  const emptyCaptionKey = ownship ? 'instruments.noTrack' : 'source.none';
   const caption = view
     ? t(hasUnknownTerrain ? 'instruments.partialTerrain' : 'instruments.highestAhead', {
         range: formatQuantity('distance', TERRAIN_AHEAD_DISTANCE_NM, { decimals: 0 }),
         elevation: formatQuantity('altitude', view.highestFt),
       })
-    : t(hasUnknownTerrain ? 'instruments.noTerrain' : 'instruments.noTrack');
+    : t(hasUnknownTerrain ? 'instruments.noTerrain' : emptyCaptionKey);
   const aircraft = view?.aircraft;
 
   return (
@@ -80,7 +82,7 @@ export function TerrainSideView({ style }: { readonly style: StyleProp<ViewStyle
                 y1={aircraft.y}
                 x2={aircraft.pathEndX}
                 y2={aircraft.pathEndY}
-                stroke={colors.info}
+                stroke={isPathBlocked ? colors.danger : colors.info}
                 strokeWidth={2}
               />
               <Path d={`M${aircraft.x + 5} ${aircraft.y}l-12 -5l3 5l-3 5Z`} fill={colors.info} />

@@ -15,6 +15,8 @@ import { Instrument } from './Instrument';
 import { useNavigationData } from './instrumentHooks';
 
 const ON_TIME_TOLERANCE_MS = 15_000;
+/** Fits the countdown into the height of the buttons beside it. */
+const COUNTDOWN_FONT_SIZE = 24;
 const LEAVE_SOON_MS = 5 * MS_PER_MINUTE;
 
 /** Early or late against the next time constraint. */
@@ -48,7 +50,12 @@ export function SceneCountdown(): ReactElement | null {
   if (remainingMs <= 0) {
     return (
       <Panel role="alert" style={[styles.countdown, { borderColor: tones.danger.foreground }]}>
-        <Instrument label={t('guidance.belowMinimum')} value={t('guidance.leaveNow')} tone="danger" />
+        <Instrument
+          label={t('guidance.belowMinimum')}
+          value={t('guidance.leaveNow')}
+          tone="danger"
+          maxFontSize={COUNTDOWN_FONT_SIZE}
+        />
       </Panel>
     );
   }
@@ -59,6 +66,7 @@ export function SceneCountdown(): ReactElement | null {
         value={formatStopwatch(Math.floor(remainingMs / 1000))}
         unit={t('guidance.leaveAt', { fuel: formatQuantity('fuel', leaveFuelKg) })}
         tone={remainingMs <= LEAVE_SOON_MS ? 'caution' : 'info'}
+        maxFontSize={COUNTDOWN_FONT_SIZE}
       />
     </Panel>
   );
@@ -68,7 +76,7 @@ const styles = StyleSheet.create({
   countdown: {
     minHeight: sizes.flightTouchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
   },
 });

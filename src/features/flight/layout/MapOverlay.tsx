@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   controlRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
   chrome: { flex: 1, alignSelf: 'flex-end' },
   stack: { position: 'absolute', inset: 0, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
-  // Between the tool column and the toolbar, which take the full height here.
-  shortStack: { left: 76, right: 66 },
+  // The tool column takes the full height here, and a wider stack would cover the aircraft.
+  shortStack: { left: 76, right: 66, maxWidth: 312 },
 });

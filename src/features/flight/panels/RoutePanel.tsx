@@ -1,5 +1,5 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useFlightActions } from '../state/flightActions';
 import { useFlight } from '../state/flightStore';
 import { FlightSheet } from './FlightSheet';
 import { usePanelActions } from './panelStore';
-import { panelStyles } from './panelStyles';
+import { panelStyles, ROW_PITCH } from './panelStyles';
 
 export function RoutePanel(): ReactElement {
   const { t } = useTranslation('flight');
@@ -26,6 +26,9 @@ export function RoutePanel(): ReactElement {
   const { flight, plan, routeLegs, active } = useFlight((context) => context);
   const waypoints = flight.mission?.waypoints ?? [];
   const activeWaypointId = flight.guidance.diversion ? null : routeLegs[flight.guidance.legIndex]?.waypointId;
+
+  const previousWaypointIndex = Math.max(0, (routeLegs[flight.guidance.legIndex]?.waypointIndex ?? 0) - 1);
+  const [initialOffset] = useState({ x: 0, y: previousWaypointIndex * ROW_PITCH });
 
   /** No leg leads to the departure, so a direct-to there is a diversion. */
   function goDirectToWaypoint(waypoint: Waypoint): void {
@@ -68,6 +71,7 @@ export function RoutePanel(): ReactElement {
     <FlightSheet title={flight.mission?.name ?? t('menu.route')} subtitle={t('route.hint')} footer={footer}>
       <FlatList
         data={waypoints}
+        contentOffset={initialOffset}
         keyExtractor={({ id }) => id}
         contentContainerStyle={panelStyles.list}
         renderItem={({ item }) => (

@@ -11,7 +11,7 @@ const AGE_STEP_MS = 1000;
 
 /** Runs both sources, and passes the fixes of the preferred one to the position store and the trace writer. */
 export function startPositionTracking(scope: UserScope, { protocol, host, port }: PositionSettings): () => void {
-  const { clock, positionSources, traceRecording } = scope.services;
+  const { positionSources, traceRecording } = scope.services;
   const store = getPositionStore(scope);
   const flightClock = getFlightClock(scope);
   let geoid: Geoid | null = null;
@@ -19,21 +19,22 @@ export function startPositionTracking(scope: UserScope, { protocol, host, port }
 
   /** Publishes `ownship`, and again each time that its age reaches a whole second. */
   function publishOwnship(ownship = store.getState().ownship): void {
-    const ageMs = ownship ? clock.getMonotonicMs() - ownship.receivedAtMs : 0;
+    const timeMs = flightClock.getTimeMs();
+    const ageMs = ownship ? timeMs - ownship.receivedAtMs : 0;
     clearTimeout(ageTimer);
-    ageTimer = setTimeout(() => publishOwnship(), Math.ceil(AGE_STEP_MS - (ageMs % AGE_STEP_MS)));
+    ageTimer = setTimeout(() => publishOwnship(), AGE_STEP_MS - (ageMs % AGE_STEP_MS));
     store.setState({
       ownship,
       quality: ownship ? getFixQuality(ageMs) : 'none',
       ageSeconds: Math.floor(ageMs / AGE_STEP_MS),
-      timeMs: flightClock.getTimeMs(),
+      timeMs,
     });
   }
 
   function handleFixes(source: PositionSourceKind, fixes: readonly PositionFix[]): void {
     const fix = fixes.at(-1);
     const { ownship } = store.getState();
-    const arrival = { source, receivedAtMs: clock.getMonotonicMs() };
+    const arrival = { source, receivedAtMs: flightClock.getTimeMs() };
     if (!fix || !shouldAcceptFix(ownship, arrival)) return;
 
     if (fix.altitudeDatum === 'ellipsoid' && !geoid) void loadGeoid().then((loadedGeoid) => (geoid = loadedGeoid));

@@ -1,4 +1,5 @@
 import { i18n } from '../../../config/i18n/i18n';
+import type { Flight } from '../../../domain/guidance/flight';
 import { markMissionFlown } from '../../../domain/mission/missionStatus';
 import { hasMovement, summarizeTrace } from '../../../domain/traces/summarizeTrace';
 import type { TracePoint } from '../../../domain/traces/trace';
@@ -60,14 +61,22 @@ export async function stopRecording(scope: UserScope): Promise<void> {
   const recording = getRecordingStore(scope).getState().value;
   if (!recording || liveTraceStore.getState().isStopping) return;
 
+  const flight = getFlightStore(scope).getState().value;
   liveTraceStore.setState({ isStopping: true });
   try {
     await writer.openTrace(getTracePointsPath(scope.directory, recording.traceId));
-    await saveTrace(scope, recording.traceId, await writer.closeTrace());
+    await saveTrace(scope, recording.traceId, await writer.closeTrace(), flight);
     await clearRecording(scope);
   } catch {
     liveTraceStore.setState({ isStopping: false, isWriteFailing: true });
   }
+}
+
+/** Saves a running trace and starts another. */
+export async function restartRecording(scope: UserScope): Promise<void> {
+  if (!getRecordingStore(scope).getState().value) return;
+  await stopRecording(scope);
+  await startRecording(scope);
 }
 
 /** Mirrors the trace writer's events into the live trace. Returns the function that unsubscribes. */
@@ -85,7 +94,12 @@ export function subscribeToTraceWriter(scope: UserScope): () => void {
 }
 
 /** A recording in which the aircraft never moved is discarded, so that it does not make the mission flown. */
-async function saveTrace(scope: UserScope, traceId: string, points: readonly TracePoint[]): Promise<void> {
+async function saveTrace(
+  scope: UserScope,
+  traceId: string,
+  points: readonly TracePoint[],
+  { mission, aircraft }: Flight,
+): Promise<void> {
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint || !hasMovement(points)) {
@@ -93,7 +107,6 @@ async function saveTrace(scope: UserScope, traceId: string, points: readonly Tra
     return setFlightMessage(scope, { kind: 'traceDiscarded' });
   }
 
-  const { mission, aircraft } = getFlightStore(scope).getState().value;
   const summary = summarizeTrace(points);
   await getTraceStore(scope).saveRecord({
     ...summary,

@@ -3,10 +3,9 @@ import {
   advanceFlight,
   applyFlightEvent,
   clearMission,
-  getRefuelledFuelKg,
+  correctFuel,
   selectMission,
 } from '../../../domain/guidance/flightTransitions';
-import { createFuelEstimate } from '../../../domain/guidance/fuelEstimate';
 import { goDirectToLeg, type Guidance, resumeRoute, startDiversion } from '../../../domain/guidance/guidance';
 import type { GuidanceTarget } from '../../../domain/guidance/guidanceLeg';
 import type { SarPattern } from '../../../domain/mission/legAction';
@@ -15,7 +14,8 @@ import { useUserScope } from '../../../hooks/useUserScope';
 import { memoizeByScope } from '../../../services/UserScope';
 import { getAircraftStore, getMissionStore } from '../../records';
 import { getPositionStore, selectCurrentOwnship } from '../position/positionStore';
-import { updateFlight } from './flightStore';
+import { restartRecording } from '../recording/recordingActions';
+import { getFlightStore, updateFlight } from './flightStore';
 import { setFlightMessage } from './messageStore';
 
 interface FlightActions {
@@ -40,14 +40,10 @@ export const getFlightActions = memoizeByScope((scope): FlightActions => {
     else setFlightMessage(scope, { kind: 'needsPosition' });
   }
 
-  /** Tells the pilot when progress along the route has replaced the fuel estimate by a planned uplift. */
-  function updateProgress(computeFlight: (context: FlightContext, nowMs: number) => Flight): void {
-    updateFlight(scope, (context, nowMs) => {
-      const flight = computeFlight(context, nowMs);
-      const fuelKg = getRefuelledFuelKg(context, flight.guidance);
-      if (fuelKg !== null) setFlightMessage(scope, { kind: 'refuelled', fuelKg });
-      return flight;
-    });
+  /** A trace belongs to one mission, so a running one is saved when the mission that it has followed is replaced. */
+  function splitTraceBefore(nextMissionId: string | null): void {
+    const { mission, departedFrom } = getFlightStore(scope).getState().value;
+    if (mission && departedFrom && mission.id !== nextMissionId) void restartRecording(scope);
   }
 
   return {
@@ -55,15 +51,24 @@ export const getFlightActions = memoizeByScope((scope): FlightActions => {
       const mission = getMissionStore(scope).getRecord(missionId);
       if (!mission) return;
       const aircraft = mission.aircraftSnapshot ?? getAircraftStore(scope).getRecord(mission.aircraftId);
+      splitTraceBefore(missionId);
       updateFlight(scope, (context, nowMs) =>
         isUnderway(context) && isFlyingMission(context.flight, mission)
           ? context.flight
           : selectMission(context, mission, aircraft, nowMs),
       );
     },
-    clearMission: () => updateFlight(scope, clearMission),
-    applyOwnship: (ownship) => updateProgress((context, nowMs) => advanceFlight(context, ownship, nowMs)),
-    activateNextLeg: () => updateProgress((context, nowMs) => applyFlightEvent(context, 'passed', nowMs)),
+    clearMission() {
+      splitTraceBefore(null);
+      updateFlight(scope, clearMission);
+    },
+    applyOwnship(ownship) {
+      const { pendingUplift } = getFlightStore(scope).getState().value;
+      updateFlight(scope, (context, nowMs) => advanceFlight(context, ownship, nowMs));
+      const isUpliftApplied = pendingUplift && !getFlightStore(scope).getState().value.pendingUplift;
+      if (isUpliftApplied) setFlightMessage(scope, { kind: 'refuelled', fuelKg: pendingUplift.fuelKg });
+    },
+    activateNextLeg: () => updateFlight(scope, (context) => applyFlightEvent(context, 'passed')),
     goDirectToLeg: (legIndex) =>
       updateGuidanceFromPosition((guidance, ownship) => goDirectToLeg(guidance, legIndex, ownship)),
     goDirectTo: (target, pattern) =>
@@ -74,11 +79,7 @@ export const getFlightActions = memoizeByScope((scope): FlightActions => {
         guidance: resumeRoute(flight.guidance, routeLegs, getOwnship()),
       })),
     correctFuel: (fuelKg, load) =>
-      updateFlight(scope, ({ flight }, nowMs) => ({
-        ...flight,
-        ...load,
-        fuel: createFuelEstimate(fuelKg, flight.fuel?.burnKgPerH ?? 0, nowMs),
-      })),
+      updateFlight(scope, ({ flight }, nowMs) => correctFuel({ ...flight, ...load }, fuelKg, nowMs)),
   };
 });
 

@@ -41,6 +41,10 @@ export async function recordFlightActivity(scope: UserScope, isOnScreen: boolean
   await getActivityStore(scope).updateValue(() => ({ activeAtMs: getFlightClock(scope).getTimeMs(), isOnScreen }));
 }
 
+export function isFlightOnScreen(scope: UserScope): boolean {
+  return getActivityStore(scope).getState().value?.isOnScreen ?? false;
+}
+
 function isIdle(scope: UserScope): boolean {
   const activeAtMs = Math.max(
     getActivityStore(scope).getState().value?.activeAtMs ?? 0,
@@ -75,6 +79,6 @@ export const restoreFlight = memoizeByScope(async (scope): Promise<boolean> => {
   void startBackgroundRecording(scope);
 
   const isRecording = getRecordingStore(scope).getState().value !== null;
-  const wasOnScreen = getActivityStore(scope).getState().value?.isOnScreen === true && !isIdle(scope);
+  const wasOnScreen = isFlightOnScreen(scope) && !isIdle(scope);
   return isRecording || wasOnScreen || isGuiding(getFlightContextStore(scope).getState());
 });

@@ -33,5 +33,6 @@ export const flightSchema = z.object({
   fuel: z
     .object({ enteredFuelKg: z.number(), burnedKg: z.number(), burnKgPerH: z.number(), updatedAtMs: z.number() })
     .nullable(),
+  pendingUplift: z.object({ ...positionShape, fuelKg: z.number() }).nullable(),
   departedFrom: positionSchema.nullable(),
 }) satisfies z.ZodType<Flight>;
