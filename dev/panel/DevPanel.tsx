@@ -7,6 +7,7 @@ import { Notice } from '../../src/components/Notice';
 import { Sheet } from '../../src/components/overlays/Sheet';
 import { colors, sizes, spacing } from '../../src/config/theme';
 import { useSession } from '../../src/features/account';
+import { useLayout } from '../../src/hooks/useLayout';
 import { FlightSimulator } from '../simulator/FlightSimulator';
 import { FlightSimulatorSection } from '../simulator/FlightSimulatorSection';
 import { InboxSection } from './InboxSection';
@@ -21,6 +22,7 @@ const SEEDED_LOGINS = PANEL_LOGINS.filter(({ account }) => account !== null);
 export function DevPanel(): ReactElement {
   const isSignedIn = useSession() !== null;
   const { progressMessage, errorMessage, signInAs } = useTestLogin();
+  const { isWide } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectLogin(login: TestLogin): void {
@@ -31,7 +33,7 @@ export function DevPanel(): ReactElement {
   return (
     <>
       {isSignedIn && <FlightSimulator />}
-      <View style={styles.footer}>
+      <View style={[styles.loginArea, isWide ? styles.wideLoginArea : styles.narrowLoginArea]}>
         {errorMessage !== null && <Notice tone="danger" title="Test login failed" message={errorMessage} />}
         {progressMessage !== null && <Notice tone="info" title={progressMessage} />}
         {!isSignedIn && progressMessage === null && (
@@ -61,15 +63,9 @@ export function DevPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignSelf: 'center',
-    width: '94%',
-    maxWidth: 400,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  loginArea: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  wideLoginArea: { right: spacing.xxl, bottom: spacing.xxl, width: 400 },
+  narrowLoginArea: { top: 72, left: spacing.lg, right: spacing.lg },
   tab: {
     position: 'absolute',
     top: '42%',

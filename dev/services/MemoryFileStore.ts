@@ -1,6 +1,8 @@
 import type { FileStore } from '../../src/services/files/FileStore';
 import { listChildNames } from './listChildNames';
 
+const UNLIMITED_FREE_BYTES = 8 * 1024 ** 3;
+
 function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content);
 }
@@ -8,7 +10,7 @@ function encodeContent(content: string | Uint8Array): Uint8Array {
 export class MemoryFileStore implements FileStore {
   readonly files = new Map<string, Uint8Array>();
   /** A write that exceeds it stores the bytes that fit and then fails, as on a full disk. */
-  capacityBytes = 8 * 1024 ** 3;
+  capacityBytes = Infinity;
 
   private getFile(path: string): Uint8Array {
     const bytes = this.files.get(path);
@@ -17,6 +19,7 @@ export class MemoryFileStore implements FileStore {
   }
 
   private computeFreeBytes(): number {
+    if (this.capacityBytes === Infinity) return UNLIMITED_FREE_BYTES;
     let usedBytes = 0;
     this.files.forEach((bytes) => (usedBytes += bytes.length));
     return Math.max(0, this.capacityBytes - usedBytes);

@@ -5,10 +5,11 @@ import { createFakeServices } from '../../dev/testing/createFakeServices';
 import { fillField, openMission, pressButton, pressControl, renderApp } from '../../dev/testing/jest/renderApp';
 import { createMissionFixture } from '../../dev/testing/missionFixtures';
 
-const mission = createMissionFixture({ name: 'Shuttle' });
+const aircraft = createAircraftFixture();
+const mission = createMissionFixture({ name: 'Shuttle', aircraftId: aircraft.id });
 
 function renderWithMission() {
-  return renderApp({ aircraft: [createAircraftFixture()], missions: [mission] });
+  return renderApp({ aircraft: [aircraft], missions: [mission] });
 }
 
 function restartApp({ fileStore }) {
@@ -103,7 +104,7 @@ describe('storage', () => {
     expect(screen.getByText('Renamed')).toBeOnTheScreen();
   });
 
-  it.each(['mission/mission-1', 'aircraft/aircraft-1', 'userPoint/point-1', 'trace/trace-1'])(
+  it.each(['missions/mission-1', 'aircraft/aircraft-1', 'userPoints/point-1', 'traces/trace-1'])(
     'reports a damaged %s file and opens the other records',
     async (documentPath) => {
       const { services, scope } = await renderWithMission();

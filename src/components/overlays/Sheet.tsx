@@ -12,7 +12,7 @@ import { DiscardDialog } from '../forms/DiscardDialog';
 import { IconButton } from '../IconButton';
 import { ScrollContent } from '../layout/ScrollContent';
 import { ScreenPortal } from './ScreenPortal';
-import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from './sheetProps';
+import { FULL_HEIGHT_SNAP_POINT, SHEET_HANDLE_HEIGHT, SHEET_PROPS } from './sheetProps';
 
 const MAX_SHEET_WIDTH = 560;
 /** A side sheet that would leave less than this takes the full height, so that it never cuts a header in half. */
@@ -85,7 +85,7 @@ function SheetSurface(props: SheetProps): ReactElement {
       >
         <BottomSheet
           {...SHEET_PROPS}
-          snapPoints={[Math.max(sheetHeight, SHEET_HANDLE_HEIGHT)]}
+          snapPoints={[sheetHeight < containerHeight ? sheetHeight : FULL_HEIGHT_SNAP_POINT]}
           onChange={(snapIndex) => snapIndex >= 0 && props.onOpen?.()}
           enablePanDownToClose={!props.hasUnsavedChanges}
           onClose={onClose}

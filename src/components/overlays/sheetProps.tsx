@@ -6,6 +6,9 @@ import { colors, motion, radii } from '../../config/theme';
 
 export const SHEET_HANDLE_HEIGHT = 22;
 
+/** The library ignores a move to position 0 at mount and on a resize, so a full sheet stops just short of the top. */
+export const FULL_HEIGHT_SNAP_POINT = '99.99%';
+
 function SheetHandle(): ReactElement {
   return (
     <View collapsable={false} style={styles.handle}>

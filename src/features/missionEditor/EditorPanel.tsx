@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PanelScreen } from '../../components/layout/PanelScreen';
-import { SHEET_HANDLE_HEIGHT, SHEET_PROPS } from '../../components/overlays/sheetProps';
+import { FULL_HEIGHT_SNAP_POINT, SHEET_HANDLE_HEIGHT, SHEET_PROPS } from '../../components/overlays/sheetProps';
 import { sizes } from '../../config/theme';
 import { type Layout, useLayout } from '../../hooks/useLayout';
 import { type PanelSize, useEditorFrame } from './useEditorFrame';
@@ -38,11 +38,12 @@ export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): R
   const fullHeight = computeSheetHeight(layout, 'expanded');
   const [containerHeight, setContainerHeight] = useState(fullHeight);
   // The container is shorter than fullHeight while the keyboard is open. Snap points must remain distinct.
-  const snapHeights = SNAP_SIZES.map((size, index) =>
-    Math.min(computeSheetHeight(layout, size), containerHeight - (SNAP_SIZES.length - 1 - index)),
-  );
-  const snapIndex = SNAP_SIZES.indexOf(isWide ? 'expanded' : panelSize);
-  const contentHeight = (snapHeights[snapIndex] ?? containerHeight) - (isWide ? 0 : SHEET_HANDLE_HEIGHT);
+  const regularHeight = Math.min(computeSheetHeight(layout, 'regular'), containerHeight - 1);
+  const sheetSize = isWide ? 'expanded' : panelSize;
+  const sheetHeight = { collapsed: COLLAPSED_SHEET_HEIGHT, regular: regularHeight, expanded: containerHeight }[
+    sheetSize
+  ];
+  const contentHeight = sheetHeight - (isWide ? 0 : SHEET_HANDLE_HEIGHT);
 
   return (
     <PanelScreen
@@ -57,8 +58,8 @@ export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): R
         <BottomSheet
           {...SHEET_PROPS}
           animateOnMount={false}
-          snapPoints={snapHeights}
-          index={snapIndex}
+          snapPoints={[COLLAPSED_SHEET_HEIGHT, regularHeight, FULL_HEIGHT_SNAP_POINT]}
+          index={SNAP_SIZES.indexOf(sheetSize)}
           onChange={(index) => setPanelSize(SNAP_SIZES[index] ?? panelSize)}
           {...(isWide && FIXED_SHEET_PROPS)}
         >
