@@ -10,7 +10,7 @@ import {
   saveDeviceTrace,
 } from '../../dev/testing/syncFixtures';
 import { createTracePointsFixture } from '../../dev/testing/traceFixtures';
-import { downloadEndpoint, pullEndpoint, pushEndpoint, uploadEndpoint } from '../../src/contract/syncEndpoint';
+import { downloadEndpoint, pullEndpoint, uploadEndpoint } from '../../src/contract/syncEndpoint';
 import { serializeTracePoints } from '../../src/formats/trace/tracePointsFile';
 import { createFirestoreSyncRepository } from './createFirestoreSyncRepository';
 import { pushMutations } from './pushMutations';

@@ -38,6 +38,8 @@ export function createSessionStore({
   fileStore,
 }: SessionServices): StoreApi<SessionState> {
   const directory = createSessionDirectory(fileStore);
+  /** Stops a subscription update from recreating the session record while it is being deleted. */
+  let isSigningOut = false;
 
   function expireSession(session: Session): Session {
     return { ...session, subscription: applyPeriodEnd(session.subscription, clock.getEpochMs()) };
@@ -71,8 +73,13 @@ export function createSessionStore({
       },
 
       async signOut() {
-        await directory.deleteDocument(SESSION_DOCUMENT_NAME);
-        setState({ session: null, isAuthenticationLost: false });
+        isSigningOut = true;
+        try {
+          await directory.deleteDocument(SESSION_DOCUMENT_NAME);
+          setState({ session: null, isAuthenticationLost: false });
+        } finally {
+          isSigningOut = false;
+        }
         // Last, because Firebase can block for 60 s while it initializes without a network.
         await authService.signOut();
       },
@@ -86,7 +93,7 @@ export function createSessionStore({
 
       setSubscription(userId, subscription) {
         const { session } = getState();
-        if (session?.userId !== userId) return;
+        if (session?.userId !== userId || isSigningOut) return;
         const nextSession = expireSession({ ...session, subscription });
         if (isEqual(nextSession, session)) return;
         setState({ session: nextSession });

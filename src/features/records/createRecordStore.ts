@@ -23,6 +23,7 @@ export interface RecordStore<Item> extends StoreApi<RecordStoreState<Item>> {
   saveRecord(record: Item): Promise<boolean>;
   saveRecords(records: readonly Item[]): Promise<boolean>;
   deleteRecord(id: string): Promise<boolean>;
+  deleteRecords(ids: readonly string[]): Promise<boolean>;
   /** Writes records with the given sync metadata. */
   putStoredRecords(entries: readonly (readonly [id: string, storedRecord: StoredRecord<Item>])[]): Promise<boolean>;
 }
@@ -99,6 +100,7 @@ export function createRecordStore<Item extends OwnedRecord>(
     saveRecord: (record) => putStoredRecords([createDirtyEntry(record.id, record)]),
     saveRecords: (records) => putStoredRecords(records.map((record) => createDirtyEntry(record.id, record))),
     deleteRecord: (id) => putStoredRecords([createDirtyEntry(id, null)]),
+    deleteRecords: (ids) => putStoredRecords(ids.map((id) => createDirtyEntry(id, null))),
     putStoredRecords,
   };
 }
