@@ -8,6 +8,7 @@ import { createFetchDownloadService } from './createFetchDownloadService';
 import { FakeBackgroundLocation } from './FakeBackgroundLocation';
 import { FakeCockpitService } from './FakeCockpitService';
 import { GraticuleMapView } from './GraticuleMapView';
+import { IframeHtmlView } from './IframeHtmlView';
 
 /** Stand-ins for the device's hardware and native modules. */
 export function createBrowserServices(): PlatformServices {
@@ -20,6 +21,7 @@ export function createBrowserServices(): PlatformServices {
     documentService: browserDocumentService,
     downloadService: createFetchDownloadService(fileStore, offlineSwitchMonitor),
     fileStore,
+    HtmlView: IframeHtmlView,
     networkMonitor: offlineSwitchMonitor,
     OnlineMapView: GraticuleMapView,
     positionSources: simulatedPositionSources,

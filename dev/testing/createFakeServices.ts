@@ -41,6 +41,7 @@ export function createFakeServices(fileStore: MemoryFileStore = new MemoryFileSt
     documentService: new FakeDocumentService(),
     downloadService: new FakeDownloadService(fileStore),
     fileStore,
+    HtmlView: () => null,
     networkMonitor: new FakeNetworkMonitor(),
     OnlineMapView: () => null,
     positionSources: new FakePositionSources(),

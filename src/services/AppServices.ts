@@ -3,6 +3,7 @@ import type { AuthService } from './auth/AuthService';
 import type { Clock } from './clock/Clock';
 import type { CockpitService } from './cockpit/CockpitService';
 import type { DocumentService } from './documents/DocumentService';
+import type { HtmlView } from './documents/HtmlView';
 import type { DownloadService } from './downloads/DownloadService';
 import type { FileStore } from './files/FileStore';
 import type { NetworkMonitor } from './network/NetworkMonitor';
@@ -22,6 +23,7 @@ export interface AppServices {
   readonly documentService: DocumentService;
   readonly downloadService: DownloadService;
   readonly fileStore: FileStore;
+  readonly HtmlView: HtmlView;
   readonly networkMonitor: NetworkMonitor;
   readonly OnlineMapView: OnlineMapView;
   readonly positionSources: PositionSources;

@@ -4,6 +4,7 @@ import type { PlatformServices } from './AppServices';
 import { systemClock } from './clock/systemClock';
 import { deviceCockpitService } from './cockpit/deviceCockpitService';
 import { createDeviceDocumentService } from './documents/createDeviceDocumentService';
+import { DeviceHtmlView } from './documents/DeviceHtmlView';
 import { createDeviceDownloadService } from './downloads/createDeviceDownloadService';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { createDeviceNetworkMonitor } from './network/createDeviceNetworkMonitor';
@@ -19,6 +20,7 @@ export function createDeviceServices(): PlatformServices {
     documentService: createDeviceDocumentService(),
     downloadService: createDeviceDownloadService(),
     fileStore: createDeviceFileStore(),
+    HtmlView: DeviceHtmlView,
     networkMonitor: createDeviceNetworkMonitor(),
     OnlineMapView: GoogleMapView,
     positionSources: devicePositionSources,
