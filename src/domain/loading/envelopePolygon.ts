@@ -28,9 +28,7 @@ export function locateInPolygon(polygon: readonly PolygonPoint[], x: number, y: 
   if (!start) throw new RangeError('polygon must have at least one vertex');
 
   for (const end of polygon) {
-    const isAboveEdge = y > start.y + EDGE_TOLERANCE && y > end.y + EDGE_TOLERANCE;
-    const isBelowEdge = y < start.y - EDGE_TOLERANCE && y < end.y - EDGE_TOLERANCE;
-    if (!isAboveEdge && !isBelowEdge) {
+    if (!isBeyondEdge(start, end, y)) {
       const offsetX = x - findNearestEdgeX(start, end, x, y);
       if (Math.abs(offsetX) <= EDGE_TOLERANCE) return 'inside';
       if (Math.abs(offsetX) < Math.abs(nearestOffsetX)) nearestOffsetX = offsetX;
@@ -43,6 +41,22 @@ export function locateInPolygon(polygon: readonly PolygonPoint[], x: number, y: 
   if (isInside) return 'inside';
   if (nearestOffsetX === Infinity) return y > start.y ? 'above' : 'below';
   return nearestOffsetX < 0 ? 'left' : 'right';
+}
+
+/** Returns the least and the greatest `x` of the polygon's outline at `y`, or null when it does not reach `y`. */
+export function computePolygonSpan(polygon: readonly PolygonPoint[], y: number): { minX: number; maxX: number } | null {
+  const edgeXs = polygon.flatMap((end, index) => {
+    const start = polygon.at(index - 1) ?? end;
+    if (isBeyondEdge(start, end, y)) return [];
+    return [start.x, end.x].map((x) => findNearestEdgeX(start, end, x, y));
+  });
+  return edgeXs.length === 0 ? null : { minX: Math.min(...edgeXs), maxX: Math.max(...edgeXs) };
+}
+
+function isBeyondEdge(start: PolygonPoint, end: PolygonPoint, y: number): boolean {
+  const isAboveEdge = y > start.y + EDGE_TOLERANCE && y > end.y + EDGE_TOLERANCE;
+  const isBelowEdge = y < start.y - EDGE_TOLERANCE && y < end.y - EDGE_TOLERANCE;
+  return isAboveEdge || isBelowEdge;
 }
 
 function findNearestEdgeX(start: PolygonPoint, end: PolygonPoint, x: number, y: number): number {

@@ -19,6 +19,7 @@ const TOP_MARGIN_FRACTION = 0.08;
 const MIN_TICK_SPACING = 32;
 /** Lower obstacles are drawn only when they are the highest point of a leg. */
 const MIN_DRAWN_OBSTACLE_HEIGHT_FT = 200;
+const MIN_OBSTACLE_SYMBOL_HEIGHT = 6;
 
 export interface PlotArea {
   readonly left: number;
@@ -100,6 +101,16 @@ export function createLinePath(
 
 export function createPlotSpan({ distanceScale }: ProfileScales, { startNm, endNm }: DistanceRange): PlotSpan {
   return { x: distanceScale(startNm), width: distanceScale(endNm) - distanceScale(startNm) };
+}
+
+export function createObstaclePath({ obstacles, altitudeScale, plot }: ProfileGeometry): string {
+  return obstacles
+    .map(({ x, y, point }) => {
+      const baseY = altitudeScale(point.elevationFt - (point.obstacle?.heightAglFt ?? 0));
+      const height = Math.min(Math.max(baseY - y, MIN_OBSTACLE_SYMBOL_HEIGHT), plot.bottom - y);
+      return `M${x - 2.5},${y + height}l2.5,${-height}l2.5,${height}`;
+    })
+    .join('');
 }
 
 function createAreaPath(

@@ -1,2 +1,3 @@
 export { ActionLoadEditor } from './ActionLoadEditor';
+export { describeStop } from './describeStops';
 export { LoadingTab } from './LoadingTab';

@@ -1,1 +1,3 @@
+export { FUEL_PARTS, listFuelParts } from './fuel/listFuelParts';
 export { PerformanceTab } from './PerformanceTab';
+export { formatMargin, formatOutsideChart, formatPower } from './performanceText';

@@ -3,11 +3,10 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../config/theme';
 import { placeAxisLabels } from '../../domain/terrain/placeAxisLabels';
-import type { PlottedPoint, ProfileGeometry } from '../../domain/terrain/profileGeometry';
+import { createObstaclePath, type ProfileGeometry } from '../../domain/terrain/profileGeometry';
 import { useFormatters } from '../../hooks/useFormatters';
 import { estimateTextWidth, ProfileText } from './ProfileText';
 
-const MIN_OBSTACLE_HEIGHT = 6;
 const MIN_CONFLICT_WIDTH = 2;
 
 interface ProfileHazardsProps {
@@ -18,13 +17,7 @@ interface ProfileHazardsProps {
 /** Conflicts, obstacles, safe altitudes and each leg's highest point, labelled on selected and conflicting legs. */
 export function ProfileHazards({ geometry, selectedWaypointId }: ProfileHazardsProps): ReactElement {
   const { formatQuantityParts } = useFormatters();
-  const { plot, altitudeScale, highestPoints } = geometry;
-
-  function createObstaclePath({ x, y, point }: PlottedPoint): string {
-    const baseY = altitudeScale(point.elevationFt - (point.obstacle?.heightAglFt ?? 0));
-    const height = Math.min(Math.max(baseY - y, MIN_OBSTACLE_HEIGHT), plot.bottom - y);
-    return `M${x - 2.5},${y + height}l2.5,${-height}l2.5,${height}`;
-  }
+  const { plot, highestPoints } = geometry;
 
   const labels = [
     ...highestPoints.filter(({ waypointId }) => waypointId === selectedWaypointId),
@@ -47,7 +40,7 @@ export function ProfileHazards({ geometry, selectedWaypointId }: ProfileHazardsP
           fillOpacity={0.22}
         />
       ))}
-      <Path d={geometry.obstacles.map(createObstaclePath).join('')} fill="none" stroke={colors.textSecondary} />
+      <Path d={createObstaclePath(geometry)} fill="none" stroke={colors.textSecondary} />
       <Path d={geometry.safeAltitudePath} stroke={colors.textSecondary} strokeDasharray="3 4" />
       {highestPoints.map(({ x, y, isConflict }, index) => (
         <Path key={index} d={`M${x},${y - 1}l3.5,6h-7z`} fill={isConflict ? colors.danger : colors.textSecondary} />

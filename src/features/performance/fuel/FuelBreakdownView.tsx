@@ -8,8 +8,7 @@ import type { Waypoint } from '../../../domain/mission/mission';
 import type { FuelBreakdown } from '../../../domain/plan/missionPlan';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getShortfallTone } from './getShortfallTone';
-
-const PARTS = ['taxi', 'trip', 'contingency', 'alternate', 'reserve', 'extra'] as const;
+import { listFuelParts } from './listFuelParts';
 
 interface FuelBreakdownViewProps {
   readonly breakdown: FuelBreakdown;
@@ -18,7 +17,8 @@ interface FuelBreakdownViewProps {
 
 export function FuelBreakdownView({ breakdown, waypoints }: FuelBreakdownViewProps): ReactElement {
   const { t } = useTranslation('performance');
-  const { formatQuantity, formatQuantityParts } = useFormatters();
+  const formatters = useFormatters();
+  const { formatQuantity } = formatters;
   return (
     <View style={styles.breakdown}>
       <View style={styles.header}>
@@ -36,19 +36,14 @@ export function FuelBreakdownView({ breakdown, waypoints }: FuelBreakdownViewPro
         </AppText>
       </View>
       <View style={styles.parts}>
-        {PARTS.map((part) => {
-          const label = t(`fuel.parts.${part}`);
-          const fuelKg = breakdown[`${part}Kg`];
-          const { value, unit } = formatQuantityParts('fuel', fuelKg, { rounding: part === 'extra' ? 'down' : 'up' });
-          return (
-            <View key={part} accessible role="group" aria-label={`${label}: ${value} ${unit}`} style={styles.part}>
-              <AppText variant="secondary">{label}</AppText>
-              <AppText variant="strong" tone={fuelKg === 0 ? 'neutral' : getShortfallTone(fuelKg)}>
-                {value}
-              </AppText>
-            </View>
-          );
-        })}
+        {listFuelParts(breakdown, formatters).map(({ label, fuelKg, value, unit }) => (
+          <View key={label} accessible role="group" aria-label={`${label}: ${value} ${unit}`} style={styles.part}>
+            <AppText variant="secondary">{label}</AppText>
+            <AppText variant="strong" tone={fuelKg === 0 ? 'neutral' : getShortfallTone(fuelKg)}>
+              {value}
+            </AppText>
+          </View>
+        ))}
       </View>
     </View>
   );

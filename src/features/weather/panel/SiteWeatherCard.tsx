@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { colors, spacing } from '../../../config/theme';
-import type { Metar, Taf } from '../../../domain/weather/aeroReport';
 import { computeFlightCategory } from '../../../domain/weather/flightCategory';
-import type { SiteReport } from '../../../domain/weather/routeSites';
 import type { WeatherSet } from '../../../domain/weather/weatherSet';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { CategoryPill } from './CategoryPill';
+import { describeReportSource } from './describeReports';
 import type { SiteWeather } from './listSiteWeather';
 import { MetarValues } from './MetarValues';
 import { RawReport } from './RawReport';
@@ -32,14 +31,8 @@ export function SiteWeatherCard({
   nowMs,
 }: SiteWeatherCardProps): ReactElement {
   const { t } = useTranslation('weather');
-  const { formatAge, formatQuantity, formatTime } = useFormatters();
-
-  function describeSource(type: 'METAR' | 'TAF', siteReport: SiteReport<Metar | Taf> | null): string {
-    if (!siteReport) return t(incompleteReportTypes.includes(type) ? 'sites.failedReport' : 'sites.noReport', { type });
-    const { station } = siteReport.report;
-    if (siteReport.distanceNm === null) return t('sites.ownReport', { type, station });
-    return t('sites.nearestReport', { type, station, distance: formatQuantity('distance', siteReport.distanceNm) });
-  }
+  const formatters = useFormatters();
+  const { formatAge, formatTime } = formatters;
 
   return (
     <Card>
@@ -58,7 +51,7 @@ export function SiteWeatherCard({
       <View style={styles.section}>
         <View style={styles.row}>
           <AppText variant="caption" tone={metar ? undefined : 'neutral'} style={styles.fill}>
-            {describeSource('METAR', metar)}
+            {describeReportSource('METAR', metar, incompleteReportTypes, formatters)}
           </AppText>
           {metar && (
             <AppText variant="secondary" tone={nowMs > Date.parse(metar.report.validTo) ? 'caution' : 'neutral'}>
@@ -71,7 +64,7 @@ export function SiteWeatherCard({
       </View>
       <View style={styles.section}>
         <AppText variant="caption" tone={taf ? undefined : 'neutral'}>
-          {describeSource('TAF', taf)}
+          {describeReportSource('TAF', taf, incompleteReportTypes, formatters)}
         </AppText>
         {taf && <TafTimeline taf={taf.report} timeMs={timeMs} isDeparture={site.role === 'takeOff'} />}
         {taf && <RawReport raw={taf.report.raw.replace(TAF_CHANGE_GROUP, '\n$1')} />}
