@@ -17,6 +17,8 @@ import { matchUserPoints } from './matchUserPoints';
 const MAX_RESULT_COUNT = 25;
 const MAX_REFERENCE_POINT_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 6;
+/** About 50 m. */
+const SAME_SITE_TOLERANCE_DEG = 0.0005;
 /** About the range of a helicopter. */
 const NEARBY_DISTANCE_NM = 500;
 
@@ -109,11 +111,11 @@ export function searchRoutePoints(query: string, context: SearchContext): Search
   return [...searchCoordinates(query, context), ...searchOffsets(query, context), ...nameResults];
 }
 
-/** Returns the nearest sites and user points, for an empty search box. */
+/** Returns the nearest sites and user points other than the one at `near`, for an empty search box. */
 export function suggestRoutePoints({ navdb, userPoints, near }: SearchContext): SearchResult[] {
   const candidates = [
     ...userPoints.map((userPoint) => rankUserPoint(userPoint, 0)),
     ...navdb.findNearestSites(near, { limit: MAX_SUGGESTION_COUNT + 1 }).map((site) => rankNavPoint(site, 0)),
-  ].filter(({ result: { point } }) => point.lat !== near.lat || point.lon !== near.lon);
+  ].filter(({ result: { point } }) => Math.hypot(point.lat - near.lat, point.lon - near.lon) > SAME_SITE_TOLERANCE_DEG);
   return selectBestResults(candidates, near, MAX_SUGGESTION_COUNT).map(({ result }) => result);
 }

@@ -1,3 +1,4 @@
+export { describeAction } from './actions/describeAction';
 export { SarPatternFields } from './actions/SarPatternFields';
 export { RouteEditor } from './RouteEditor';
 export { PointSearchSheet } from './search/PointSearchSheet';

@@ -22,6 +22,8 @@ import { WaypointRow } from './WaypointRow';
 
 /** Below this window height, the sheet is too short for an illustrated empty state. */
 const MIN_ILLUSTRATED_HEIGHT = 800;
+/** Every mounted row renders on each frame of a drag on the map. */
+const RENDERED_SCREEN_COUNT = 5;
 /** The default is translucent, which lets the text of the rows below show through. */
 const DRAGGED_ROW_STYLE = { opacity: 1 };
 
@@ -63,7 +65,9 @@ export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
   );
 
   if (rows.length === 0) return <EmptyRoute onAddWaypoint={openSearch} />;
-  return (
+
+  const routeButtons = !isReadOnly && <RouteButtons onAddWaypoint={openSearch} />;
+  const list = (
     <ReorderableList
       {...scrollProps}
       data={[...rows]}
@@ -82,21 +86,32 @@ export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
       onReorder={({ from, to }) => reorderWaypoint(from, to)}
       ListFooterComponent={
         <View style={styles.footer}>
-          {!isReadOnly && <RouteButtons onAddWaypoint={openSearch} />}
+          {!isWide && routeButtons}
           {!isReadOnly && <MissingRegionOffer positions={storedMission.waypoints} />}
           {/* The frame shows these itself, except in the half-height sheet. */}
           {!isWide && panelSize === 'regular' && <MissionStatusActions isStretched />}
         </View>
       }
       cellAnimations={DRAGGED_ROW_STYLE}
+      windowSize={RENDERED_SCREEN_COUNT}
       indicatorStyle="white"
       contentContainerStyle={styles.content}
+      style={styles.list}
     />
+  );
+
+  return (
+    <>
+      {list}
+      {isWide && <View style={styles.pinnedButtons}>{routeButtons}</View>}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  list: { flex: 1 },
+  pinnedButtons: { paddingHorizontal: spacing.md, paddingTop: 6 },
   footer: { gap: spacing.md },
   emptyState: { padding: spacing.xs },
 });

@@ -10,10 +10,11 @@ import type { MissionPlan } from '../../../domain/plan/missionPlan';
 import type { PlanRow } from '../../../domain/plan/planRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { RouteToolProps } from '../routeTool';
-import { describeWaypoint } from './describeWaypoint';
+import { describeInboundLeg, listWaypointNotes } from './describeWaypoint';
 import { listWaypointChips } from './listWaypointChips';
 import { QuickActionBar } from './QuickActionBar';
 import { ReorderHandle } from './ReorderHandle';
+import { WaypointTitle } from './WaypointTitle';
 
 /** Extends a chip to the 44 dp touch target. */
 const CHIP_HIT_SLOP = { top: 10, bottom: 10 };
@@ -34,7 +35,9 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
   const formatters = useFormatters();
   const { waypoint } = row;
   const waypointId = waypoint.id;
-  const [summaryText, notesText] = describeWaypoint(row, plan, formatters);
+  const legText = describeInboundLeg(row, formatters);
+  const notes = listWaypointNotes(row, plan, formatters);
+  const noteTexts = notes.map(({ text }) => text);
   const timeText = formatters.formatTime(row.estimate?.arrival.timeMs ?? null);
   const chips = listWaypointChips(row, plan, formatters);
 
@@ -51,7 +54,7 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
         <Touchable
           isRow
           accessibilityLabel={t('row.label', { number: waypoint.seq + 1, name: waypoint.name })}
-          accessibilityHint={`${summaryText}, ${timeText}`}
+          accessibilityHint={[legText, timeText, ...noteTexts].join(', ')}
           isSelected={isSelected}
           onPress={() => (isSelected ? openDetails() : onSelect(waypointId))}
           style={[styles.summary, isReadOnly && styles.summaryWithoutHandle]}
@@ -66,19 +69,16 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
             </AppText>
           </View>
           <View style={styles.text}>
-            <AppText variant="strong" numberOfLines={1}>
-              {waypoint.name}
-              {waypoint.description !== null && <AppText variant="secondary">{`  ${waypoint.description}`}</AppText>}
-            </AppText>
-            <AppText variant="secondary">{summaryText}</AppText>
+            <WaypointTitle waypoint={waypoint} notes={isSelected ? [] : notes} />
+            <AppText variant="secondary">{legText}</AppText>
           </View>
           <AppText variant="strong">{timeText}</AppText>
         </Touchable>
         {!isReadOnly && <ReorderHandle waypoint={waypoint} onReorder={onReorder} />}
       </View>
-      {notesText !== undefined && (
+      {isSelected && notes.length > 0 && (
         <AppText variant="secondary" style={styles.notes}>
-          {notesText}
+          {noteTexts.join(' · ')}
         </AppText>
       )}
       {chips.length > 0 && (

@@ -16,16 +16,18 @@ interface ScrollProps<Item> extends Pick<
 export function useScrollToSelection<Item>(selectedIndex: number): ScrollProps<Item> {
   const ref = useRef<FlatList<Item>>(null);
   const visibleRowsRef = useRef<readonly ViewToken[]>([]);
-  const [highestMeasuredIndex, setHighestMeasuredIndex] = useState(-1);
+  const isRetryPendingRef = useRef(false);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (selectedIndex < 0) return undefined;
     const timer = setTimeout(() => {
+      isRetryPendingRef.current = false;
       if (visibleRowsRef.current.some(({ index }) => index === selectedIndex)) return;
       ref.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
     }, LAYOUT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [highestMeasuredIndex, selectedIndex]);
+  }, [retryCount, selectedIndex]);
 
   return {
     ref,
@@ -33,10 +35,13 @@ export function useScrollToSelection<Item>(selectedIndex: number): ScrollProps<I
     onViewableItemsChanged: useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
       visibleRowsRef.current = viewableItems;
     }, []),
-    // An unmeasured row is reached by jumping to its estimated offset, and retrying for as long as that measures more.
-    onScrollToIndexFailed({ index, averageItemLength, highestMeasuredFrameIndex }) {
+    // An unmeasured row is reached by jumping to its estimated offset, and retrying each time the list grows.
+    onScrollToIndexFailed({ index, averageItemLength }) {
       ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      setHighestMeasuredIndex(highestMeasuredFrameIndex);
+      isRetryPendingRef.current = true;
+    },
+    onContentSizeChange() {
+      if (isRetryPendingRef.current) setRetryCount((count) => count + 1);
     },
   };
 }

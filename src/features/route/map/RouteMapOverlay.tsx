@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,27 +46,28 @@ export function RouteMapOverlay({
   tool,
   onOpenTool,
 }: RouteToolProps & { readonly tool: RouteTool | null }): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, width, height } = useLayout();
   const { mapInsets } = useEditorFrame();
   const { plan, isReadOnly } = useMissionEditor();
   const profile = useProfileVisibility();
   const fitRoute = useRouteCamera();
-  // Keeps a fitted route clear of the search box, or on a phone of the toolbar.
-  useMapPadding(isWide ? { top: mapInsets.top + sizes.touchTarget } : { right: mapInsets.right + sizes.touchTarget });
+  const [pillsHeight, setPillsHeight] = useState(0);
+  // Keeps a fitted route clear of the pills and the toolbar.
+  useMapPadding({ top: mapInsets.top + pillsHeight, right: mapInsets.right + sizes.touchTarget });
 
   return (
     <EditorMapOverlay gestures={<RouteGestureSurface tool={tool} onOpenTool={onOpenTool} />}>
-      <View style={styles.footer}>
+      <View style={[styles.footer, profile.isShown && !isWide && width > height && styles.landscapeProfile]}>
         <MapChrome />
         {profile.isShown && <ProfilePanel />}
       </View>
       <View style={styles.header}>
         <View style={styles.messages}>
-          <View style={styles.pills}>
+          <View style={styles.pills} onLayout={({ nativeEvent }) => setPillsHeight(nativeEvent.layout.height)}>
             {isWide && !isReadOnly && <MapSearchButton onOpenTool={onOpenTool} />}
             <WeatherOverlay plan={plan} />
+            <NotCurrentBanner style={styles.banner} />
           </View>
-          <NotCurrentBanner />
           {tool?.kind === 'mapPlacement' && <PlacementHint waypointId={tool.waypointId} onOpenTool={onOpenTool} />}
         </View>
         <RouteToolbar profile={profile} onOpenTool={onOpenTool} onFitRoute={fitRoute} />
@@ -88,5 +89,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  banner: { alignSelf: 'center' },
+  // On a phone in landscape the profile is as tall as the map, so it leaves room for the toolbar beside it.
+  landscapeProfile: { right: '38%', zIndex: 1 },
   footer: { position: 'absolute', right: 0, bottom: 0, left: 0, gap: 6, pointerEvents: 'box-none' },
 });

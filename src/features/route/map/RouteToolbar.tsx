@@ -38,7 +38,7 @@ export function RouteToolbar({ profile, onOpenTool, onFitRoute }: RouteToolbarPr
         />
       )}
       <MapLayersButton />
-      {isTablet && <MapZoomButtons />}
+      {isWide && <MapZoomButtons />}
       {hasFitButton && <MapToolbarButton icon={Scan} label={t('map.fit')} onPress={onFitRoute} />}
       {profile.toggleProfile && (
         <MapToolbarButton
