@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
-import { useShowToast } from '../../components/overlays/ToastProvider';
+import { ProgressBar } from '../../components/ProgressBar';
 import { matchNavdbPoint } from '../../domain/search/matchNavdbPoint';
 import type { NamedRoute, RouteFile } from '../../formats/routeFile/routeFile';
+import { useUserScope } from '../../hooks/useUserScope';
 import { useNavdb } from '../packs';
-import { getUserPointStore, useRecords } from '../records';
-import { useUserPointActions } from '../userPoints';
+import { getUserPointStore } from '../records';
 import { ImportedPointCard } from './ImportedPointCard';
 import { ImportedRouteList } from './ImportedRouteList';
 import { convertRoutesToUserPoints, MAX_IMPORTED_USER_POINT_COUNT, selectNewUserPoints } from './selectNewUserPoints';
 import { SkippedEntryCard } from './SkippedEntryCard';
+import { useUserPointImport } from './useUserPointImport';
 
 export interface RouteDestination {
   readonly kind: 'newMission' | 'openMission';
@@ -35,9 +36,8 @@ export function ImportPreviewSheet({
 }: ImportPreviewSheetProps): ReactElement {
   const { t } = useTranslation('importExport');
   const navdb = useNavdb();
-  const showToast = useShowToast();
-  const savedPoints = useRecords(getUserPointStore);
-  const { createUserPoints } = useUserPointActions();
+  const userPointStore = getUserPointStore(useUserScope());
+  const { progress, importUserPoints } = useUserPointImport();
   const acceptsRoutes = routeDestination !== undefined;
 
   const routes = useMemo(() => {
@@ -46,21 +46,18 @@ export function ImportPreviewSheet({
   }, [acceptsRoutes, fileName, routeFile]);
   const pointSelection = useMemo(() => {
     const routePoints = acceptsRoutes ? [] : convertRoutesToUserPoints(routeFile.routes);
-    return selectNewUserPoints([...routeFile.userPoints, ...routePoints], savedPoints);
-  }, [acceptsRoutes, routeFile, savedPoints]);
+    return selectNewUserPoints([...routeFile.userPoints, ...routePoints], userPointStore.listRecords());
+  }, [acceptsRoutes, routeFile, userPointStore]);
 
   const [route, setRoute] = useState(routes[0] ?? null);
   const [arePointsIncluded, setArePointsIncluded] = useState(true);
   const { newPoints } = pointSelection;
   const points = arePointsIncluded && newPoints.length <= MAX_IMPORTED_USER_POINT_COUNT ? newPoints : [];
 
-  function importSelection(): void {
+  async function importSelection(): Promise<void> {
+    const arePointsSaved = await importUserPoints(points);
     onClose();
-    if (points.length > 0) {
-      createUserPoints(points);
-      showToast({ message: t('preview.added', { count: points.length }) });
-    }
-    if (route) {
+    if (route && arePointsSaved) {
       routeDestination?.onImportRoute({
         ...route,
         waypoints: route.waypoints.map((point) => matchNavdbPoint(point, navdb)),
@@ -69,20 +66,23 @@ export function ImportPreviewSheet({
   }
 
   const submitLabel = t(`preview.submit.${route && routeDestination ? routeDestination.kind : 'userPoints'}`);
+  const footer =
+    progress === null ? (
+      <Button
+        variant="primary"
+        label={submitLabel}
+        isDisabled={!route && points.length === 0}
+        onPress={() => void importSelection()}
+      />
+    ) : (
+      <>
+        <ProgressBar fraction={progress} accessibilityLabel={t('preview.saving')} />
+        <Button label={t('preview.stop')} onPress={onClose} />
+      </>
+    );
+
   return (
-    <Sheet
-      title={t('preview.title')}
-      subtitle={fileName}
-      onClose={onClose}
-      footer={
-        <Button
-          variant="primary"
-          label={submitLabel}
-          isDisabled={!route && points.length === 0}
-          onPress={importSelection}
-        />
-      }
-    >
+    <Sheet title={t('preview.title')} subtitle={fileName} onClose={onClose} footer={footer}>
       <SkippedEntryCard entries={routeFile.skippedEntries} />
       {routes.length > 0 && <ImportedRouteList routes={routes} selectedRoute={route} onSelect={setRoute} />}
       <ImportedPointCard {...pointSelection} isIncluded={arePointsIncluded} onChange={setArePointsIncluded} />

@@ -62,12 +62,22 @@ describe('import', () => {
     const { scope } = await pickFile('name,lat,lon\nLZ,46.5,7.75\nLZ,46.6,7.75');
 
     await pressButton('Import points');
+    await screen.findByText('1 user point added');
 
     expect(
       getUserPointStore(scope)
         .listRecords()
         .map(({ lat }) => lat),
     ).toEqual([46.5, 46.6]);
+  });
+
+  it('removes the imported user points with Undo', async () => {
+    const { scope } = await pickFile('name,lat,lon\nPad,46.1,7.1\nMast,46.2,7.2');
+
+    await pressButton('Import points');
+    await pressButton('Undo');
+
+    expect(getUserPointStore(scope).listRecords()).toEqual([SAVED_POINT]);
   });
 
   it('names the line at which a file is cut off', async () => {

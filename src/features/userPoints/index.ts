@@ -2,4 +2,4 @@ export { isUserPointTarget, UserPointLayer } from './UserPointLayer';
 export { UserPointManager } from './UserPointManager';
 export { formatUserPointLocation } from './UserPointRow';
 export { UserPointSheet } from './UserPointSheet';
-export { useUserPointActions } from './useUserPointActions';
+export { createUserPoint, useUserPointActions } from './useUserPointActions';

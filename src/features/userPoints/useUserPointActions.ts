@@ -5,7 +5,16 @@ import { useShowToast } from '../../components/overlays/ToastProvider';
 import type { UserPoint, UserPointFields } from '../../domain/userPoints/userPoint';
 import { useUserScope } from '../../hooks/useUserScope';
 import { getIsoTime } from '../../services/clock/Clock';
+import type { UserScope } from '../../services/UserScope';
 import { getUserPointStore } from '../records';
+
+export function createUserPoint(
+  { userId, services }: UserScope,
+  fields: UserPointFields,
+  source: UserPoint['source'],
+): UserPoint {
+  return { ...fields, id: services.createId(), userId, createdAt: getIsoTime(services.clock), source };
+}
 
 export interface UserPointActions {
   createUserPoints(points: readonly UserPointFields[], source?: UserPoint['source']): UserPoint[];
@@ -22,11 +31,9 @@ export function useUserPointActions(): UserPointActions {
 
   return useMemo(() => {
     const store = getUserPointStore(scope);
-    const { userId, services } = scope;
     return {
       createUserPoints(points, source = 'manual') {
-        const createdAt = getIsoTime(services.clock);
-        const userPoints = points.map((fields) => ({ ...fields, id: services.createId(), userId, createdAt, source }));
+        const userPoints = points.map((fields) => createUserPoint(scope, fields, source));
         void store.saveRecords(userPoints);
         return userPoints;
       },

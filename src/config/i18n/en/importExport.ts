@@ -24,6 +24,8 @@ export const importExport = {
     skipped_other: '{{count}} entries will be skipped',
     showMore: 'Show {{count}} more',
     submit: { newMission: 'Use this route', openMission: 'Replace route', userPoints: 'Import points' },
+    saving: 'Saving user points',
+    stop: 'Stop importing',
     added_one: '{{count}} user point added',
     added_other: '{{count}} user points added',
   },
