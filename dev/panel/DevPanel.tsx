@@ -10,6 +10,7 @@ import { useSession } from '../../src/features/account';
 import { useLayout } from '../../src/hooks/useLayout';
 import { FlightSimulator } from '../simulator/FlightSimulator';
 import { FlightSimulatorSection } from '../simulator/FlightSimulatorSection';
+import { FmsLinkSection } from './FmsLinkSection';
 import { InboxSection } from './InboxSection';
 import { NetworkSection } from './NetworkSection';
 import { SubscriptionSection } from './SubscriptionSection';
@@ -51,6 +52,7 @@ export function DevPanel(): ReactElement {
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
           {isSignedIn && <FlightSimulatorSection />}
           <NetworkSection />
+          {isSignedIn && <FmsLinkSection />}
           {isSignedIn && <SubscriptionSection />}
           <Card title="Test logins">
             <TestLoginButtons logins={PANEL_LOGINS} onSelect={selectLogin} />

@@ -8,6 +8,7 @@ import { createFetchDownloadService } from './createFetchDownloadService';
 import { FakeBackgroundLocation } from './FakeBackgroundLocation';
 import { FakeCockpitService } from './FakeCockpitService';
 import { GraticuleMapView } from './GraticuleMapView';
+import { simulatedFmsLink } from './simulatedFmsLink';
 import { IframeHtmlView } from './IframeHtmlView';
 
 /** Stand-ins for the device's hardware and native modules. */
@@ -22,6 +23,7 @@ export function createBrowserServices(): PlatformServices {
     downloadService: createFetchDownloadService(fileStore, offlineSwitchMonitor),
     fileStore,
     HtmlView: IframeHtmlView,
+    fmsLinks: { cable: simulatedFmsLink, wireless: simulatedFmsLink },
     networkMonitor: offlineSwitchMonitor,
     OnlineMapView: GraticuleMapView,
     positionSources: simulatedPositionSources,

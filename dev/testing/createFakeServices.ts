@@ -8,6 +8,7 @@ import { FakeClock } from '../services/FakeClock';
 import { FakeCockpitService } from '../services/FakeCockpitService';
 import { FakeDocumentService } from '../services/FakeDocumentService';
 import { FakeDownloadService } from '../services/FakeDownloadService';
+import { FakeFmsLink } from '../services/FakeFmsLink';
 import { FakeNetworkMonitor } from '../services/FakeNetworkMonitor';
 import { FakePositionSources } from '../services/FakePositionSources';
 import { FakeSubscriptionService } from '../services/FakeSubscriptionService';
@@ -21,6 +22,7 @@ export interface FakeServices extends AppServices {
   readonly documentService: FakeDocumentService;
   readonly downloadService: FakeDownloadService;
   readonly fileStore: MemoryFileStore;
+  readonly fmsLinks: { readonly cable: FakeFmsLink; readonly wireless: FakeFmsLink };
   readonly networkMonitor: FakeNetworkMonitor;
   readonly positionSources: FakePositionSources;
   readonly subscriptionService: FakeSubscriptionService;
@@ -42,6 +44,7 @@ export function createFakeServices(fileStore: MemoryFileStore = new MemoryFileSt
     downloadService: new FakeDownloadService(fileStore),
     fileStore,
     HtmlView: () => null,
+    fmsLinks: { cable: new FakeFmsLink(), wireless: new FakeFmsLink() },
     networkMonitor: new FakeNetworkMonitor(),
     OnlineMapView: () => null,
     positionSources: new FakePositionSources(),

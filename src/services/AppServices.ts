@@ -6,6 +6,7 @@ import type { DocumentService } from './documents/DocumentService';
 import type { HtmlView } from './documents/HtmlView';
 import type { DownloadService } from './downloads/DownloadService';
 import type { FileStore } from './files/FileStore';
+import type { FmsLinks } from './fms/FmsLink';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { OnlineMapView } from './onlineMap/OnlineMapView';
 import type { PositionSources } from './position/PositionSource';
@@ -24,6 +25,7 @@ export interface AppServices {
   readonly downloadService: DownloadService;
   readonly fileStore: FileStore;
   readonly HtmlView: HtmlView;
+  readonly fmsLinks: FmsLinks;
   readonly networkMonitor: NetworkMonitor;
   readonly OnlineMapView: OnlineMapView;
   readonly positionSources: PositionSources;

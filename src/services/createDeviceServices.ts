@@ -7,6 +7,8 @@ import { createDeviceDocumentService } from './documents/createDeviceDocumentSer
 import { DeviceHtmlView } from './documents/DeviceHtmlView';
 import { createDeviceDownloadService } from './downloads/createDeviceDownloadService';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
+import { cardReaderLink } from './fms/cardReaderLink';
+import { webDavLink } from './fms/webDavLink';
 import { createDeviceNetworkMonitor } from './network/createDeviceNetworkMonitor';
 import { GoogleMapView } from './onlineMap/GoogleMapView';
 import { devicePositionSources } from './position/devicePositionSources';
@@ -21,6 +23,7 @@ export function createDeviceServices(): PlatformServices {
     downloadService: createDeviceDownloadService(),
     fileStore: createDeviceFileStore(),
     HtmlView: DeviceHtmlView,
+    fmsLinks: { cable: cardReaderLink, wireless: webDavLink },
     networkMonitor: createDeviceNetworkMonitor(),
     OnlineMapView: GoogleMapView,
     positionSources: devicePositionSources,

@@ -1,0 +1,1 @@
+export { FmsExportTab } from './FmsExportTab';

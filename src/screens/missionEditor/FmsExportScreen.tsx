@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { FmsExportTab } from '../../features/fms';
+
+export function FmsExportScreen(): ReactElement {
+  return <FmsExportTab />;
+}
