@@ -18,7 +18,7 @@ export type BaseLayer = (typeof BASE_LAYERS)[number];
 export type ChartLayer = (typeof CHART_LAYERS)[number];
 type ChartSettings = z.infer<typeof chartSettingsSchema>;
 
-export const getChartSettingsStore = memoizeByScope((scope) =>
+const getChartSettingsStore = memoizeByScope((scope) =>
   createPersistedStore<ChartSettings>(scope, {
     name: 'chartSettings',
     formatVersion: 1,

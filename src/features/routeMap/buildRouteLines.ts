@@ -5,7 +5,7 @@ import type { PathLeg } from '../../domain/route/routePath';
 import type { RouteTarget } from './routeTarget';
 
 /** `planned` is every leg outside a flight. In flight one leg is `active`, and the others are `inactive`. */
-export type LegState = 'planned' | 'active' | 'inactive';
+type LegState = 'planned' | 'active' | 'inactive';
 
 const TRANSIT_WIDTH_DP = 4.5;
 const PATTERN_WIDTH_DP = 2;

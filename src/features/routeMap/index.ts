@@ -1,3 +1,4 @@
+export { createLegLine } from './buildRouteLines';
 export { DirectToLayer } from './DirectToLayer';
 export { RouteCursorLayer } from './RouteCursorLayer';
 export { RouteLayer } from './RouteLayer';

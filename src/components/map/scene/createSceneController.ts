@@ -12,14 +12,14 @@ import { convertScreenToScene, findTargets } from './hitTest';
 import { createMapView, type MapView } from './mapView';
 import type { Scene, SceneLayer } from './scene';
 
-export interface LayerRegistration {
+interface LayerRegistration {
   readonly level: MapLayerLevel;
   /** Orders the layers of one level. */
   readonly key: string;
   readonly source: MapLayerSource;
 }
 
-export interface SceneHost {
+interface SceneHost {
   readonly sprites: SpriteFactory;
   readonly isNight: boolean;
   onError(error: unknown): void;

@@ -16,7 +16,7 @@ import { createFillPaint, createStrokePaint } from './paints';
 import type { LabelSize } from './placeMarkers';
 import { recordPicture } from './recordPicture';
 
-export interface MapTypefaces {
+interface MapTypefaces {
   readonly medium: SkTypeface;
   readonly bold: SkTypeface;
 }

@@ -8,7 +8,7 @@ import type { MapView } from './mapView';
 import { getWorldPath } from './projectPath';
 import { computeSignedArea } from './ringGeometry';
 
-export interface BoundaryAnchor {
+interface BoundaryAnchor {
   readonly position: LatLon;
   /** The side of the anchor on which the ring's interior lies on the screen. */
   readonly innerSide: LabelSide;

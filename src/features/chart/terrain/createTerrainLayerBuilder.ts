@@ -39,8 +39,8 @@ interface TerrainLayerOptions {
 export const MAX_SHADED_BLOCKS = 96;
 
 const MIN_FULL_RESOLUTION_ZOOM = 13.5;
-const CAUTION_COLOR = applyOpacity(mapColors.terrainCaution, 0.5);
-const WARNING_COLOR = applyOpacity(mapColors.terrainWarning, 0.55);
+/** The day opacity would hide the relief of the dark night chart. */
+const SHADE_OPACITIES = { day: 0.52, night: 0.33 };
 const VOID_COLOR = applyOpacity(colors.track, 0.45);
 
 export function compileTerrainEffect(): SkRuntimeEffect {
@@ -119,6 +119,12 @@ function listShadedBlocks(
     .slice(0, MAX_SHADED_BLOCKS);
 }
 
+function listColorUniforms(isNight: boolean): number[] {
+  const opacity = isNight ? SHADE_OPACITIES.night : SHADE_OPACITIES.day;
+  const shadeColors = [mapColors.terrainCaution, mapColors.terrainWarning].map((color) => applyOpacity(color, opacity));
+  return [...shadeColors, VOID_COLOR].flatMap((color) => [...Skia.Color(color)]);
+}
+
 export function createTerrainLayerBuilder({
   elevationReader,
   cache,
@@ -127,11 +133,10 @@ export function createTerrainLayerBuilder({
 }: TerrainLayerOptions): MapLayerBuilder {
   const cautionElevationM = (altFt - CAUTION_CLEARANCE_FT) * METRES_PER_FOOT;
   const warningElevationM = (altFt - WARNING_CLEARANCE_FT) * METRES_PER_FOOT;
-  const colorUniforms = [CAUTION_COLOR, WARNING_COLOR, VOID_COLOR].flatMap((color) => [...Skia.Color(color)]);
-  const sharedUniforms = [cautionElevationM, warningElevationM, ...colorUniforms];
 
   return (view, requestUpdate) => ({
     drawRaster(canvas, projectBox) {
+      const sharedUniforms = [cautionElevationM, warningElevationM, ...listColorUniforms(view.isNight)];
       for (const { block, worldBox } of listShadedBlocks(elevationReader, view, cautionElevationM)) {
         cache.requestImage(block.id, () => loadBlockImage(block), requestUpdate);
         const image = cache.getImage(block.id);
