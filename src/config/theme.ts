@@ -65,7 +65,6 @@ export const mapColors = {
   terrainCaution: '#f59e0b',
   terrainWarning: '#e5383b',
   nightBackground: '#14171a',
-  airspaceClassE: '#a0457e',
   nightAirway: '#6f8fc2',
   nightRestricted: '#f08a80',
   nightObstacle: '#f0b08a',

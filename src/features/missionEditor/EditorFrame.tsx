@@ -18,6 +18,8 @@ import type { EditorTab } from './useMissionEditor';
 
 /** These tabs work beside the map. The others cover it. */
 const MAP_TABS: readonly EditorTab[] = ['Route', 'Weather', 'IfrOptions'];
+/** These tabs perform one task, with figures and a primary action of their own. */
+const TASK_TABS: readonly EditorTab[] = ['IfrOptions', 'FmsExport'];
 
 function computeMapInsets(layout: Layout, isCollapsed: boolean): EdgeInsets {
   const { isWide, contentInsets, workPanelWidth } = layout;
@@ -55,14 +57,15 @@ export function EditorFrame({ activeTab, menuButton, renderStatusActions, childr
   const frameState = useMemo(() => ({ mapInsets, panelSize, setPanelSize }), [mapInsets, panelSize]);
   useMapPadding(mapInsets);
 
-  const hasFooterActions = isWide ? isMapTab : panelSize === 'expanded';
+  const isTaskTab = TASK_TABS.includes(activeTab);
+  const hasFooterActions = !isTaskTab && (isWide ? isMapTab : panelSize === 'expanded');
   const content = (
     <>
       <EditorHeader isMapTab={isMapTab}>
         {isWide && !isMapTab && renderStatusActions(false)}
         {menuButton}
       </EditorHeader>
-      {isMapTab && <EditorTotals />}
+      {isMapTab && !isTaskTab && <EditorTotals />}
       <View style={styles.tabContent}>{children}</View>
       {hasFooterActions && <View style={styles.footer}>{renderStatusActions(true)}</View>}
     </>
