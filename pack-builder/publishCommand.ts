@@ -3,6 +3,9 @@ import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getStorage } from 'firebase-admin/storage';
 
+import { readBuiltNetworks } from './airways/airwayStore';
+import { AIRWAY_NETWORK_IDS } from './airways/buildAirwayNetworks';
+import { publishAirwayNetworks } from './airways/publishAirwayNetworks';
 import { DEFAULT_STORE_DIRECTORY, reportCommandError } from './commandOptions';
 import { readBuiltRegions } from './output/packStore';
 import { publishRegions } from './output/publishRegions';
@@ -18,11 +21,15 @@ async function runPublishCommand(): Promise<void> {
   // The store can also hold regions that exist only for development.
   const regionIds = listRegionDefinitions().map(({ id }) => id);
   const regions = (await readBuiltRegions(values.store)).filter(({ id }) => regionIds.includes(id));
-  if (regions.length === 0) throw new Error(`${values.store} has no built region: run npm run packs:build first`);
+  const networks = (await readBuiltNetworks(values.store)).filter(({ id }) => AIRWAY_NETWORK_IDS.includes(id));
+  const builtIds = [...regions, ...networks].map(({ id }) => id);
+  if (builtIds.length === 0) throw new Error(`${values.store} has no built region: run npm run packs:build first`);
 
   const reportProgress = createConsoleProgressReporter(values.bucket);
-  await publishRegions(values.store, regions, getStorage(initializeApp()).bucket(values.bucket), reportProgress);
-  reportProgress(`published ${regions.map(({ id }) => id).join(', ')}`);
+  const bucket = getStorage(initializeApp()).bucket(values.bucket);
+  await publishRegions(values.store, regions, bucket, reportProgress);
+  await publishAirwayNetworks(values.store, networks, bucket);
+  reportProgress(`published ${builtIds.join(', ')}`);
 }
 
 runPublishCommand().catch(reportCommandError);

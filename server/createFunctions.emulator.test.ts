@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { getFunctionsUrl } from '../dev/backend/backendAddresses';
+import { createIfrQueryFixture } from '../dev/testing/ifrFixtures';
 import { createSignedInClient, emulatorDependencies } from '../dev/testing/serverFixtures';
 import { createMutationFixture } from '../dev/testing/syncFixtures';
 import { createFunctions } from './createFunctions';
@@ -24,6 +25,7 @@ const LAPSED_CASES: [
   ['packs', 'the catalogue', 200, () => ({ download: null })],
   ['packs', 'a download', 403, () => ({ download: { regionId: 'any', kind: 'map', buildId: 'any' } })],
   ['weather', 'the providers', 403, () => ({ download: null })],
+  ['ifrRoutes', 'routes', 403, () => createIfrQueryFixture()],
   ['sync', 'a pull', 200, (userId) => ({ operation: 'pull', userId, cursor: 0 })],
   ['sync', 'a download', 200, (userId) => ({ operation: 'download', userId, ...ATTACHMENT_REF })],
   ['sync', 'a push', 403, (userId) => ({ operation: 'push', userId, mutations: [createMutationFixture(userId)] })],

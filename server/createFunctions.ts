@@ -4,6 +4,7 @@ import { createPortalLinkHandler } from './createPortalLink/createPortalLinkHand
 import { deleteAccountHandler } from './deleteAccount/deleteAccountHandler';
 import { getSubscriptionHandler } from './getSubscription/getSubscriptionHandler';
 import { createHttpFunction } from './http/createHttpFunction';
+import { ifrRoutesHandler } from './ifrRoutes/ifrRoutesHandler';
 import { packsHandler } from './packs/packsHandler';
 import { createPortalFunction } from './servePortal/createPortalFunction';
 import type { ServerDependencies } from './ServerDependencies';
@@ -25,6 +26,7 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
     verifySignInCode: createHttpFunction(verifySignInCodeHandler, getDependencies),
     getSubscription: createHttpFunction(getSubscriptionHandler, getDependencies),
     weather: createHttpFunction(weatherHandler, getDependencies),
+    ifrRoutes: createHttpFunction(ifrRoutesHandler, getDependencies),
     packs: createHttpFunction(packsHandler, getDependencies),
     sync: createHttpFunction(syncHandler, getDependencies, { concurrency: 20 }),
     support: createHttpFunction(supportHandler, getDependencies),

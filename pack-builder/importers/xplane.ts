@@ -10,7 +10,7 @@ const NAVAID_ROW_CODES = ['2', '3', '13'];
 /** `awy.dat` and `nav.dat` place the same navaid up to about a mile apart. */
 const NAVAID_MATCH_TOLERANCE_DEG = 0.05;
 /** ICAO Annex 11, appendix 1: these letters designate area navigation routes, after an optional prefix. */
-const RNAV_DESIGNATOR = /^[KU]?[LMNPQTYZ]\d/;
+export const RNAV_DESIGNATOR = /^[KU]?[LMNPQTYZ]\d/;
 
 export type NavaidPositions = ReadonlyMap<string, readonly LatLon[]>;
 

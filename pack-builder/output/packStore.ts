@@ -10,7 +10,7 @@ import { type PackContent, writePack } from './writePack';
 /** Each region has an entry file of its own, so that regions can be built in parallel. */
 const REGION_FILE_NAME = 'region.json';
 
-async function writeJsonAtomically(outputPath: string, value: unknown): Promise<void> {
+export async function writeJsonAtomically(outputPath: string, value: unknown): Promise<void> {
   const temporaryPath = `${outputPath}.${process.pid}`;
   await writeFile(temporaryPath, `${JSON.stringify(value, null, 2)}\n`);
   await rename(temporaryPath, outputPath);

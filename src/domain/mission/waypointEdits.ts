@@ -79,7 +79,7 @@ export function insertWaypoint(
 }
 
 /** Gives `waypoint` the inbound leg settings of `source`, or the defaults when there is no source. */
-function copyInboundLeg(waypoint: Waypoint, source: Waypoint | undefined): Waypoint {
+export function copyInboundLeg(waypoint: Waypoint, source: Waypoint | undefined): Waypoint {
   return {
     ...waypoint,
     cruiseAltFt: source?.cruiseAltFt ?? null,
