@@ -1,5 +1,4 @@
 export { downloadPacks } from './downloads/packDownloader';
-export { loadInstalledPacks } from './library/packLibrary';
 export {
   useArePacksLoaded,
   useElevationReader,

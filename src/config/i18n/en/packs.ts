@@ -10,7 +10,8 @@ export const packs = {
   cycle: 'Cycle {{version}}',
   version: 'Version {{version}}',
   expiry: { none: 'No expiry', valid: 'Expires {{date}}', expired: 'Expired {{date}}' },
-  updateAvailable: 'New: {{version}}',
+  newVersion: '{{version}} is available',
+  newRevision: 'Revised data is available',
   noNewerCycle:
     'The navigation database has expired and no newer one is published. It still works: check current charts and NOTAMs.',
   damaged: 'Damaged and not in use. Download it again.',

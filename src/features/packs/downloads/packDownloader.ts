@@ -11,6 +11,7 @@ import { assertFreeSpace, classifyDownloadError, transferPack } from './transfer
 const PROGRESS_STEP_COUNT = 50;
 
 interface DownloadsState {
+  readonly isLoaded: boolean;
   readonly downloads: readonly PackDownload[];
 }
 
@@ -33,7 +34,7 @@ interface DownloadTask {
 function createPackDownloader(scope: UserScope): PackDownloader {
   const storage = getPackStorage(scope);
   const library = getPackLibrary(scope);
-  const store = createStore<DownloadsState>(() => ({ downloads: [] }));
+  const store = createStore<DownloadsState>(() => ({ isLoaded: false, downloads: [] }));
   const tasksByKey = new Map<string, DownloadTask>();
 
   function findDownload(pack: PublishedPack): PackDownload | undefined {
@@ -63,7 +64,9 @@ function createPackDownloader(scope: UserScope): PackDownloader {
   }
 
   // A download that cannot be restored is started again by the user, which reuses its parts.
-  const loading = loadDownloads().catch(() => undefined);
+  const loading = loadDownloads()
+    .catch(() => undefined)
+    .then(() => store.setState({ isLoaded: true }));
   let queueEnd: Promise<unknown> = loading;
 
   async function runDownload(

@@ -18,6 +18,11 @@ export function usePackDownloads(): readonly PackDownload[] {
   return useStore(getPackDownloader(useUserScope()).store, ({ downloads }) => downloads);
 }
 
+/** True once the installed packs and the unfinished downloads of an earlier launch are both known. */
+export function useAreDownloadsLoaded(): boolean {
+  return useStore(getPackDownloader(useUserScope()).store, ({ isLoaded }) => isLoaded);
+}
+
 export function useDownloadCommands(): DownloadCommands {
   const scope = useUserScope();
   const queryClient = useQueryClient();

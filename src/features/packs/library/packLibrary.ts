@@ -144,8 +144,3 @@ function createPackLibrary(scope: UserScope): PackLibrary {
 }
 
 export const getPackLibrary = memoizeByScope(createPackLibrary);
-
-/** Opens the installed packs, with no network call. The hooks start this themselves; await it to render with the data. */
-export function loadInstalledPacks(scope: UserScope): Promise<void> {
-  return getPackLibrary(scope).loading;
-}

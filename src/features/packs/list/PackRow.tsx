@@ -62,7 +62,9 @@ export function PackRow({ regionName, pack, nowMs, onDelete }: PackRowProps): Re
         )}
         {offer?.action === 'update' && (
           <AppText variant="secondary" tone="info">
-            {t('updateAvailable', { version: formatPackVersion(offer.pack) })}
+            {offer.pack.version === pack.version
+              ? t('newRevision')
+              : t('newVersion', { version: formatPackVersion(offer.pack) })}
           </AppText>
         )}
         {pack.isDamaged && (

@@ -19,7 +19,7 @@ function createPolygon({ region, isInstalled, isSelected }: RegionOutline): MapP
   const fillColor = isInstalled ? colors.success : mapColors.marker;
   return {
     ring: listBoxOutline(region.bounds),
-    fillColor: applyOpacity(isSelected ? colors.accent : fillColor, FILL_OPACITY),
+    fillColor: applyOpacity(fillColor, isSelected ? 0 : FILL_OPACITY),
     stroke: { color: mapColors.marker, width: isSelected ? 2.5 : 1.5, dash: isInstalled ? undefined : [4, 2] },
     target: { kind: REGION_TARGET_KIND, id: region.id },
   };

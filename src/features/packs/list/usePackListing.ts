@@ -5,7 +5,7 @@ import { listRegions, type RegionListing } from '../../../domain/packs/regionLis
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
-import { usePackDownloads } from '../downloads/usePackDownloads';
+import { useAreDownloadsLoaded, usePackDownloads } from '../downloads/usePackDownloads';
 import { usePublishedPacks } from '../downloads/usePublishedPacks';
 import { usePackLibrary } from '../library/usePackLibrary';
 import { sumPackBytes } from '../packFormatters';
@@ -26,16 +26,18 @@ export function usePackListing(): PackListing {
   const { fileStore } = useServices();
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const { isLoaded, installedPacks, damagedPacks } = usePackLibrary((state) => state);
+  const isLoaded = useAreDownloadsLoaded();
+  const { installedPacks, damagedPacks } = usePackLibrary((state) => state);
   const downloads = usePackDownloads();
   const catalogue = usePublishedPacks({ isEnabled: true });
 
   const regions = useMemo(() => {
+    if (!isLoaded) return [];
     const remotePacks = isOnline
       ? { publishedPacks: catalogue.data ?? [], downloads }
       : { publishedPacks: [], downloads: [] };
     return listRegions({ ...remotePacks, installedPacks, damagedPacks }, nowMs);
-  }, [isOnline, catalogue.data, downloads, installedPacks, damagedPacks, nowMs]);
+  }, [isLoaded, isOnline, catalogue.data, downloads, installedPacks, damagedPacks, nowMs]);
 
   const installedBytes = sumPackBytes([...installedPacks, ...damagedPacks].map(({ pack }) => pack));
   const { data: freeBytes = null } = useQuery({
