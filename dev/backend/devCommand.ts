@@ -1,8 +1,5 @@
 import { parseArgs } from 'node:util';
 
-import { context as createBuildContext } from 'esbuild';
-
-import { getFunctionsBuildOptions } from '../../scripts/functionsBundle';
 import { getFunctionsUrl, getServiceUrl } from './backendAddresses';
 import { assertPortAvailable } from './checkPrerequisites';
 import { ProcessSupervisor } from './ProcessSupervisor';
@@ -10,7 +7,7 @@ import { startBackend } from './startBackend';
 import { getEmulatorLogPath } from './startEmulators';
 import { TEST_LOGINS } from './testLogins';
 import { waitForHttpStatus } from './waitForHttpStatus';
-import { getDevFunctionsPaths } from './writeEmulatorProject';
+import { watchFunctions } from './watchFunctions';
 
 const METRO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
 
@@ -46,7 +43,6 @@ ProcessSupervisor.runCommand(async (supervisor) => {
 
   if (hasApp) await assertPortAvailable(Number(values.port));
   await startBackend(supervisor);
-  // The emulator reloads the functions whenever their bundle changes.
-  await (await createBuildContext(getFunctionsBuildOptions(getDevFunctionsPaths()))).watch();
+  await watchFunctions();
   printAddresses(hasApp ? await startMetro(supervisor, values.port) : null);
 });
