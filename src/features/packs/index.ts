@@ -10,3 +10,4 @@ export {
 export { DataPackManager } from './list/DataPackManager';
 export { MissingRegionOffer } from './MissingRegionOffer';
 export { NotCurrentBanner } from './NotCurrentBanner';
+export { formatPackVersion } from './packFormatters';
