@@ -5,6 +5,7 @@ import type { SourcePoint } from './sourcePoints';
 const IDENTIFIER_LENGTH = 6;
 /** For a name without Latin letters. */
 const FALLBACK_STEM = 'USR';
+const MAX_GTN_DIGIT_COUNT = 4;
 const HASH_LENGTH = 3;
 const HASH_RADIX = 36;
 const FNV_OFFSET_BASIS = 0x811c9dc5;
@@ -18,8 +19,8 @@ function computeHash(text: string): string {
 }
 
 /** Splits "Platform 12" into PLATFORM and 12. */
-function splitName(name: string): { stem: string; digits: string } {
-  const digits = /\d{1,3}$/.exec(name)?.[0] ?? '';
+function splitName(name: string, maxDigitCount: number): { stem: string; digits: string } {
+  const digits = /\d+$/.exec(name)?.[0].slice(-maxDigitCount) ?? '';
   const stem = extractAlphanumerics(name.slice(0, name.length - digits.length));
   return { stem: stem || FALLBACK_STEM, digits };
 }
@@ -30,7 +31,7 @@ function appendSuffix(stem: string, suffix: string): string {
 
 /** A GTN flight plan contains positions, not names, so a name that the unit already stores cannot move the route. */
 function formatGtnIdentifier({ point }: SourcePoint, collisionCount: number): string {
-  const { stem, digits } = splitName(point.name);
+  const { stem, digits } = splitName(point.name, MAX_GTN_DIGIT_COUNT);
   if (collisionCount === 0) return appendSuffix(stem, digits);
   // The X keeps the second "Pad 7" from reading as "Pad 2".
   return appendSuffix(stem + digits, `${digits === '' ? '' : 'X'}${collisionCount + 1}`);
@@ -41,7 +42,7 @@ function formatGtnIdentifier({ point }: SourcePoint, collisionCount: number): st
  * to an earlier mission's DATUM. The identifier therefore contains a hash of the position.
  */
 function formatG1000Identifier({ point, patternKey }: SourcePoint, collisionCount: number): string {
-  const { stem, digits } = splitName(point.name);
+  const { stem, digits } = splitName(point.name, IDENTIFIER_LENGTH - HASH_LENGTH);
   if (patternKey !== null) return appendSuffix(stem, computeHash(`${collisionCount}:${patternKey}`) + digits);
   return appendSuffix(stem, digits + computeHash(`${collisionCount}:${point.lat}:${point.lon}`));
 }
@@ -62,15 +63,22 @@ export function createIdentifierAllocator(
   const usedIdentifiers = new Set(publishedIdentifiers);
   const collisionCounts = new Map<string, number>();
 
-  return (sourcePoint) => {
-    const firstChoice = formatIdentifier(sourcePoint, 0);
-    let collisionCount = collisionCounts.get(firstChoice) ?? 0;
-    let identifier = firstChoice;
-    while (usedIdentifiers.has(identifier) || (identifier !== firstChoice && firstChoices.has(identifier))) {
+  function findAlternativeIdentifier(sourcePoint: SourcePoint): string {
+    // Points with the same first alternative share one counter, so that no search repeats an earlier one.
+    const firstAlternative = formatIdentifier(sourcePoint, 1);
+    let collisionCount = collisionCounts.get(firstAlternative) ?? 1;
+    let identifier = firstAlternative;
+    while (usedIdentifiers.has(identifier) || firstChoices.has(identifier)) {
       collisionCount++;
       identifier = formatIdentifier(sourcePoint, collisionCount);
     }
-    collisionCounts.set(firstChoice, collisionCount);
+    collisionCounts.set(firstAlternative, collisionCount);
+    return identifier;
+  }
+
+  return (sourcePoint) => {
+    const firstChoice = formatIdentifier(sourcePoint, 0);
+    const identifier = usedIdentifiers.has(firstChoice) ? findAlternativeIdentifier(sourcePoint) : firstChoice;
     usedIdentifiers.add(identifier);
     return identifier;
   };

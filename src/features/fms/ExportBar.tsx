@@ -15,18 +15,22 @@ interface ExportBarProps {
   readonly request: TransferRequest;
   /** The reason that the export cannot start, or null. */
   readonly blocker: 'needsAddress' | 'overLimit' | null;
+  /** Repeated from the review, which a phone shows only after scrolling. */
+  readonly mergedPointCount: number;
   readonly onExport: () => void;
   readonly onBack: () => void;
 }
 
 /** The screen's title, the files that will be written, and the primary action. */
-export function ExportBar({ request, blocker, onExport, onBack }: ExportBarProps): ReactElement {
+export function ExportBar({ request, blocker, mergedPointCount, onExport, onBack }: ExportBarProps): ReactElement {
   const { t } = useTranslation('fms');
   const { isWide } = useLayout();
   const exportLabel = t('exportTo', { version: t(`version.${request.version}.shortName`) });
   const fileSummary = isWide
     ? request.files.map(({ path }) => path).join(' · ')
     : t('summary.files', { count: request.files.length });
+  const mergeCaution = mergedPointCount > 0 ? t('review.merged.title', { count: mergedPointCount }) : null;
+  const caution = blocker ? t(`summary.${blocker}`) : mergeCaution;
   return (
     <View style={styles.bar}>
       <IconButton icon={ChevronLeft} accessibilityLabel={t('backToDocuments')} onPress={onBack} />
@@ -34,8 +38,8 @@ export function ExportBar({ request, blocker, onExport, onBack }: ExportBarProps
         <AppText variant="strong" role="heading">
           {t('title')}
         </AppText>
-        <AppText variant="secondary" tone={blocker ? 'caution' : undefined} numberOfLines={2}>
-          {blocker ? t(`summary.${blocker}`) : `${t(`link.${request.linkKind}`)} · ${fileSummary}`}
+        <AppText variant="secondary" tone={caution ? 'caution' : undefined} numberOfLines={2}>
+          {caution ?? `${t(`link.${request.linkKind}`)} · ${fileSummary}`}
         </AppText>
       </View>
       <Button

@@ -94,6 +94,7 @@ export function ExportForm({ selectedIds, onSelectionChange, onExport, onBack }:
       <ExportBar
         request={request}
         blocker={review.excessUserWaypointCount > 0 ? 'overLimit' : linkBlocker}
+        mergedPointCount={review.mergeTargets.size}
         onExport={submitRequest}
         onBack={onBack}
       />

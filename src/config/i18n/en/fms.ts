@@ -57,12 +57,12 @@ export const fms = {
     },
     merged: {
       title: '{{count}} points may be merged',
-      message: 'They are within {{separationM}} m of another point. Check the legs marked “Too close” on the unit.',
+      message: 'They are within {{separationM}} m of another point. Check those marked “Too close” on the unit.',
     },
     renamed: {
       title_one: '{{count}} name changes',
       title_other: '{{count}} names change',
-      gtn: 'The unit needs a different name of up to six letters and digits for each point.',
+      gtn: 'The unit takes up to six letters and digits, and no name twice.',
       g1000: 'Names end in a position code, so the unit cannot swap in an older point of the same name.',
     },
     pattern: {
@@ -104,7 +104,10 @@ export const fms = {
     hint: 'Keep the card connected and stay on this screen.',
     progress: 'Export progress',
     files: 'Files',
+    inRoot: 'Top level of the card',
+    inDirectory: '{{directoryName}} folder',
     verified: 'Verified',
+    inProgress: 'Writing',
     waiting: 'Waiting',
     notVerified: 'Not verified',
     cancelled: 'Export cancelled',

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { colors } from '../../../config/theme';
 
 const ICONS = {
-  radio: { selected: CircleDot, unselected: Circle },
+  radio: { selected: CircleCheck, unselected: Circle },
   checkbox: { selected: SquareCheck, unselected: Square },
 };
 

@@ -1,38 +1,51 @@
-import Check from 'lucide-react-native/icons/check';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { StatusPill } from '../../../components/StatusPill';
+import { spacing } from '../../../config/theme';
+import { splitCardPath } from '../../../services/fms/FmsLink';
 import type { Transfer } from './useFmsTransfer';
 
-export function TransferFilesCard({ request, phase, verifiedFileCount }: Transfer): ReactElement {
+const FILE_STATUS_TONES = {
+  verified: 'success',
+  notVerified: 'danger',
+  inProgress: 'info',
+  waiting: 'neutral',
+} as const;
+
+function getFileStatus({ phase, verifiedFileCount }: Transfer, fileIndex: number): keyof typeof FILE_STATUS_TONES {
+  if (fileIndex < verifiedFileCount) return 'verified';
+  if (phase.status === 'failed') return 'notVerified';
+  return phase.status === 'writing' && fileIndex === verifiedFileCount ? 'inProgress' : 'waiting';
+}
+
+export function TransferFilesCard(transfer: Transfer): ReactElement {
   const { t } = useTranslation('fms');
-  const verifiedPill = <StatusPill tone="success" icon={Check} label={t('transfer.verified')} />;
-  const unverifiedPill =
-    phase.status === 'failed' ? (
-      <StatusPill tone="danger" label={t('transfer.notVerified')} />
-    ) : (
-      <StatusPill label={t('transfer.waiting')} />
-    );
   return (
     <Card title={t('transfer.files')}>
-      {request.files.map(({ path }, fileIndex) => (
-        <ListRow
-          key={path}
-          icon={FileText}
-          title={path}
-          trailing={fileIndex < verifiedFileCount ? verifiedPill : unverifiedPill}
-          style={styles.row}
-        />
-      ))}
+      {transfer.request.files.map(({ path }, fileIndex) => {
+        const { directoryName, fileName } = splitCardPath(path);
+        const status = getFileStatus(transfer, fileIndex);
+        return (
+          <View key={path} accessible style={styles.row}>
+            <View style={styles.text}>
+              <AppText variant="caption">{fileName}</AppText>
+              <AppText variant="secondary">
+                {directoryName === null ? t('transfer.inRoot') : t('transfer.inDirectory', { directoryName })}
+              </AppText>
+            </View>
+            <StatusPill tone={FILE_STATUS_TONES[status]} label={t(`transfer.${status}`)} />
+          </View>
+        );
+      })}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0, borderWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
 });
