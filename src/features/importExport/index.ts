@@ -1,4 +1,4 @@
 export { RouteImportSheet } from './RouteImportSheet';
-export { useDocumentExport, useExportActions, useFileExport, useRouteExportActions } from './useDocumentExport';
+export { useExportActions, useFileExport, useRouteExportActions } from './useExportActions';
 export { useRouteImport } from './useRouteImport';
 export { UserPointTransferButton } from './UserPointTransferButton';

@@ -1,4 +1,3 @@
 export { describeAction } from './actions/describeAction';
 export { SarPatternFields } from './actions/SarPatternFields';
 export { RouteEditor } from './RouteEditor';
-export { PointSearchSheet } from './search/PointSearchSheet';

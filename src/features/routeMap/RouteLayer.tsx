@@ -13,6 +13,8 @@ interface RouteLayerProps {
   readonly activeLegIndex?: number | null;
   /** Makes the markers and transit legs drag handles. */
   readonly isEditable?: boolean;
+  /** Its marker hides no chart symbol, so that the drag can hit the symbol under it. */
+  readonly draggedWaypointId?: string;
 }
 
 export const RouteLayer = memo(function RouteLayer({
@@ -20,6 +22,7 @@ export const RouteLayer = memo(function RouteLayer({
   selectedWaypointId = null,
   activeLegIndex,
   isEditable = false,
+  draggedWaypointId,
 }: RouteLayerProps): null {
   const isNight = useMapView((view) => view.isNight);
   const legs = useMemo(() => buildRoutePath(waypoints), [waypoints]);
@@ -27,9 +30,9 @@ export const RouteLayer = memo(function RouteLayer({
     const activeWaypointId = legs.find((_, legIndex) => legIndex === activeLegIndex)?.waypointId ?? null;
     return {
       lines: buildRouteLines(legs, { activeLegIndex, isEditable, isNight }),
-      markers: buildWaypointMarkers(waypoints, { selectedWaypointId, activeWaypointId, isEditable }),
+      markers: buildWaypointMarkers(waypoints, { selectedWaypointId, activeWaypointId, draggedWaypointId, isEditable }),
     };
-  }, [activeLegIndex, isEditable, isNight, legs, selectedWaypointId, waypoints]);
+  }, [activeLegIndex, draggedWaypointId, isEditable, isNight, legs, selectedWaypointId, waypoints]);
   useMapLayer('route', content);
   return null;
 });

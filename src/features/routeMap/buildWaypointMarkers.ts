@@ -54,12 +54,13 @@ export function createNameLabel(name: string, markerPriority: number): MapLabel 
 interface WaypointMarkerOptions {
   readonly selectedWaypointId: string | null;
   readonly activeWaypointId: string | null;
+  readonly draggedWaypointId: string | undefined;
   readonly isEditable: boolean;
 }
 
 export function buildWaypointMarkers(
   waypoints: readonly Waypoint[],
-  { selectedWaypointId, activeWaypointId, isEditable }: WaypointMarkerOptions,
+  { selectedWaypointId, activeWaypointId, draggedWaypointId, isEditable }: WaypointMarkerOptions,
 ): MapMarker[] {
   function getPriority(id: string, waypointIndex: number): number {
     if (id === selectedWaypointId || id === activeWaypointId) return ROUTE_PRIORITIES.highlighted;
@@ -77,6 +78,7 @@ export function buildWaypointMarkers(
       symbol: createWaypointSymbol(String(waypointIndex + 1), id === selectedWaypointId),
       label: hasPattern ? { ...label, gaps: PATTERN_NAME_GAPS_DP } : label,
       priority,
+      collision: id === draggedWaypointId ? 'ignore' : 'hide',
       target,
       isDraggable: isEditable,
     };

@@ -7,7 +7,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
 
 interface ScrollProps<Item> extends Pick<
   FlatListProps<Item>,
-  'onScrollToIndexFailed' | 'onViewableItemsChanged' | 'viewabilityConfig'
+  'onContentSizeChange' | 'onScrollToIndexFailed' | 'onViewableItemsChanged' | 'viewabilityConfig'
 > {
   readonly ref: RefObject<FlatList<Item> | null>;
 }

@@ -31,28 +31,21 @@ export function useFileExport(): (file: SharedFile) => Promise<void> {
   };
 }
 
-export function useDocumentExport(): (document: ExportDocument, format: ExportFormat) => Promise<void> {
-  const exportFile = useFileExport();
-  return (document, format) => {
-    const { mimeType, serializeDocument } = EXPORT_FORMATS[format];
-    return exportFile({
-      fileName: createFileName(document.name, format),
-      mimeType,
-      content: serializeDocument(document),
-    });
-  };
+function createExportFile(document: ExportDocument, format: ExportFormat): SharedFile {
+  const { mimeType, serializeDocument } = EXPORT_FORMATS[format];
+  return { fileName: createFileName(document.name, format), mimeType, content: serializeDocument(document) };
 }
 
 /** Returns the menu actions "Export GPX" and "Export KML". They are disabled when `createDocument` is null. */
 export function useExportActions(createDocument: (() => ExportDocument) | null): MenuAction[] {
   const { t } = useTranslation('importExport');
-  const exportDocument = useDocumentExport();
+  const exportFile = useFileExport();
   return (['gpx', 'kml'] as const).map((format) => ({
     icon: Share,
     title: t(`export.${format}.title`),
     subtitle: t(`export.${format}.subtitle`),
     isDisabled: createDocument === null,
-    onPress: () => void (createDocument && exportDocument(createDocument(), format)),
+    onPress: () => void (createDocument && exportFile(createExportFile(createDocument(), format))),
   }));
 }
 
