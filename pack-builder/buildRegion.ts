@@ -37,10 +37,7 @@ async function loadRelief(region: RegionDefinition, options: SourceOptions, work
 }
 
 /** Loads the sources of one pack at a time. */
-export async function* generateRegionPacks(
-  region: RegionDefinition,
-  options: SourceOptions,
-): AsyncGenerator<PackContent> {
+async function* generateRegionPacks(region: RegionDefinition, options: SourceOptions): AsyncGenerator<PackContent> {
   const { bounds, maxZoom } = region;
   options.reportProgress('building the navigation database');
   yield await createNavdbPack(region, options);

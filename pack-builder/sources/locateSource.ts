@@ -17,10 +17,6 @@ export interface SourceOptions {
   readonly reportProgress: ProgressReporter;
 }
 
-export class MissingSourceError extends Error {
-  override readonly name = 'MissingSourceError';
-}
-
 type Downloader = (url: string, outputPath: string) => Promise<void>;
 
 async function downloadFile(url: string, outputPath: string): Promise<void> {
@@ -55,7 +51,7 @@ export async function locateSource(
 
   const url = options.resolveDownloadUrl(file.url);
   if (url === null) {
-    throw new MissingSourceError(`${file.path} is not in ${options.sourceDirectory}, and downloads are disabled`);
+    throw new Error(`${file.path} is not in ${options.sourceDirectory}, and downloads are disabled`);
   }
   options.reportProgress(`downloading ${url}`);
   await mkdir(path.dirname(cachePath), { recursive: true });

@@ -26,7 +26,7 @@ function* readLargestZipEntry(zipPath: string): Generator<Buffer> {
 /** `pipeline` also passes an error to its last stream, where the consumer receives it. */
 function ignoreCompletion(): void {}
 
-export function openSourceStream(sourcePath: string): Readable {
+function openSourceStream(sourcePath: string): Readable {
   if (sourcePath.endsWith('.zip')) return Readable.from(readLargestZipEntry(sourcePath), { objectMode: false });
   const stream = createReadStream(sourcePath);
   return sourcePath.endsWith('.gz') ? pipeline(stream, createGunzip(), ignoreCompletion) : stream;

@@ -16,7 +16,7 @@ const pathSegmentSchema = z.string().regex(/^[A-Za-z0-9][\w.-]{0,63}$/);
 const latitudeSchema = z.number().min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG);
 const longitudeSchema = z.number().min(-MAX_LONGITUDE_DEG).max(MAX_LONGITUDE_DEG);
 
-export const regionBoundsSchema = z
+const regionBoundsSchema = z
   .object({ west: longitudeSchema, south: latitudeSchema, east: longitudeSchema, north: latitudeSchema })
   .refine(({ south, north }) => south < north, 'south must be less than north')
   .refine(({ west, east }) => west !== east, 'west must differ from east');

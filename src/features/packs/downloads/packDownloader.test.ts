@@ -6,8 +6,12 @@ import { publishNavdbPack } from '../../../../dev/testing/publishedPackFixtures'
 import { packsEndpoint } from '../../../contract/packsEndpoint';
 import { PART_SIZE_BYTES, type RegionPack } from '../../../domain/packs/dataPack';
 import { createUserScope, type UserScope } from '../../../services/UserScope';
+import { getStorageHealthStore } from '../../records/storageHealthStore';
 import { getPackLibrary } from '../library/packLibrary';
 import { deletePacks, downloadPacks, getPackDownloader } from './packDownloader';
+
+// The feature's index also exports React Native components, which Vitest cannot load.
+vi.mock('../../records', () => import('../../records/openUserDirectory'));
 
 let services: FakeServices;
 let server: FakePackServer;
@@ -96,6 +100,26 @@ describe('an installed pack', () => {
 
     expect(getUsableVersion(scope)).toBe('2702');
     expect(listRequestedPartIndexes()).toEqual([0, 1, 2, 3, 4, 3]);
+  });
+});
+
+describe.each([
+  ['unreadable', '{'],
+  ['newerFormat', '{"formatVersion":2,"content":{}}'],
+])('an installed manifest with the problem %s', (reason, content) => {
+  const path = 'users/pilot/packs/installed/highlands-navdb.1.json';
+
+  beforeEach(async () => {
+    await services.fileStore.writeFile(path, content);
+    scope = await launchApp();
+  });
+
+  it('is reported to the user', () => {
+    expect(getStorageHealthStore(scope).getState().fileProblems).toEqual([{ path, reason }]);
+  });
+
+  it('keeps the files of its pack', () => {
+    expect(listStoredBuildIds()).toEqual(['build2701']);
   });
 });
 

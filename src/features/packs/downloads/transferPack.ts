@@ -9,7 +9,7 @@ const MAX_ATTEMPTS_PER_PART = 3;
 /** Left free, so that missions and traces can still be saved. */
 const RESERVED_BYTES = 50 * BYTES_PER_MB;
 
-export class DownloadError extends Error {
+class DownloadError extends Error {
   override readonly name = 'DownloadError';
   readonly failure: DownloadFailure;
 

@@ -1,9 +1,12 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createFakeServices } from '../../../../dev/testing/createFakeServices';
 import { PART_SIZE_BYTES } from '../../../domain/packs/dataPack';
 import { createUserScope } from '../../../services/UserScope';
 import { getPackStorage } from './packStorage';
+
+// The feature's index also exports React Native components, which Vitest cannot load.
+vi.mock('../../records', () => import('../../records/openUserDirectory'));
 
 it.each([
   ['across two parts', PART_SIZE_BYTES - 2, [1, 1, 2, 3]],

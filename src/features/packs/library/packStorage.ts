@@ -12,8 +12,9 @@ import {
 import { getPackFilePath } from '../../../domain/packs/packPaths';
 import type { PackFileOpener } from '../../../formats/packs/openPack';
 import { concatenateBytes } from '../../../formats/packs/rangeReader';
-import { createDocumentDirectory, type DocumentDirectory } from '../../../services/files/createDocumentDirectory';
+import type { DocumentDirectory } from '../../../services/files/createDocumentDirectory';
 import { memoizeByScope, type UserScope } from '../../../services/UserScope';
+import { openUserDirectory } from '../../records';
 
 const MANIFEST_FORMAT = { formatVersion: 1, schema: z.object({ region: regionSchema, pack: publishedPackSchema }) };
 
@@ -38,6 +39,7 @@ export interface PackStorage {
   measureStoredBytes(pack: PublishedPack): Promise<number>;
   /** Deletes the builds of one pack that neither of its manifests names. */
   deleteUnusedBuilds(pack: Pick<PackRef, 'regionId' | 'kind'>): Promise<void>;
+  /** Skips a pack whose installed manifest is damaged or from a newer app, since its build in use is unknown. */
   deleteAllUnusedBuilds(): Promise<void>;
 }
 
@@ -46,18 +48,11 @@ export async function readManifests(manifests: DocumentDirectory<RegionPack>): P
   return regionPacks.filter((regionPack) => regionPack !== null);
 }
 
-function createPackStorage({ directory, services: { fileStore } }: UserScope): PackStorage {
-  const filesDirectory = `${directory}/packs/files`;
-  const installedManifests = createDocumentDirectory({
-    ...MANIFEST_FORMAT,
-    fileStore,
-    directory: `${directory}/packs/installed`,
-  });
-  const downloadManifests = createDocumentDirectory({
-    ...MANIFEST_FORMAT,
-    fileStore,
-    directory: `${directory}/packs/downloads`,
-  });
+function createPackStorage(scope: UserScope): PackStorage {
+  const { fileStore } = scope.services;
+  const filesDirectory = `${scope.directory}/packs/files`;
+  const installedManifests = openUserDirectory(scope, 'packs/installed', MANIFEST_FORMAT);
+  const downloadManifests = openUserDirectory(scope, 'packs/downloads', MANIFEST_FORMAT);
 
   function getPartPath(filePath: string, partIndex: number): string {
     return `${filesDirectory}/${filePath}.${partIndex}`;
@@ -99,6 +94,11 @@ function createPackStorage({ directory, services: { fileStore } }: UserScope): P
     }
   }
 
+  async function hasUnreadableManifest(packKey: string): Promise<boolean> {
+    const hasManifest = (await installedManifests.listNames()).includes(packKey);
+    return hasManifest && (await installedManifests.readDocument(packKey)) === null;
+  }
+
   return {
     installedManifests,
     downloadManifests,
@@ -111,7 +111,10 @@ function createPackStorage({ directory, services: { fileStore } }: UserScope): P
     },
     async deleteAllUnusedBuilds() {
       for (const regionId of await fileStore.listDirectory(filesDirectory)) {
-        await Promise.all(PACK_KINDS.map((kind) => deleteUnusedBuilds({ regionId, kind })));
+        for (const kind of PACK_KINDS) {
+          const pack = { regionId, kind };
+          if (!(await hasUnreadableManifest(getPackKey(pack)))) await deleteUnusedBuilds(pack);
+        }
       }
     },
   };
