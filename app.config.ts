@@ -10,6 +10,10 @@ import { colors } from './src/config/theme';
 
 const APP_IDENTIFIER = 'app.hoverline';
 const LOCATION_PURPOSE = 'Hoverline shows your position on the moving map and records your flight trace.';
+/** expo-location links CoreMotion, and App Store Connect rejects such a binary when it has no purpose string. */
+const MOTION_PURPOSE = 'Hoverline does not read your motion activity.';
+/** With no key, Android crashes when Google's map opens and iOS omits the SDK. With an invalid key the map is blank. */
+const INVALID_MAPS_API_KEY = 'not-configured';
 
 /** Absolute, because the dev app's config extends this one from another directory. */
 function getAssetPath(fileName: string): string {
@@ -29,6 +33,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
+    // Without it, iOS drops the UDP broadcasts of onboard receivers.
+    entitlements: { 'com.apple.developer.networking.multicast': true },
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
@@ -59,7 +65,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -74,8 +80,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY || INVALID_MAPS_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY || INVALID_MAPS_API_KEY,
       },
     ],
   ],
