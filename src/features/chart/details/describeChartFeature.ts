@@ -55,10 +55,6 @@ function describeSite(site: Site, formatters: Formatters): FeatureDescription {
       runway.isLighted && t('details.lit'),
     ),
   }));
-  const frequencyRows = site.frequencies.map(({ type, description, frequencyMhz }) => ({
-    label: joinParts(type, description !== type && description),
-    value: frequencyMhz.toFixed(3),
-  }));
   return {
     title: site.name,
     subtitle: joinParts(site.ident, t(`kinds.${site.kind}`), site.municipality),
@@ -71,7 +67,7 @@ function describeSite(site: Site, formatters: Formatters): FeatureDescription {
         ],
       },
       { title: t(site.kind === 'heliport' ? 'details.pads' : 'details.runways'), rows: runwayRows },
-      { title: t('details.frequencies'), rows: frequencyRows },
+      { title: t('details.frequencies'), rows: listFrequencies(site) },
     ],
   };
 }
@@ -81,6 +77,15 @@ function formatNavaidFrequency({ type, frequencyKhz }: Navaid): string {
   return type.startsWith('NDB')
     ? t('details.kilohertz', { frequency: frequencyKhz })
     : t('details.megahertz', { frequency: (frequencyKhz / 1000).toFixed(2) });
+}
+
+export function listFrequencies(point: NavPoint): DetailRow[] {
+  if (point.kind === 'navaid') return [{ label: point.type, value: formatNavaidFrequency(point) }];
+  if (!isSite(point)) return [];
+  return point.frequencies.map(({ type, description, frequencyMhz }) => ({
+    label: joinParts(type, description !== type && description),
+    value: frequencyMhz.toFixed(3),
+  }));
 }
 
 function describePoint(point: NavPoint, formatters: Formatters): FeatureDescription {

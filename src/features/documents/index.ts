@@ -1,0 +1,1 @@
+export { DocumentsTab } from './tab/DocumentsTab';

@@ -1,0 +1,62 @@
+import type { Markup } from '../../../formats/xml/renderMarkup';
+
+/** A section up to this fraction of a page moves to the next page whole. */
+const MAX_UNSPLIT_FRACTION = 1 / 4;
+/** The least number of blocks on each side of a break within a section. */
+const MIN_BLOCK_COUNT = 2;
+
+/** Content that is never split across pages. */
+export interface Block {
+  readonly heightPx: number;
+  readonly markup: Markup;
+}
+
+export interface SectionLayout {
+  /** Height of what `renderPart` adds to its blocks: the spacing, the title and the header row. */
+  readonly headerHeightPx: number;
+  readonly blocks: readonly Block[];
+  readonly renderPart: (blocks: Markup[], isContinued: boolean) => Markup;
+}
+
+function sumHeightPx(blocks: readonly Block[]): number {
+  return blocks.reduce((sumPx, { heightPx }) => sumPx + heightPx, 0);
+}
+
+/** Returns the runs of blocks between which a page may break. */
+function groupBlocks(blocks: readonly Block[], pageHeightPx: number): (readonly Block[])[] {
+  if (sumHeightPx(blocks) <= pageHeightPx * MAX_UNSPLIT_FRACTION) return [blocks];
+  if (blocks.length < 2 * MIN_BLOCK_COUNT) return blocks.map((block) => [block]);
+  const middleBlocks = blocks.slice(MIN_BLOCK_COUNT, -MIN_BLOCK_COUNT);
+  return [blocks.slice(0, MIN_BLOCK_COUNT), ...middleBlocks.map((block) => [block]), blocks.slice(-MIN_BLOCK_COUNT)];
+}
+
+/**
+ * Returns the content of each page. The pages are laid out here because WebKit, which prints on iOS, does not repeat
+ * table headers and splits table rows.
+ */
+export function paginateSections(sections: readonly SectionLayout[], pageHeightPx: number): Markup[][] {
+  const fullPages: Markup[][] = [];
+  let page: Markup[] = [];
+  let usedHeightPx = 0;
+
+  for (const { headerHeightPx, blocks, renderPart } of sections.filter((section) => section.blocks.length > 0)) {
+    let part: Markup[] = [];
+    let isContinued = false;
+    for (const group of groupBlocks(blocks, pageHeightPx)) {
+      const groupHeightPx = sumHeightPx(group);
+      const neededHeightPx = groupHeightPx + (part.length === 0 ? headerHeightPx : 0);
+      if (usedHeightPx > 0 && usedHeightPx + neededHeightPx > pageHeightPx) {
+        fullPages.push(part.length === 0 ? page : [...page, renderPart(part, isContinued)]);
+        isContinued = part.length > 0;
+        page = [];
+        part = [];
+        usedHeightPx = headerHeightPx + groupHeightPx;
+      } else {
+        usedHeightPx += neededHeightPx;
+      }
+      part.push(...group.map(({ markup }) => markup));
+    }
+    page.push(renderPart(part, isContinued));
+  }
+  return [...fullPages, page];
+}

@@ -1,0 +1,44 @@
+import type { PlanWarning } from '../../../domain/plan/planWarning';
+import { describeWarning } from '../../warnings';
+import { type DocumentContext, t } from '../documentContext';
+import type { Cell, Row, Table } from '../layout/documentContent';
+
+function createWarningRow(status: Cell, title: string, detail: Cell): Row {
+  return { cells: [status, { text: title, emphasis: 'strong' }, detail] };
+}
+
+/** Prints what the pilot accepted word for word, since a warning can change or end without an edit of the mission. */
+export function createWarningTable(context: DocumentContext): Table {
+  const { plan, formatDateTime } = context;
+  const { acknowledgedAt = null, warnings: acknowledgedWarnings = [] } = plan.mission.acknowledgement ?? {};
+  const openWarnings = plan.warnings.filter((warning) => !acknowledgedWarnings.some(({ id }) => id === warning.id));
+
+  function createOpenRow(warning: PlanWarning): Row {
+    const { title, detail } = describeWarning(warning, plan, context);
+    const status: Cell = {
+      text: t(`warnings.${warning.severity}`),
+      emphasis: warning.severity === 'caution' ? undefined : 'alert',
+    };
+    return createWarningRow(status, title, { text: detail });
+  }
+
+  const acknowledgedRows = acknowledgedWarnings.map(({ id, title, detail }) => {
+    const warning = plan.warnings.find((candidate) => candidate.id === id);
+    const currentDetail = warning ? describeWarning(warning, plan, context).detail : detail;
+    const note = currentDetail === detail ? null : t('warnings.changed', { detail: currentDetail });
+    return createWarningRow({ text: t('warnings.acknowledged'), note: formatDateTime(acknowledgedAt) }, title, {
+      text: detail,
+      note,
+    });
+  });
+
+  return {
+    title: t('warnings.title'),
+    columns: [{ width: 1 }, { width: 2 }, { width: 3 }],
+    rows: [
+      ...openWarnings.filter(({ severity }) => severity !== 'caution').map(createOpenRow),
+      ...acknowledgedRows,
+      ...openWarnings.filter(({ severity }) => severity === 'caution').map(createOpenRow),
+    ],
+  };
+}
