@@ -9,6 +9,7 @@ import * as PanelModule from '../components/layout/Panel';
 import * as MapGestureSurfaceModule from '../components/map/MapGestureSurface';
 import * as TouchableModule from '../components/Touchable';
 import { computeDestination } from '../domain/geodesy/geodesic';
+import { updateConstraint } from '../domain/mission/waypointEdits';
 import { getMissionStore, getTraceStore, getUserPointStore } from '../features/records';
 
 const EN_ROUTE_POSITION = getOffsetPosition([0, 1]);
@@ -178,6 +179,16 @@ describe('guidance', () => {
     expect(screen.getByLabelText('Est. fuel there: 829 kg')).toBeOnTheScreen();
   });
 
+  it('shows the delay at a time constraint by the corrected system clock', async () => {
+    const mission = updateConstraint(FLIGHT_MISSION, 'waypoint-1', { timeAt: '2027-01-10T12:03:00.000Z' });
+    const { services, emitFix } = await renderFlight({ mission, device: 'phone' });
+
+    services.clock.epochMs = Date.parse('2027-01-10T11:59:00Z');
+    await emitFix({ ...getOffsetPosition([0, 0]), gsKt: 100 });
+
+    expect(screen.getByText('2:00 late at B')).toBeOnTheScreen();
+  });
+
   it('keeps its copy of the mission when the saved one changes', async () => {
     const { scope, emitFix } = await renderFlight();
 
@@ -282,6 +293,45 @@ describe('recording', () => {
     expect(screen.getByLabelText('Stop trace')).toHaveTextContent('2:00');
     expect(screen.getByText('The trace has a gap')).toBeOnTheScreen();
     expect(networkSpies.map((spy) => spy.mock.calls.length)).toEqual([0, 0, 0]);
+  });
+
+  it('does not regain fuel when the app restarts with its clock set back', async () => {
+    const firstRun = await renderFlight({ device: 'phone' });
+    await pressButton('Start trace');
+    await firstRun.emitFix(getOffsetPosition([0, 0]));
+    firstRun.services.clock.advanceTime(1_800_000);
+    await firstRun.emitFix(EN_ROUTE_POSITION);
+    screen.unmount();
+
+    await renderApp({ services: createFakeServices(firstRun.services.fileStore), device: 'phone' });
+
+    // 1,500 kg less 30 min at 712 kg/h.
+    expect(screen.getByLabelText('Est. fuel now: 1,144 kg')).toBeOnTheScreen();
+  });
+
+  it('keeps the recording across a restart when its record could not be written', async () => {
+    const { services, flyNorth } = await renderFlight({ mission: null, device: 'phone' });
+    await pressButton('Start trace');
+    await flyNorth(1, 3);
+    jest.spyOn(services.fileStore, 'writeFile').mockRejectedValueOnce(new Error('No space left'));
+    for (const label of ['Stop trace', 'Tap again to stop the trace']) await pressButton(label);
+    screen.unmount();
+
+    await renderApp({ services: createFakeServices(services.fileStore), device: 'phone' });
+
+    expect(screen.getByLabelText('Stop trace')).toBeOnTheScreen();
+  });
+
+  it('resumes from the points file when the stored recording is damaged', async () => {
+    const { services, scope, flyNorth } = await renderFlight({ mission: null, device: 'phone' });
+    await pressButton('Start trace');
+    await flyNorth(1, 3);
+    screen.unmount();
+    await services.fileStore.writeFile(`${scope.directory}/state/recording.1.json`, '{');
+
+    const secondRun = await renderApp({ services: createFakeServices(services.fileStore), device: 'phone' });
+
+    expect(await secondRun.services.traceRecording.writer.closeTrace()).toHaveLength(3);
   });
 
   it('saves a trace that was left running overnight instead of resuming it', async () => {

@@ -20,6 +20,9 @@ const TRACE = {
   endedAt: '2027-01-10T09:10:00.000Z',
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function renderTraces(services = createFakeServices()) {
   await services.fileStore.writeFile(POINTS_PATH, serializeTracePoints(POINTS));
   await renderApp({ services, device: 'phone', seedData: (scope) => getTraceStore(scope).saveRecord(TRACE) });

@@ -14,7 +14,7 @@ export function createFuelEstimate(fuelKg: number, burnKgPerH: number, nowMs: nu
   return { enteredFuelKg: fuelKg, burnedKg: 0, burnKgPerH, updatedAtMs: nowMs };
 }
 
-export function computeBurnedFuelKg(estimate: FuelEstimate, nowMs: number): number {
+function computeBurnedFuelKg(estimate: FuelEstimate, nowMs: number): number {
   const elapsedH = Math.max(0, nowMs - estimate.updatedAtMs) / MS_PER_HOUR;
   return Math.min(estimate.enteredFuelKg, estimate.burnedKg + estimate.burnKgPerH * elapsedH);
 }

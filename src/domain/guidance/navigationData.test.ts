@@ -16,7 +16,7 @@ const MINUTE_MS = 60_000;
 const mission = createOffsetMission([0, 50], [0, 110]);
 
 function computeData(flownMission: Mission, ownship: Ownship) {
-  return computeNavigationData(startFlightFixture(flownMission), ownship, FLIGHT_START_MS);
+  return computeNavigationData(startFlightFixture(flownMission), ownship, FLIGHT_START_MS, FLIGHT_START_MS);
 }
 
 describe('computeNavigationData', () => {

@@ -34,15 +34,23 @@ export function computeFuelAfterKg(context: FlightContext, nowMs: number, flight
   return computeFuelOnBoardKg(flight.fuel, nowMs) - (flightBurnKgPerH * flightTimeMs) / MS_PER_HOUR;
 }
 
-/** The active leg uses the measured ground speed, and later legs use the plan. */
-export function computeNavigationData(context: FlightContext, ownship: Ownship, nowMs: number): NavigationData | null {
+/**
+ * The active leg uses the measured ground speed, and later legs use the plan. Fuel follows `nowMs`, which never
+ * decreases; the ETA follows `wallClockMs`, so that it is right after the system clock has been corrected.
+ */
+export function computeNavigationData(
+  context: FlightContext,
+  ownship: Ownship,
+  nowMs: number,
+  wallClockMs: number,
+): NavigationData | null {
   const { active, timeConstraint } = context;
   if (!active) return null;
 
   const { distanceNm, courseTrueDeg } = solveGeodesic(ownship, active.leg.to);
   const { gsKt } = ownship;
   const timeToGoMs = gsKt !== null && gsKt >= MIN_NAVIGATION_SPEED_KT ? (distanceNm / gsKt) * MS_PER_HOUR : null;
-  const etaMs = timeToGoMs === null ? null : nowMs + timeToGoMs;
+  const etaMs = timeToGoMs === null ? null : wallClockMs + timeToGoMs;
   return {
     bearingTrueDeg: courseTrueDeg,
     distanceNm,

@@ -83,8 +83,11 @@ export function FlightView(): ReactElement {
         <TopBar />
       </View>
       <SheetHost topBarHeight={topBar.height}>
-        <MapOverlay sidePanelInset={sidePanelInset} onRecentre={isFollowing ? null : () => setIsFollowing(true)}>
-          <FlightBanners />
+        <MapOverlay
+          banners={<FlightBanners isCardOpen={tappedFeatures.length > 0} />}
+          sidePanelInset={sidePanelInset}
+          onRecentre={isFollowing ? null : () => setIsFollowing(true)}
+        >
           {tappedFeatures.length > 0 && (
             <ChartFeatureCard
               size="flight"

@@ -6,8 +6,16 @@ const NUMBER = '-?\\d+(?:\\.\\d+)?';
 /** The gap flag is last and mandatory, so a line cut by an interrupted write never matches. */
 const LINE_PATTERN = new RegExp(`^(\\d{1,15}),(${NUMBER}),(${NUMBER}),(${NUMBER})?,(${NUMBER})?,([01])$`);
 
+export function getTracePointsDirectory(userDirectory: string): string {
+  return `${userDirectory}/tracePoints`;
+}
+
 export function getTracePointsPath(userDirectory: string, traceId: string): string {
-  return `${userDirectory}/tracePoints/${encodeURIComponent(traceId)}.csv`;
+  return `${getTracePointsDirectory(userDirectory)}/${encodeURIComponent(traceId)}.csv`;
+}
+
+export function parseTraceId(pointsFileName: string): string {
+  return decodeURIComponent(pointsFileName.replace(/\.csv$/, ''));
 }
 
 /** Writes one ASCII line per point: `t,lat,lon,altFt,gsKt,isAfterGap`. Outputs can be concatenated. */

@@ -17,8 +17,8 @@ export const deviceSocketTransport: SocketTransport = {
   },
 
   connectTcp(host, port, listener) {
-    // Android routes over mobile data when the Wi-Fi network has no internet access, unless the interface is named.
-    const options = { host, port, interface: 'wifi', connectTimeout: CONNECT_TIMEOUT_MS } as const;
+    // `interface: 'wifi'` is not set: on Android it binds the whole process to that network and never unbinds it.
+    const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS };
     const socket = TcpSocket.createConnection(options, () => listener.onOpen());
     socket.on('data', (chunk) => {
       if (typeof chunk !== 'string') listener.onData(chunk);

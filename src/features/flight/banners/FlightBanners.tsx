@@ -24,7 +24,7 @@ import { MissionChangedBanner } from './MissionChangedBanner';
 import { PositionBanner } from './PositionBanner';
 
 /** The controls come first, so that a banner that appears or leaves never moves them. */
-export function FlightBanners(): ReactElement {
+export function FlightBanners({ isCardOpen }: { readonly isCardOpen: boolean }): ReactElement {
   const { t } = useTranslation('flight');
   const { isPortrait, isNarrow, isShort } = useFlightLayout();
   const { isMuted } = useFlightSettings();
@@ -36,13 +36,15 @@ export function FlightBanners(): ReactElement {
   // On a phone the pills wrap, so they go below the banners, which a sheet would otherwise hide.
   const isPhone = isNarrow || isShort;
   const pills = (
-    <View style={[styles.row, styles.pills, !isPhone && styles.inlinePills]}>
+    <View style={[styles.row, styles.pills, !isPhone && styles.inlinePills, isPhone && isCardOpen && styles.hidden]}>
       {!isPortrait && <SourcePill isOnMap />}
       <SchedulePill />
       {isMuted && <MapPill icon={BellOff} tone="caution" label={t('banners.muted')} />}
       {isAltitudeUnknown && <MapPill icon={Mountain} tone="caution" label={t('banners.noAltitude')} />}
       {plan && <WeatherOverlay plan={plan} size="flight" />}
-      <NotCurrentBanner isStatic />
+      <View style={styles.shrinkable}>
+        <NotCurrentBanner isStatic />
+      </View>
     </View>
   );
 
@@ -78,6 +80,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  shrinkable: { flexShrink: 1 },
+  // Hidden rather than unmounted, because the weather pill owns a map layer.
+  hidden: { display: 'none' },
   pills: { alignItems: 'center' },
   inlinePills: { flex: 1, alignSelf: 'center' },
 });

@@ -8,8 +8,8 @@ import { useFlight } from '../state/flightStore';
 export function useNavigationData(): NavigationData | null {
   const context = useFlight((flightContext) => flightContext);
   const ownship = usePosition(selectCurrentOwnship);
-  const timeMs = usePosition((state) => state.timeMs);
-  return ownship && computeNavigationData(context, ownship, timeMs);
+  const { timeMs, wallClockMs } = usePosition((state) => state);
+  return ownship && computeNavigationData(context, ownship, timeMs, wallClockMs);
 }
 
 /** Re-renders the caller every second while fuel is being burned. */

@@ -17,11 +17,13 @@ interface MapOverlayProps {
   readonly sidePanelInset: number;
   readonly onRecentre: (() => void) | null;
   /** Stacked from the top left corner. */
+  readonly banners: ReactNode;
+  /** Below the banners. It never covers the tools, because a stray touch on the map can open it. */
   readonly children: ReactNode;
 }
 
 /** The controls between the two instrument bars. */
-export function MapOverlay({ sidePanelInset, onRecentre, children }: MapOverlayProps): ReactElement {
+export function MapOverlay({ sidePanelInset, onRecentre, banners, children }: MapOverlayProps): ReactElement {
   const { isPortrait, isShort, sideInsets } = useFlightLayout();
   const { updateSettings } = useFlightSettings();
   const [height, setHeight] = useState(Infinity);
@@ -47,7 +49,12 @@ export function MapOverlay({ sidePanelInset, onRecentre, children }: MapOverlayP
         <FlightMapToolbar hasZoomButtons={hasZoomButtons} onRecentre={onRecentre} />
       </View>
       {isPortrait && <FlightTools />}
-      <View style={[styles.stack, isShort && styles.shortStack]}>{children}</View>
+      <View style={[styles.stack, isShort && styles.shortStack]}>
+        {banners}
+        <View style={[styles.card, isPortrait && styles.aboveTools, !isPortrait && !isShort && styles.besideTools]}>
+          {children}
+        </View>
+      </View>
     </View>
   );
 }
@@ -64,6 +71,9 @@ const styles = StyleSheet.create({
   controlRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, pointerEvents: 'box-none' },
   chrome: { flex: 1, alignSelf: 'flex-end' },
   stack: { position: 'absolute', inset: 0, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  card: { flexShrink: 1, maxWidth: '100%', pointerEvents: 'box-none' },
+  aboveTools: { marginBottom: 80 },
+  besideTools: { marginLeft: 88 },
   // The tool column takes the full height here, and a wider stack would cover the aircraft.
   shortStack: { left: 76, right: 66, maxWidth: 312 },
 });

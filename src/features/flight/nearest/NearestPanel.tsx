@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import { LoadingState } from '../../../components/LoadingState';
 import { convertRoutePointToTarget } from '../../../domain/guidance/guidanceLeg';
 import type { LandingSite } from '../../../domain/guidance/landingSite';
+import { useLayout } from '../../../hooks/useLayout';
 import { useArePacksLoaded } from '../../packs';
 import { FlightSheet } from '../panels/FlightSheet';
 import { usePanelActions } from '../panels/panelStore';
@@ -25,6 +26,7 @@ const FILTERS = ['all', 'heliport', 'airport', 'userSite'] as const;
 
 export function NearestPanel(): ReactElement {
   const { t } = useTranslation('flight');
+  const { isWide } = useLayout();
   const { openPanel, closePanel } = usePanelActions();
   const { goDirectTo } = useFlightActions();
   const arePacksLoaded = useArePacksLoaded();
@@ -56,21 +58,15 @@ export function NearestPanel(): ReactElement {
     );
   }
 
+  const fuelButton = isFuelKnown ? null : (
+    <Button size="flight" icon={Fuel} label={t('nearest.enterFuel')} onPress={() => openPanel({ kind: 'fuel' })} />
+  );
   const hint = t(sites?.some(({ hover }) => hover?.isIsaAssumed) ? 'nearest.hintIsa' : 'nearest.hint');
   return (
     <FlightSheet
       title={t('nearest.title')}
       subtitle={quality === 'lost' ? t('nearest.lastKnown') : hint}
-      footer={
-        !isFuelKnown && (
-          <Button
-            size="flight"
-            icon={Fuel}
-            label={t('nearest.enterFuel')}
-            onPress={() => openPanel({ kind: 'fuel' })}
-          />
-        )
-      }
+      footer={isWide && fuelButton}
     >
       <FlatList
         role="list"
@@ -94,6 +90,7 @@ export function NearestPanel(): ReactElement {
             onChange={setFilter}
           />
         }
+        ListFooterComponent={isWide ? null : fuelButton}
         ListEmptyComponent={renderEmptyList()}
         onTouchStart={holdOrder}
         onScrollBeginDrag={holdOrder}

@@ -9,6 +9,7 @@ import type { Tone } from '../../../config/theme';
 import type { SiteAssessment, SiteHoverCheck } from '../../../domain/guidance/assessLandingSites';
 import type { LandingSite } from '../../../domain/guidance/landingSite';
 
+const NO_BREAK_SPACE = '\u00a0';
 const t = i18n.getFixedT(null, 'flight');
 
 interface SitePill {
@@ -21,7 +22,7 @@ interface SitePill {
 export function formatSiteDetails(site: LandingSite, formatters: Formatters): string {
   const elevation = site.elevationFt === null ? null : formatters.formatQuantity('altitude', site.elevationFt);
   return [site.ident, t(`nearest.kinds.${site.kind}`), elevation, formatLandingArea(site, formatters)]
-    .filter(Boolean)
+    .flatMap((part) => part?.replaceAll(' ', NO_BREAK_SPACE) ?? [])
     .join(' · ');
 }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
@@ -89,6 +90,7 @@ export function PositionSourceCard(): ReactElement {
       {isLoaded && settings.protocol && (
         <LinkFields key={settings.protocol} settings={settings} onChange={updateSettings} />
       )}
+      {settings.protocol === 'nmeaTcp' && <AppText variant="secondary">{t('settings.tcpHint')}</AppText>}
       <SourceStatusList hasOnboardSource={settings.protocol !== null} />
     </Card>
   );

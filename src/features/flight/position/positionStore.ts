@@ -18,6 +18,8 @@ export interface PositionState {
   readonly ageSeconds: number;
   /** The flight clock at the last fix. It advances once a second while none arrives. */
   readonly timeMs: number;
+  /** The system clock at the same instant. */
+  readonly wallClockMs: number;
   readonly linkStatuses: Readonly<Partial<Record<PositionSourceKind, LinkStatus>>>;
   /** The sources run while this is above 0. */
   readonly consumerCount: number;
@@ -28,7 +30,12 @@ export const NO_POSITION = { ownship: null, quality: 'none', ageSeconds: 0, link
 export const getFlightClock = memoizeByScope(({ services }) => createSteadyClock(services.clock));
 
 export const getPositionStore = memoizeByScope((scope) =>
-  createStore<PositionState>(() => ({ ...NO_POSITION, timeMs: getFlightClock(scope).getTimeMs(), consumerCount: 0 })),
+  createStore<PositionState>(() => ({
+    ...NO_POSITION,
+    timeMs: getFlightClock(scope).getTimeMs(),
+    wallClockMs: scope.services.clock.getEpochMs(),
+    consumerCount: 0,
+  })),
 );
 
 /** Returns null while the position is lost. */

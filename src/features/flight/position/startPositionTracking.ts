@@ -11,7 +11,7 @@ const AGE_STEP_MS = 1000;
 
 /** Runs both sources, and passes the fixes of the preferred one to the position store and the trace writer. */
 export function startPositionTracking(scope: UserScope, { protocol, host, port }: PositionSettings): () => void {
-  const { positionSources, traceRecording } = scope.services;
+  const { clock, positionSources, traceRecording } = scope.services;
   const store = getPositionStore(scope);
   const flightClock = getFlightClock(scope);
   let geoid: Geoid | null = null;
@@ -28,6 +28,7 @@ export function startPositionTracking(scope: UserScope, { protocol, host, port }
       quality: ownship ? getFixQuality(ageMs) : 'none',
       ageSeconds: Math.floor(ageMs / AGE_STEP_MS),
       timeMs,
+      wallClockMs: clock.getEpochMs(),
     });
   }
 

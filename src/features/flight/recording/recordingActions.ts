@@ -54,7 +54,7 @@ export async function startBackgroundRecording(scope: UserScope): Promise<void> 
     .catch(() => setFlightMessage(scope, { kind: 'foregroundOnly' }));
 }
 
-/** Recording continues when its points cannot be written, so that none is lost. */
+/** The recording stays stored until its points and its record are on disk, so that a failed stop can be repeated. */
 export async function stopRecording(scope: UserScope): Promise<void> {
   const { writer } = scope.services.traceRecording;
   const liveTraceStore = getLiveTraceStore(scope);
@@ -108,7 +108,7 @@ async function saveTrace(
   }
 
   const summary = summarizeTrace(points);
-  await getTraceStore(scope).saveRecord({
+  const isSaved = await getTraceStore(scope).saveRecord({
     ...summary,
     id: traceId,
     userId: scope.userId,
@@ -117,6 +117,8 @@ async function saveTrace(
     startedAt: new Date(firstPoint.t).toISOString(),
     endedAt: new Date(lastPoint.t).toISOString(),
   });
+  if (!isSaved) throw new Error(`The record of trace ${traceId} was not written`);
+
   const savedMission = mission && getMissionStore(scope).getRecord(mission.id);
   if (savedMission?.status === 'planned') {
     await getMissionStore(scope).saveRecord(markMissionFlown(savedMission, aircraft, getIsoTime(scope.services.clock)));

@@ -1,4 +1,4 @@
-import { type Flight, type FlightContext, isFlyingMission, isUnderway } from '../../../domain/guidance/flight';
+import { type Flight, isFlyingMission, isUnderway } from '../../../domain/guidance/flight';
 import {
   advanceFlight,
   applyFlightEvent,

@@ -8,6 +8,7 @@ import { getPositionSettingsStore } from '../position/positionSettingsStore';
 import { getFlightClock } from '../position/positionStore';
 import { resumeRecording, startBackgroundRecording, stopRecording } from '../recording/recordingActions';
 import { getLiveTraceStore, getRecordingStore } from '../recording/recordingStore';
+import { recoverRecording } from '../recording/recoverRecording';
 import { getFlightSettingsStore } from './flightSettingsStore';
 import { getFlightContextStore, getFlightStore, updateFlight } from './flightStore';
 
@@ -45,19 +46,27 @@ export function isFlightOnScreen(scope: UserScope): boolean {
   return getActivityStore(scope).getState().value?.isOnScreen ?? false;
 }
 
-function isIdle(scope: UserScope): boolean {
-  const activeAtMs = Math.max(
+function getLastActivityMs(scope: UserScope): number {
+  return Math.max(
     getActivityStore(scope).getState().value?.activeAtMs ?? 0,
     getFlightStore(scope).getState().value.fuel?.updatedAtMs ?? 0,
     getLiveTraceStore(scope).getState().path.at(-1)?.at(-1)?.t ?? 0,
   );
-  return getFlightClock(scope).getTimeMs() - activeAtMs > FLIGHT_IDLE_TIMEOUT_MS;
+}
+
+function isIdle(scope: UserScope): boolean {
+  return getFlightClock(scope).getTimeMs() - getLastActivityMs(scope) > FLIGHT_IDLE_TIMEOUT_MS;
+}
+
+function hasStarted(scope: UserScope): boolean {
+  return (
+    getRecordingStore(scope).getState().value !== null || getFlightStore(scope).getState().value.departedFrom !== null
+  );
 }
 
 /** Ends a flight that the pilot left running, so that its trace and fuel estimate do not join the next one. */
 export async function endIdleFlight(scope: UserScope): Promise<void> {
-  const hasStarted = getRecordingStore(scope).getState().value ?? getFlightStore(scope).getState().value.departedFrom;
-  if (hasStarted && isIdle(scope)) await endFlight(scope);
+  if (hasStarted(scope) && isIdle(scope)) await endFlight(scope);
 }
 
 /** Reads the stored flight once per scope, from local files only. Resolves to whether to reopen the in-flight screen. */
@@ -74,7 +83,10 @@ export const restoreFlight = memoizeByScope(async (scope): Promise<boolean> => {
     getMissionStore(scope).loadRecords(),
     getTraceStore(scope).loadRecords(),
   ]);
+  await recoverRecording(scope);
   await resumeRecording(scope);
+  // Without this, a system clock that was set back before the restart would put burned fuel back on board.
+  if (hasStarted(scope)) getFlightClock(scope).advanceTo(getLastActivityMs(scope));
   await endIdleFlight(scope);
   void startBackgroundRecording(scope);
 
