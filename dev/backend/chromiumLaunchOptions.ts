@@ -12,7 +12,7 @@ const OFFLINE_FLAGS = [
 
 /** Playwright launch options for the Chromium in `CHROMIUM_PATH`, or else on the PATH. */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) throw new Error('Chromium is required: put it on the PATH or set CHROMIUM_PATH.');
