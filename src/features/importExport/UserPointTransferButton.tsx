@@ -7,7 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { ActionMenu } from '../../components/overlays/ActionMenu';
 import { getUserPointStore, useRecords } from '../records';
 import { RouteImportSheet } from './RouteImportSheet';
-import { useExportActions } from './useDocumentExport';
+import { useExportActions } from './useExportActions';
 import { useRouteImport } from './useRouteImport';
 
 /** Opens the menu that imports user points and exports all of them. */
