@@ -68,6 +68,8 @@ export function createSessionStore({
         });
         const session = { userId, email, subscription };
         await authService.signInWithCustomToken(customToken);
+        // Two generations, so that one damaged file does not sign out a user who has no network to sign in again.
+        await directory.writeDocument(SESSION_DOCUMENT_NAME, session);
         await directory.writeDocument(SESSION_DOCUMENT_NAME, session);
         setState({ session: expireSession(session), isNewSignIn: true, isAuthenticationLost: false });
       },

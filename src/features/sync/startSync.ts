@@ -1,7 +1,8 @@
 import { hasUnsentEdit } from '../../domain/sync/storedRecord';
 import type { UserScope } from '../../services/UserScope';
-import { countRecords, subscribeToRecords } from '../records';
+import { countRecords, getStorageHealthStore, subscribeToRecords } from '../records';
 import { createCursorStorage } from './createCursorStorage';
+import { restoreAttachments } from './engine/applyRemoteRecords';
 import { createPuller } from './engine/createPuller';
 import { createSyncScheduler } from './engine/createSyncScheduler';
 import { pushRecords } from './engine/pushRecords';
@@ -22,6 +23,8 @@ export function startSync(scope: UserScope, isSubscribed: () => boolean): () => 
     createId,
   };
   const pullChanges = createPuller(context, createCursorStorage(scope));
+  const healthStore = getStorageHealthStore(scope);
+  const checkedPaths = new Set<string>();
 
   async function runPush(): Promise<void> {
     if (isSubscribed()) statusStore.setState({ pushFailures: await pushRecords(context) });
@@ -31,12 +34,19 @@ export function startSync(scope: UserScope, isSubscribed: () => boolean): () => 
     statusStore.setState({ skippedChanges: await pullChanges() });
   }
 
+  async function runRestore(): Promise<void> {
+    const damagedPaths = healthStore.getState().fileProblems.map(({ path }) => path);
+    if (damagedPaths.every((path) => checkedPaths.has(path))) return;
+    await restoreAttachments(context);
+    damagedPaths.forEach((path) => checkedPaths.add(path));
+  }
+
   async function runCycle(): Promise<boolean> {
     if (!networkMonitor.isOnline()) return false;
     statusStore.setState({ isSyncing: true });
     // The pull runs even after a failed push: a lapsed account may pull but not push.
     const errors: unknown[] = [];
-    for (const runStep of [runPush, runPull]) await runStep().catch((error: unknown) => errors.push(error));
+    for (const runStep of [runPush, runPull, runRestore]) await runStep().catch((error: unknown) => errors.push(error));
 
     statusStore.setState({ isSyncing: false, error: errors[0] ?? null });
     if (errors.length > 0 || signal.aborted) return false;
@@ -48,11 +58,15 @@ export function startSync(scope: UserScope, isSubscribed: () => boolean): () => 
   const unsubscribeFromRecords = subscribeToRecords(scope, () => {
     if (countRecords(scope, hasUnsentEdit) > 0) scheduler.scheduleAfterEdit();
   });
+  const unsubscribeFromHealth = healthStore.subscribe(({ fileProblems }, previous) => {
+    if (fileProblems.length > previous.fileProblems.length) scheduler.scheduleAfterEdit();
+  });
   statusStore.setState({ runCycleNow: scheduler.runCycleNow });
 
   return () => {
     statusStore.setState({ runCycleNow: null });
     unsubscribeFromRecords();
+    unsubscribeFromHealth();
     scheduler.stopScheduler();
     abortController.abort();
   };

@@ -1,7 +1,7 @@
 import { parseJsonBody } from '../../../contract/recordFormats';
 import { downloadEndpoint, syncIdSchema } from '../../../contract/syncEndpoint';
 import { reconcileRecord } from '../../../domain/sync/reconcileRecord';
-import { type OwnedRecord, RECORD_KINDS, type RemoteRecord } from '../../../domain/sync/remoteRecord';
+import { type OwnedRecord, RECORD_KINDS, type RecordRef, type RemoteRecord } from '../../../domain/sync/remoteRecord';
 import type { SkippedChange, SyncCollection, SyncContext } from './syncContext';
 
 interface ParsedChange extends RemoteRecord {
@@ -18,7 +18,7 @@ function createSkippedChange(
 /** Resolves with false when the server no longer has an attachment, or when one is invalid. */
 async function downloadAttachments(
   { userId, apiClient, collections }: SyncContext,
-  { kind, recordId }: RemoteRecord,
+  { kind, recordId }: RecordRef,
   record: OwnedRecord,
 ): Promise<boolean> {
   const { store, attachments } = collections[kind];
@@ -38,6 +38,15 @@ async function downloadAttachments(
     bodies.push(body);
   }
   return attachments.saveAttachments(record, bodies);
+}
+
+/** Downloads again each attachment of a synced record that is missing or damaged on this device. */
+export async function restoreAttachments(context: SyncContext): Promise<void> {
+  for (const kind of RECORD_KINDS) {
+    for (const [recordId, { record, baseRevision }] of context.collections[kind].store.getState().storedRecords) {
+      if (record !== null && baseRevision > 0) await downloadAttachments(context, { kind, recordId }, record);
+    }
+  }
 }
 
 /** Validates a change and stores its attachments, so that the record never appears without them. */
