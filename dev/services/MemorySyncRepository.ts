@@ -13,6 +13,12 @@ export class MemorySyncRepository implements SyncRepository {
     this.recordsByKey.set(getRecordKey(record), { ...record, sequence: this.sequence });
   }
 
+  /** Stores a record without validation, under its own sequence number. */
+  restoreRecord(record: RemoteRecord): void {
+    this.sequence = Math.max(this.sequence, record.sequence);
+    this.recordsByKey.set(getRecordKey(record), record);
+  }
+
   async commitPush(_keys: PushKeys, planPush: (snapshot: PushSnapshot) => PushPlan): Promise<PushPlan> {
     const attachmentKeys = new Set(this.attachmentsByKey.keys());
     const plan = planPush({ sequence: this.sequence, recordsByKey: this.recordsByKey, attachmentKeys });

@@ -34,20 +34,15 @@ function ScopeProbe({ onScope }: { onScope: (scope: UserScope) => void }) {
   return null;
 }
 
-/** Launches the whole app, signed in, on fake services. `scope` reaches the running app's stores. */
-export async function renderApp(options: RenderAppOptions = {}) {
-  const { services = createFakeServices(), device = 'tablet', aircraft = [], missions = [], seedData } = options;
-  const subscription = createSubscriptionFixture(services.subscriptionService.status, services.clock.getEpochMs());
-  await writeSession(services.fileStore, { userId: TEST_USER_ID, email: 'pilot@example.com', subscription });
-
-  let scope = createUserScope(TEST_USER_ID, services);
-  await getPreferencesStore(scope).updateValue((preferences) => ({ ...preferences, hasAcceptedPlanningNotice: true }));
-  await getAircraftStore(scope).saveRecords(aircraft);
-  await getMissionStore(scope).saveRecords(missions);
-  await seedData?.(scope);
-
+export function setWindowSize(device: keyof typeof WINDOW_SIZES) {
   const dimensions = { ...WINDOW_SIZES[device], scale: 2, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
+}
+
+/** Launches the whole app on the files that `services` has. `scope` reaches the running app's stores. */
+export async function launchApp(services: FakeServices, device: keyof typeof WINDOW_SIZES = 'tablet') {
+  let scope = createUserScope(TEST_USER_ID, services);
+  setWindowSize(device);
   render(
     <App services={services}>
       <ScopeProbe onScope={(appScope) => (scope = appScope)} />
@@ -56,6 +51,21 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await act(async () => undefined);
   await waitFor(() => expect(screen.queryByLabelText('Loading…')).toBeNull());
   return { services, scope };
+}
+
+/** Stores a session and the given data, then launches the app. */
+export async function renderApp(options: RenderAppOptions = {}) {
+  const { services = createFakeServices(), device = 'tablet', aircraft = [], missions = [], seedData } = options;
+  const subscription = createSubscriptionFixture(services.subscriptionService.status, services.clock.getEpochMs());
+  await writeSession(services.fileStore, { userId: TEST_USER_ID, email: 'pilot@example.com', subscription });
+
+  const scope = createUserScope(TEST_USER_ID, services);
+  await getPreferencesStore(scope).updateValue((preferences) => ({ ...preferences, hasAcceptedPlanningNotice: true }));
+  await getAircraftStore(scope).saveRecords(aircraft);
+  await getMissionStore(scope).saveRecords(missions);
+  await seedData?.(scope);
+
+  return launchApp(services, device);
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
