@@ -215,6 +215,15 @@ describe('constraints', () => {
     expect(screen.getByRole('button', { name: 'Waypoint 2: B' })).toHaveTextContent(/16:20Z/);
   });
 
+  it('hides the time constraint of a waypoint that becomes the departure', async () => {
+    await openRouteTab(updateConstraint(MISSION, 'waypoint-2', { timeAt: '2027-01-10T16:50:00.000Z' }));
+    await screen.findByText('At 16:50Z');
+
+    await pressButton('Reverse route');
+
+    expect(screen.queryByText('At 16:50Z')).toBeNull();
+  });
+
   // 30 NM takes 18 min at 100 kt, and 12 min at the maximum of 150 kt.
   it.each([
     ['16:18', /Fly 100 kt to arrive on time/],

@@ -34,7 +34,7 @@ function listActionChips(row: PlanRow, formatters: Formatters): WaypointChip[] {
 }
 
 function listConstraintChips(
-  { waypoint, steps, estimate }: PlanRow,
+  { waypoint, leg, steps, estimate }: PlanRow,
   { formatQuantity, formatTime }: Formatters,
 ): WaypointChip[] {
   const { speedKt, timeAt } = waypoint.constraint;
@@ -42,8 +42,9 @@ function listConstraintChips(
   const chips: WaypointChip[] = [];
   const addChip = (icon: LucideIcon, label: string): void => void chips.push({ icon, label, tone: 'neutral' });
 
-  if (speedKt !== null) addChip(Gauge, formatQuantity('speed', speedKt));
-  if (timeAt !== null) addChip(Clock, t('row.requiredTime', { time: formatTime(timeAt) }));
+  // The plan ignores the constraints of a waypoint that has become the departure, as it has no inbound leg.
+  if (leg && speedKt !== null) addChip(Gauge, formatQuantity('speed', speedKt));
+  if (leg && timeAt !== null) addChip(Clock, t('row.requiredTime', { time: formatTime(timeAt) }));
   if (holding) addChip(Clock, t('row.holding', { duration: formatQuantity('duration', holding.durationMin) }));
   if (estimate?.alternateLeg) addChip(Split, t('row.alternate', { name: estimate.alternateLeg.alternate.name }));
   return chips;
