@@ -26,7 +26,7 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
     verifySignInCode: createHttpFunction(verifySignInCodeHandler, getDependencies),
     getSubscription: createHttpFunction(getSubscriptionHandler, getDependencies),
     weather: createHttpFunction(weatherHandler, getDependencies),
-    ifrRoutes: createHttpFunction(ifrRoutesHandler, getDependencies),
+    ifrRoutes: createHttpFunction(ifrRoutesHandler, getDependencies, { memory: '1GiB' }),
     packs: createHttpFunction(packsHandler, getDependencies),
     sync: createHttpFunction(syncHandler, getDependencies, { concurrency: 20 }),
     support: createHttpFunction(supportHandler, getDependencies),

@@ -4,7 +4,7 @@ import { solveGeodesic } from '../../src/domain/geodesy/geodesic';
 import { formatFixKey, listAirwayLegs } from '../../src/domain/ifr/airwayLeg';
 import { computeMagneticCourseDeg } from '../../src/domain/ifr/cruisingLevels';
 import type { IfrRouteQuery } from '../../src/domain/ifr/ifrRoute';
-import type { PathSearch } from '../../src/domain/ifr/router/findPath';
+import type { PathSearch } from '../../src/domain/ifr/router/pathSearch';
 import type { AirwaySegment } from '../../src/domain/navdb/airway';
 
 const EASTBOUND_LEVELS_FT = [1000, 3000, 5000, 7000, 9000, 11_000, 13_000, 15_000, 17_000];
@@ -36,24 +36,23 @@ export function createPlainDijkstra(
   }
 
   return ({ ceilingFt, hasGnss }, { entryDistancesNm, exitDistancesNm, maxDistanceNm }) => {
-    const distancesNm = new Map<string, number>();
+    const exitLegsNm = new Map([...exitDistancesNm].map(([{ fix }, legNm]) => [formatFixKey(fix), legNm]));
+    const settledKeys = new Set<string>();
+    let shortestNm = Infinity;
     const queue = new FlatQueue<[key: string, distanceNm: number]>();
     for (const [{ fix }, distanceNm] of entryDistancesNm) queue.push([formatFixKey(fix), distanceNm], distanceNm);
 
-    for (let entry = queue.pop(); entry && entry[1] <= maxDistanceNm; entry = queue.pop()) {
+    for (let entry = queue.pop(); entry && entry[1] < shortestNm; entry = queue.pop()) {
       const [key, distanceNm] = entry;
-      if (distancesNm.has(key)) continue;
-      distancesNm.set(key, distanceNm);
+      if (settledKeys.has(key)) continue;
+      settledKeys.add(key);
+      shortestNm = Math.min(shortestNm, distanceNm + (exitLegsNm.get(key) ?? Infinity));
       for (const link of linksByKey.get(key) ?? []) {
         const isUsable = (hasGnss || !link.isRnav) && link.levelsFt.some((levelFt) => levelFt <= ceilingFt);
-        if (isUsable) queue.push([link.toKey, distanceNm + link.distanceNm], distanceNm + link.distanceNm);
+        if (isUsable && !settledKeys.has(link.toKey))
+          queue.push([link.toKey, distanceNm + link.distanceNm], distanceNm + link.distanceNm);
       }
     }
-
-    const totalsNm = [...exitDistancesNm].map(
-      ([{ fix }, exitNm]) => (distancesNm.get(formatFixKey(fix)) ?? Infinity) + exitNm,
-    );
-    const shortestNm = Math.min(...totalsNm);
     return shortestNm <= maxDistanceNm ? shortestNm : null;
   };
 }

@@ -1,23 +1,32 @@
-import { WORLD_BOUNDS } from '../../src/domain/geodesy/boxIntersection';
-import { isSite } from '../../src/domain/navdb/navPoint';
+import { parseDecimalPosition } from '../importers/fieldParsers';
 import { RNAV_DESIGNATOR } from '../importers/xplane';
 import { loadCifp, loadXplaneAirways, loadXplaneLicence, XPLANE_COPYRIGHT } from '../navdb/loadEnrouteSources';
-import { loadSiteContribution } from '../navdb/navdbContributions';
+import { locateOurAirportsTable } from '../navdb/navdbContributions';
 import type { SourceOptions } from '../sources/locateSource';
+import { visitCsvRows } from '../sources/readSource';
 import { type AirwayNetworkContent, writeAirwayNetwork } from './airwayStore';
-import { computeCountryCoverage } from './computeCountryCoverage';
+import { computeCountryCoverage, type SiteLocation } from './computeCountryCoverage';
 
 /** The USA and the territories that the CIFP covers. */
 const CIFP_COUNTRY_CODES = ['US', 'PR', 'VI', 'GU', 'MP', 'AS'];
 
 type NetworkSource = Omit<AirwayNetworkContent, 'id'>;
 
+async function loadSiteLocations(options: SourceOptions): Promise<SiteLocation[]> {
+  const sites: SiteLocation[] = [];
+  const sourcePath = await locateOurAirportsTable('airports', options);
+  await visitCsvRows(sourcePath, ['type', 'latitude_deg', 'longitude_deg', 'iso_country'], (row) => {
+    const { lat, lon } = parseDecimalPosition(row.latitude_deg, row.longitude_deg);
+    if (row.type !== 'closed') sites.push({ lat, lon, countryCode: row.iso_country });
+  });
+  return sites;
+}
+
 async function loadCifpNetwork(options: SourceOptions): Promise<NetworkSource> {
   const { cycle, airwaySegments } = await loadCifp(options);
-  const { points = [] } = await loadSiteContribution(WORLD_BOUNDS, options);
   return {
     edition: { name: 'FAA CIFP', cycle: cycle.ident, expiresAt: cycle.expiresAt, credit: 'FAA (public domain)' },
-    coverage: computeCountryCoverage(points.filter(isSite), CIFP_COUNTRY_CODES),
+    coverage: computeCountryCoverage(await loadSiteLocations(options), CIFP_COUNTRY_CODES),
     // The CIFP does not mark its offshore L, M and Y routes as RNAV.
     segments: airwaySegments.map((segment) => ({
       ...segment,

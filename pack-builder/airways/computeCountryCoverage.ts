@@ -9,8 +9,10 @@ const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
 /** Coverage reaches 3° from a site, which takes in offshore platforms. */
 const MARGIN_CELL_COUNT = 12;
 
+export type SiteLocation = Pick<Site, 'lat' | 'lon' | 'countryCode'>;
+
 /** Cells are numbered in rows, from the south-west. */
-function getCellIndex({ lat, lon }: Site): number {
+function getCellIndex({ lat, lon }: SiteLocation): number {
   return Math.floor((lat + 90) / CELL_SIZE_DEG) * COLUMN_COUNT + Math.floor((lon + 180) / CELL_SIZE_DEG);
 }
 
@@ -36,8 +38,8 @@ function listSurroundingCells(cellIndexes: ReadonlySet<number>): number[] {
  * Returns the grid cells that contain a site of one of the countries, or whose nearest site is one, joined into rows.
  * A single box around a country would also take in its neighbours' airports.
  */
-export function computeCountryCoverage(sites: readonly Site[], countryCodes: readonly string[]): BoundingBox[] {
-  const isDomestic = (site: Site | undefined): boolean => countryCodes.includes(site?.countryCode ?? '');
+export function computeCountryCoverage(sites: readonly SiteLocation[], countryCodes: readonly string[]): BoundingBox[] {
+  const isDomestic = (site: SiteLocation | undefined): boolean => countryCodes.includes(site?.countryCode ?? '');
   const domesticCells = new Set(sites.filter(isDomestic).map(getCellIndex));
   const spatialIndex = new KDBush(sites.length);
   for (const { lon, lat } of sites) spatialIndex.add(lon, lat);

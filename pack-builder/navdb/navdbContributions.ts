@@ -38,7 +38,7 @@ function intersectsPath(bounds: BoundingBox, path: readonly LatLon[]): boolean {
   return pathBounds !== null && intersectsBox(bounds, pathBounds);
 }
 
-function locateOurAirportsTable(table: OurAirportsTable, options: SourceOptions): Promise<string> {
+export function locateOurAirportsTable(table: OurAirportsTable, options: SourceOptions): Promise<string> {
   return locateSource(getOurAirportsFile(table, options.buildDate), options);
 }
 

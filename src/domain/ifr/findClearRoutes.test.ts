@@ -70,3 +70,9 @@ it('gives the required ceiling when terrain obstructs every direct leg', async (
 
   expect(result).toMatchObject({ routes: [], noRouteReason: { kind: 'terrain', requiredCeilingFt: 7000 } });
 });
+
+it('includes the direct legs in the required ceiling when the airway is also too high', async () => {
+  const result = await findClearFixtureRoutes(V1, { ceilingFt: 2000 }, createHillReader(BESIDE_ALPHA, 1524));
+
+  expect(result.noRouteReason).toEqual({ kind: 'terrain', requiredCeilingFt: 7000 });
+});

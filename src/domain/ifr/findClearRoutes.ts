@@ -72,7 +72,7 @@ function getHighestLevelFt({ departureLeg, waypoints, arrivalLeg }: ClearRoute):
  * Fetches routes and raises their direct legs to clear the terrain, which only the device knows. Where that exceeds the
  * ceiling, the request is repeated without the obstructed fixes.
  */
-export async function findClearRoutes(
+async function searchBelowCeiling(
   sector: SectorQuery,
   sources: TerrainSources,
   fetchRoutes: RouteFetcher,
@@ -107,4 +107,18 @@ export async function findClearRoutes(
   if (result.routes.length > 0 || obstructedRoutes.length === 0) return result;
   const requiredCeilingFt = Math.min(...obstructedRoutes.map(getHighestLevelFt));
   return { ...result, noRouteReason: { kind: 'terrain', requiredCeilingFt } };
+}
+
+/** Returns the routes that clear the terrain. The ceiling that it reports as required also clears the direct legs. */
+export async function findClearRoutes(
+  sector: SectorQuery,
+  sources: TerrainSources,
+  fetchRoutes: RouteFetcher,
+): Promise<ClearRouteResult> {
+  const result = await searchBelowCeiling(sector, sources, fetchRoutes);
+  const ceilingFt = result.noRouteReason?.kind === 'aboveCeiling' ? result.noRouteReason.requiredCeilingFt : null;
+  if (ceilingFt === null) return result;
+
+  const raisedResult = await searchBelowCeiling({ ...sector, ceilingFt }, sources, fetchRoutes);
+  return raisedResult.noRouteReason?.kind === 'terrain' ? raisedResult : result;
 }

@@ -26,7 +26,7 @@ export function parseFlightPlan(text: string): FlightPlanMessage | ItemFault[] {
   const itemTexts = body?.split('-') ?? [];
   if (itemTexts.length !== ITEM_PATTERNS.length) return [{ kind: 'malformedMessage' }];
 
-  const matchesByItem = new Map(
+  const matchesByItem = new Map<number, RegExpExecArray | null>(
     ITEM_PATTERNS.map(({ item, pattern }, index) => [item, pattern.exec(itemTexts[index]?.trim() ?? '')]),
   );
   const malformedItems = ITEM_PATTERNS.filter(({ item }) => !matchesByItem.get(item));

@@ -18,7 +18,6 @@ export interface GraphNode extends EarthVector {
 
 /** One direction of an airway segment. */
 export interface GraphEdge {
-  readonly index: number;
   readonly from: GraphNode;
   readonly to: GraphNode;
   readonly airway: string;
@@ -34,14 +33,11 @@ export interface AirwayGraph {
   readonly nodes: readonly GraphNode[];
   /** Its ids are indexes of `nodes`. */
   readonly spatialIndex: KDBush;
-  /** Working memory of `findPath`: a cost for each node, then for each edge. All are Infinity between searches. */
-  readonly searchCosts: Float64Array;
 }
 
 /** A direction whose MEA is unknown has no edge. `timeMs` is the date of the magnetic variation. */
 export function buildAirwayGraph(segments: readonly AirwaySegment[], timeMs: number): AirwayGraph {
   const nodesByKey = new Map<string, GraphNode>();
-  let edgeCount = 0;
 
   function getNode(fix: AirwayFix): GraphNode {
     const key = formatFixKey(fix);
@@ -70,12 +66,12 @@ export function buildAirwayGraph(segments: readonly AirwaySegment[], timeMs: num
     const { distanceNm, courseTrueDeg } = solveGeodesic(leg.from, leg.to);
     const levelFt = computeCruisingLevelFt(meaFt, convertTrueToMagneticDeg(courseTrueDeg, from.variationDeg));
     const maxAltFt = leg.maxAltFt ?? CEILING_RANGE_FT.max;
-    from.edges.push({ index: edgeCount++, from, to, airway, isRnav, distanceNm, meaFt, levelFt, maxAltFt });
+    from.edges.push({ from, to, airway, isRnav, distanceNm, meaFt, levelFt, maxAltFt });
   }
 
   const nodes = [...nodesByKey.values()];
   const spatialIndex = new KDBush(nodes.length);
   for (const { fix } of nodes) spatialIndex.add(fix.lon, fix.lat);
   spatialIndex.finish();
-  return { nodes, spatialIndex, searchCosts: new Float64Array(nodes.length + edgeCount).fill(Infinity) };
+  return { nodes, spatialIndex };
 }

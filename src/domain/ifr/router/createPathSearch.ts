@@ -7,7 +7,7 @@ import { MAX_DIRECT_LEG_NM } from '../ifrLimits';
 import type { IfrRouteQuery } from '../ifrRoute';
 import type { AirwayGraph, GraphEdge, GraphNode } from './airwayGraph';
 import { convertToEarthVector } from '../earthVector';
-import type { PathSearch } from './findPath';
+import type { PathSearch } from './pathSearch';
 
 /** With more candidates, the shortest route would consist mostly of its direct legs. */
 const JOIN_FIX_COUNT = 6;

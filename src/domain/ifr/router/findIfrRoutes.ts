@@ -15,7 +15,8 @@ import type { AirwayGraph } from './airwayGraph';
 import { computeSharedFraction } from '../trackDistance';
 import { createPathSearch } from './createPathSearch';
 import { explainNoRoute } from './explainNoRoute';
-import { findPath, type GraphPath, type PathSearch } from './findPath';
+import { findPath } from './findPath';
+import type { GraphPath, PathSearch } from './pathSearch';
 import {
   findAlternativePaths,
   findFewestChangesPath,

@@ -1,92 +1,131 @@
 import FlatQueue from 'flatqueue';
 
-import type { AirwayGraph, GraphEdge, GraphNode } from './airwayGraph';
-import { computeChordNm, type EarthVector } from '../earthVector';
+import { memoizeByIdentity } from '../../aircraft/memoizeByIdentity';
+import type { AirwayGraph, GraphEdge } from './airwayGraph';
+import type { GraphPath, PathSearch } from './pathSearch';
 
-export interface PathSearch {
-  readonly graph: AirwayGraph;
-  /** The nodes at which a path can begin and end, with the lengths of their direct legs. */
-  readonly entryDistancesNm: ReadonlyMap<GraphNode, number>;
-  readonly exitDistancesNm: ReadonlyMap<GraphNode, number>;
-  readonly destination: EarthVector;
-  readonly maxDistanceNm: number;
-  readonly isEdgeUsable: (edge: GraphEdge) => boolean;
-  /** Added to the cost of an edge, which is otherwise its length. */
-  readonly getEdgePenaltyNm?: (edge: GraphEdge) => number;
-  readonly airwayChangePenaltyNm?: number;
+const NO_INDEX = -1;
+
+type PathFinder = (search: PathSearch) => GraphPath | null;
+
+/**
+ * The search reads typed copies of the graph and reuses its working memory, so its inner loop allocates nothing. A state
+ * is a node. Where airway changes have a cost, a state is instead the edge of arrival, numbered after the nodes.
+ */
+function createPathFinder({ nodes }: AirwayGraph): PathFinder {
+  const edges = nodes.flatMap((node) => node.edges);
+  const edgeLengthsNm = Float64Array.from(edges, ({ distanceNm }) => distanceNm);
+  const coordinates = Float64Array.from(nodes.flatMap(({ x, y, z }) => [x, y, z]));
+  const nodeIndexByState = Int32Array.from([...nodes, ...edges.map(({ to }) => to)], ({ index }) => index);
+  const firstEdgeIndexes = new Int32Array(nodes.length + 1);
+  for (const node of nodes) firstEdgeIndexes[node.index + 1] = (firstEdgeIndexes[node.index] ?? 0) + node.edges.length;
+
+  const nodeCount = nodes.length;
+  const stateCount = nodeIndexByState.length;
+  const exitLegsNm = new Float64Array(nodeCount).fill(Infinity);
+  const costsNm = new Float64Array(stateCount).fill(Infinity);
+  const distancesNm = new Float64Array(stateCount);
+  const previousStates = new Int32Array(stateCount);
+  const arrivalEdgeIndexes = new Int32Array(stateCount);
+  const expandedFlags = new Uint8Array(stateCount);
+  const queue = new FlatQueue<number>();
+  const reachedStates: number[] = [];
+
+  /** Returns false when no path through the state can stay within `maxDistanceNm`. */
+  function enqueueState(
+    { destination, maxDistanceNm }: PathSearch,
+    state: number,
+    costNm: number,
+    distanceNm: number,
+  ): boolean {
+    const offset = 3 * (nodeIndexByState[state] ?? 0);
+    const deltaX = (coordinates[offset] ?? 0) - destination.x;
+    const deltaY = (coordinates[offset + 1] ?? 0) - destination.y;
+    const deltaZ = (coordinates[offset + 2] ?? 0) - destination.z;
+    const chordNm = Math.sqrt(deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ);
+    if (distanceNm + chordNm > maxDistanceNm) return false;
+
+    costsNm[state] = costNm;
+    distancesNm[state] = distanceNm;
+    expandedFlags[state] = 0;
+    reachedStates.push(state);
+    queue.push(state, costNm + chordNm);
+    return true;
+  }
+
+  function expandState(search: PathSearch, state: number, nodeIndex: number): void {
+    const { isEdgeUsable, getEdgePenaltyNm, airwayChangePenaltyNm } = search;
+    const arrivalAirway = airwayChangePenaltyNm && edges[arrivalEdgeIndexes[state] ?? NO_INDEX]?.airway;
+    const stateCostNm = costsNm[state] ?? Infinity;
+    const endEdgeIndex = firstEdgeIndexes[nodeIndex + 1] ?? 0;
+    expandedFlags[state] = 1;
+
+    for (let edgeIndex = firstEdgeIndexes[nodeIndex] ?? 0; edgeIndex < endEdgeIndex; edgeIndex++) {
+      const edgeState = nodeCount + edgeIndex;
+      const nextState = airwayChangePenaltyNm ? edgeState : (nodeIndexByState[edgeState] ?? 0);
+      const lengthNm = edgeLengthsNm[edgeIndex] ?? Infinity;
+      const knownCostNm = costsNm[nextState] ?? Infinity;
+      let costNm = stateCostNm + lengthNm;
+      if (costNm >= knownCostNm) continue;
+
+      const edge = edges[edgeIndex];
+      if (edge === undefined || !isEdgeUsable(edge)) continue;
+      if (getEdgePenaltyNm) costNm += getEdgePenaltyNm(edge);
+      if (arrivalAirway && arrivalAirway !== edge.airway) costNm += airwayChangePenaltyNm;
+      if (costNm < knownCostNm && enqueueState(search, nextState, costNm, (distancesNm[state] ?? 0) + lengthNm)) {
+        previousStates[nextState] = state;
+        arrivalEdgeIndexes[nextState] = edgeIndex;
+      }
+    }
+  }
+
+  function findBestExitState(search: PathSearch): number {
+    let bestState = NO_INDEX;
+    let bestCostNm = Infinity;
+    while ((queue.peekValue() ?? Infinity) < bestCostNm) {
+      const state = queue.pop() ?? NO_INDEX;
+      if (expandedFlags[state] === 1) continue;
+      const nodeIndex = nodeIndexByState[state] ?? 0;
+      const totalCostNm = (costsNm[state] ?? Infinity) + (exitLegsNm[nodeIndex] ?? Infinity);
+      if (totalCostNm < bestCostNm) {
+        bestState = state;
+        bestCostNm = totalCostNm;
+      }
+      expandState(search, state, nodeIndex);
+    }
+    return bestState;
+  }
+
+  function tracePath(exitState: number): GraphPath {
+    const pathEdges: GraphEdge[] = [];
+    for (let state = exitState; arrivalEdgeIndexes[state] !== NO_INDEX; state = previousStates[state] ?? 0) {
+      const edge = edges[arrivalEdgeIndexes[state] ?? NO_INDEX];
+      if (edge !== undefined) pathEdges.push(edge);
+    }
+    const exitLegNm = exitLegsNm[nodeIndexByState[exitState] ?? 0] ?? Infinity;
+    return { edges: pathEdges.reverse(), distanceNm: (distancesNm[exitState] ?? Infinity) + exitLegNm };
+  }
+
+  return (search) => {
+    try {
+      for (const [{ index }, legNm] of search.exitDistancesNm) exitLegsNm[index] = legNm;
+      for (const [{ index }, legNm] of search.entryDistancesNm) {
+        if (enqueueState(search, index, legNm, legNm)) arrivalEdgeIndexes[index] = NO_INDEX;
+      }
+      const exitState = findBestExitState(search);
+      return exitState === NO_INDEX ? null : tracePath(exitState);
+    } finally {
+      for (const { index } of search.exitDistancesNm.keys()) exitLegsNm[index] = Infinity;
+      for (const state of reachedStates) costsNm[state] = Infinity;
+      reachedStates.length = 0;
+      queue.clear();
+    }
+  };
 }
 
-export interface GraphPath {
-  readonly edges: readonly GraphEdge[];
-  /** With both direct legs. */
-  readonly distanceNm: number;
-}
-
-/** A partial path, linked back to its entry. */
-interface SearchLabel {
-  readonly node: GraphNode;
-  readonly edge: GraphEdge | null;
-  readonly previous: SearchLabel | null;
-  readonly stateIndex: number;
-  readonly costNm: number;
-  readonly distanceNm: number;
-}
-
-function listEdges(lastLabel: SearchLabel): GraphEdge[] {
-  const edges: GraphEdge[] = [];
-  for (let label: SearchLabel | null = lastLabel; label?.edge; label = label.previous) edges.push(label.edge);
-  return edges.reverse();
-}
+const getPathFinder = memoizeByIdentity(createPathFinder);
 
 /** A* search for the cheapest path from any entry to any exit. The chord to the destination is the heuristic. */
 export function findPath(search: PathSearch): GraphPath | null {
-  const { exitDistancesNm, destination, maxDistanceNm, isEdgeUsable, getEdgePenaltyNm } = search;
-  const { airwayChangePenaltyNm = 0 } = search;
-  const { nodes, searchCosts } = search.graph;
-  const queue = new FlatQueue<SearchLabel>();
-  const visitedStateIndexes: number[] = [];
-  let bestPath: GraphPath | null = null;
-  let bestCostNm = Infinity;
-
-  function enqueueLabel(label: SearchLabel): void {
-    const remainingNm = computeChordNm(label.node, destination);
-    if (label.distanceNm + remainingNm > maxDistanceNm) return;
-    searchCosts[label.stateIndex] = label.costNm;
-    visitedStateIndexes.push(label.stateIndex);
-    queue.push(label, label.costNm + remainingNm);
-  }
-
-  function expandLabel(label: SearchLabel): void {
-    for (const edge of label.node.edges) {
-      // The cost of an airway change depends on the edge of arrival, so that search has one state per edge.
-      const stateIndex = airwayChangePenaltyNm > 0 ? nodes.length + edge.index : edge.to.index;
-      let costNm = label.costNm + edge.distanceNm + (getEdgePenaltyNm?.(edge) ?? 0);
-      if (airwayChangePenaltyNm > 0 && label.edge && label.edge.airway !== edge.airway) costNm += airwayChangePenaltyNm;
-      if (costNm >= (searchCosts[stateIndex] ?? Infinity) || !isEdgeUsable(edge)) continue;
-      const distanceNm = label.distanceNm + edge.distanceNm;
-      enqueueLabel({ node: edge.to, edge, previous: label, stateIndex, costNm, distanceNm });
-    }
-  }
-
-  for (const [node, distanceNm] of search.entryDistancesNm) {
-    enqueueLabel({ node, edge: null, previous: null, stateIndex: node.index, costNm: distanceNm, distanceNm });
-  }
-  while ((queue.peekValue() ?? Infinity) < bestCostNm) {
-    const label = queue.pop();
-    if (!label || label.costNm !== searchCosts[label.stateIndex]) continue;
-    const exitDistanceNm = exitDistancesNm.get(label.node);
-    if (exitDistanceNm !== undefined && label.costNm + exitDistanceNm < bestCostNm) {
-      bestCostNm = label.costNm + exitDistanceNm;
-      bestPath = { edges: listEdges(label), distanceNm: label.distanceNm + exitDistanceNm };
-    }
-    expandLabel(label);
-  }
-
-  for (const stateIndex of visitedStateIndexes) searchCosts[stateIndex] = Infinity;
-  return bestPath;
-}
-
-/** Returns `search` limited to the edges that also satisfy `isEdgeAllowed`. */
-export function restrictSearch(search: PathSearch, isEdgeAllowed: (edge: GraphEdge) => boolean): PathSearch {
-  return { ...search, isEdgeUsable: (edge) => isEdgeAllowed(edge) && search.isEdgeUsable(edge) };
+  return getPathFinder(search.graph)(search);
 }

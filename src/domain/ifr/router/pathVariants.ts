@@ -1,5 +1,6 @@
 import type { GraphEdge, GraphNode } from './airwayGraph';
-import { findPath, type GraphPath, type PathSearch, restrictSearch } from './findPath';
+import { findPath } from './findPath';
+import { type GraphPath, type PathSearch, restrictSearch } from './pathSearch';
 
 /** Exceeds any route's length, so the number of changes decides and the length breaks ties. */
 const AIRWAY_CHANGE_PENALTY_NM = 100_000;
