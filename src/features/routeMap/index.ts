@@ -1,4 +1,5 @@
 export { createLegLine } from './buildRouteLines';
+export { ROUTE_PRIORITIES } from './buildWaypointMarkers';
 export { DirectToLayer } from './DirectToLayer';
 export { RouteCursorLayer } from './RouteCursorLayer';
 export { RouteLayer } from './RouteLayer';

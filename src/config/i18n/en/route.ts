@@ -40,7 +40,7 @@ export const route = {
     insert: 'Via {{name}}',
     noMatchTitle: 'Nothing found',
     noMatchMessage:
-      'Try an identifier, a name, coordinates such as N39 12.5 W105 16.3, or a bearing and distance such as BRK/270/12.',
+      'Try an identifier, a name, coordinates such as N39 12.5 W105 16.3, a bearing and distance such as BRK/270/12, or a whole route such as KPUB PUB V81 BRK KCOS.',
     noNavdbTitle: 'No navigation data yet',
     noNavdbMessage:
       'Download a region to search its sites, fixes and towns. Coordinates and user points work without one.',
@@ -69,6 +69,8 @@ export const route = {
   leg: {
     title: 'Inbound leg',
     altitude: 'Cruise altitude',
+    flightRules: 'Flight rules',
+    flightRuleNames: { vfr: 'VFR', ifr: 'IFR' },
     safeAltitude: 'Safe: {{altitude}}',
     noSafeAltitude: 'No terrain data',
     speed: 'Speed (TAS)',

@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { useShowToast } from '../../../components/overlays/ToastProvider';
 import { spacing } from '../../../config/theme';
 import { useServices } from '../../../hooks/useServices';
+import { RouteTextResult } from '../../ifr';
 import { useInstalledPacks } from '../../packs';
 import { SearchResultRow, type PointSelectionProps } from './SearchResultRow';
 import type { PointSearch } from './usePointSearch';
@@ -20,6 +21,8 @@ import type { PointSearch } from './usePointSearch';
 export interface SearchActionProps extends PointSelectionProps {
   /** Shown beside Paste until the pilot types. */
   readonly shortcuts?: readonly ButtonProps[];
+  /** When set, a query that matches no point can be a whole route. Called once that route is applied. */
+  readonly onRouteApplied?: () => void;
 }
 
 interface SearchResultListProps extends SearchActionProps {
@@ -31,6 +34,7 @@ export function SearchResultList({
   search,
   initialQuery = '',
   shortcuts = [],
+  onRouteApplied,
   ...selectionProps
 }: SearchResultListProps): ReactElement {
   const { t } = useTranslation('route');
@@ -45,6 +49,13 @@ export function SearchResultList({
     if (text) search.setQuery(text);
     else showToast({ message: t('search.clipboardEmpty') });
   }
+
+  const noMatch = <EmptyState icon={SearchX} title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />;
+  const noMatchContent = onRouteApplied ? (
+    <RouteTextResult text={query} near={search.near} fallback={noMatch} onApplied={onRouteApplied} />
+  ) : (
+    noMatch
+  );
 
   return (
     <ScrollContent keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
@@ -68,9 +79,7 @@ export function SearchResultList({
       {results.length === 0 && !hasNavdb && (
         <Notice tone="info" title={t('search.noNavdbTitle')} message={t('search.noNavdbMessage')} />
       )}
-      {results.length === 0 && !isBlank && (
-        <EmptyState icon={SearchX} title={t('search.noMatchTitle')} message={t('search.noMatchMessage')} />
-      )}
+      {results.length === 0 && !isBlank && noMatchContent}
     </ScrollContent>
   );
 }

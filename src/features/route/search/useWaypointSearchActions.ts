@@ -58,6 +58,7 @@ export function useWaypointSearchActions(
   return {
     shortcuts,
     onSelect: appendPoint,
+    onRouteApplied: () => onOpenTool(null),
     onInsertEnRoute:
       waypoints.length >= MIN_WAYPOINT_COUNT ? (point) => selectPoint(point, { kind: 'enRoute' }) : undefined,
   };

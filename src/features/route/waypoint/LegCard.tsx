@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { DateTimeField } from '../../../components/fields/DateTimeField';
 import { QuantityField } from '../../../components/fields/QuantityField';
+import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import { Columns } from '../../../components/layout/Columns';
 import { MISSION_RANGES } from '../../../domain/mission/missionLimits';
 import type { PlanRow } from '../../../domain/plan/planRow';
@@ -13,6 +14,8 @@ import { findRequiredSpeedKt } from '../../../domain/route/findRequiredSpeedKt';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMissionEditor } from '../../missionEditor';
 import { useWaypointEdits, type WaypointFieldsProps } from './useWaypointEdits';
+
+const FLIGHT_RULES = ['vfr', 'ifr'] as const;
 
 /** A missed time has no hint here: its warning gives the earliest arrival. */
 function TimeConstraintField({ row }: { readonly row: PlanRow }): ReactElement {
@@ -92,6 +95,13 @@ export function LegCard({ row, leg, fieldState }: WaypointFieldsProps & { readon
         />
       </Columns>
       <TimeConstraintField row={row} />
+      <SegmentedControl
+        label={t('leg.flightRules')}
+        options={FLIGHT_RULES.map((value) => ({ value, label: t(`leg.flightRuleNames.${value}`) }))}
+        value={waypoint.flightRules}
+        onChange={(flightRules) => changeWaypoint({ flightRules })}
+        isDisabled={fieldState.isDisabled}
+      />
     </Card>
   );
 }
