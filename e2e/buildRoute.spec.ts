@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { computeIslandPosition } from '../dev/trainingArea/islandTerrain';
 import { TRAINING_SITES } from '../dev/trainingArea/trainingPoints';
 import { TRAINING_REGION } from '../dev/trainingArea/trainingRegion';
+import { addWaypoint } from './support/addWaypoint';
 import { launchApp, pressButton, signIn, VIEWPORTS } from './support/appDriver';
 
 const MAX_TAP_COUNT = 20;
@@ -10,14 +11,6 @@ const DATUM = computeIslandPosition(150, 0.6);
 const { portAlder, summitHut, hospital } = TRAINING_SITES;
 
 test.use({ viewport: VIEWPORTS.phone, permissions: ['clipboard-read', 'clipboard-write'] });
-
-/** Typing needs no tap of its own, because the search box opens with the focus. */
-async function addSite(page: Page, query: string, siteName: string) {
-  await pressButton(page, 'Search');
-  await expect(page.getByRole('searchbox', { name: 'Site, fix, town or coordinates' })).toBeFocused();
-  await page.keyboard.insertText(query);
-  await pressButton(page, siteName);
-}
 
 function getWaypointRows(page: Page) {
   return page.getByRole('button', { name: /^Waypoint \d/ });
@@ -51,7 +44,7 @@ test('base, pasted datum, expanding square, hoist and hospital take at most 20 t
 
   await pressButton(page, 'New mission');
   await pressButton(page, 'Create mission');
-  await addSite(page, portAlder.ident, portAlder.name);
+  await addWaypoint(page, portAlder.ident, portAlder.name);
   await pressButton(page, 'Search');
   await pressButton(page, 'Paste');
   await pressButton(page, /^N44 /);
@@ -60,7 +53,7 @@ test('base, pasted datum, expanding square, hoist and hospital take at most 20 t
   await pressButton(page, 'Add hover');
   await pressButton(page, 'Add person');
   await pressButton(page, 'Done');
-  await addSite(page, 'hospital', hospital.name);
+  await addWaypoint(page, 'hospital', hospital.name);
 
   await expect(getWaypointRows(page)).toContainText([portAlder.ident, 'WP1', hospital.ident]);
   await expect(page.getByRole('button', { name: 'Expanding square · 13 min' })).toBeVisible();
@@ -71,7 +64,7 @@ test('base, pasted datum, expanding square, hoist and hospital take at most 20 t
 test('dragging the handle of a row reorders the route', async ({ page }) => {
   await pressButton(page, 'New mission');
   await pressButton(page, 'Create mission');
-  for (const { ident, name } of [portAlder, summitHut, hospital]) await addSite(page, ident, name);
+  for (const { ident, name } of [portAlder, summitHut, hospital]) await addWaypoint(page, ident, name);
   await pressButton(page, 'Expand panel');
 
   const handle = page.getByRole('button', { name: `Reorder ${summitHut.ident}` });
