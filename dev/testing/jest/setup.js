@@ -9,3 +9,6 @@ const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
 require('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = nodeBuffer;
+
+// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 8;
