@@ -4,10 +4,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../../config/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Columns } from '../layout/Columns';
 import { ScreenPortal } from './ScreenPortal';
+
+const MAX_DIALOG_WIDTH = 420;
 
 interface ConfirmDialogProps {
   readonly title: string;
@@ -26,6 +29,8 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel, children } = props;
   const { t } = useTranslation();
+  // On iOS, Paper's surface is two nested views, and the outer one ignores maxWidth.
+  const width = Math.min(MAX_DIALOG_WIDTH, useLayout().width - 2 * spacing.lg);
   return (
     <ScreenPortal>
       <Modal
@@ -33,7 +38,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
         dismissable={onCancel !== undefined}
         onDismiss={onCancel}
         style={styles.wrapper}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width }]}
       >
         <ScrollView
           role="alertdialog"
@@ -64,8 +69,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', padding: spacing.lg },
   dialog: {
-    width: '100%',
-    maxWidth: 420,
+    flexShrink: 1,
     maxHeight: '100%',
     borderWidth: 1,
     borderColor: colors.outline,

@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
+const MAX_TOAST_WIDTH = 420;
 
 interface Toast {
   readonly message: string;
@@ -23,7 +24,9 @@ export function useShowToast(): (toast: Toast) => void {
 }
 
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, width: windowWidth } = useLayout();
+  // On iOS, Paper's surface is two nested views, and the outer one ignores maxWidth.
+  const width = Math.min(MAX_TOAST_WIDTH, windowWidth - 2 * spacing.md);
   const [toast, setToast] = useState<(Toast & { readonly sequenceNumber: number }) | null>(null);
   const showToast = useCallback((nextToast: Toast) => {
     setToast((current) => ({ ...nextToast, sequenceNumber: (current?.sequenceNumber ?? 0) + 1 }));
@@ -47,7 +50,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
             }
           }
           wrapperStyle={[styles.wrapper, { bottom: isWide ? spacing.md : sizes.tabBarHeight }]}
-          style={styles.snackbar}
+          style={[styles.snackbar, { width }]}
         >
           <View>
             <AppText variant="strong" tone={toast.tone}>
@@ -63,8 +66,6 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', paddingHorizontal: spacing.md },
   snackbar: {
-    width: '100%',
-    maxWidth: 420,
     borderWidth: 1,
     borderColor: colors.track,
     borderRadius: radii.card,
