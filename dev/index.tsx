@@ -18,5 +18,7 @@ async function loadRootComponent(): Promise<{ default: ComponentType }> {
   return { default: (await import('./createDevApp')).createDevApp(platformServices) };
 }
 
-const DevApp = lazy(loadRootComponent);
+// Loading starts at once: a launch for the background task renders nothing, and still has to define the task.
+const rootModulePromise = loadRootComponent();
+const DevApp = lazy(() => rootModulePromise);
 registerRootComponent(() => <DevApp />);

@@ -1,5 +1,5 @@
 import { persist } from 'zustand/middleware';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SubscriptionStatus } from '../../src/domain/account/subscription';
 import type { NetworkMonitor } from '../../src/services/network/NetworkMonitor';
@@ -12,13 +12,15 @@ interface DevSettings {
   readonly fakeSubscriptionStatus: SubscriptionStatus | null;
 }
 
-/** Persisted in the browser's local storage. A device has none, and starts with the defaults. */
-export const devSettingsStore = createStore<DevSettings>()(
-  persist(
-    (): DevSettings => ({ isOffline: false, latencyMs: 0, isServerFailing: false, fakeSubscriptionStatus: null }),
-    { name: 'hoverline-dev-settings' },
-  ),
-);
+function createDefaultSettings(): DevSettings {
+  return { isOffline: false, latencyMs: 0, isServerFailing: false, fakeSubscriptionStatus: null };
+}
+
+/** Persisted in the browser's local storage. A device has none, and there `persist` would throw on every change. */
+export const devSettingsStore: StoreApi<DevSettings> =
+  typeof localStorage === 'undefined'
+    ? createStore(createDefaultSettings)
+    : createStore(persist(createDefaultSettings, { name: 'hoverline-dev-settings' }));
 
 export const offlineSwitchMonitor: NetworkMonitor = {
   isOnline: () => !devSettingsStore.getState().isOffline,
