@@ -7,10 +7,10 @@ export function getDeviceFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function writeDeviceFile(path: string, content: string | Uint8Array, options: { append: boolean }): void {
+function ensureDeviceFile(path: string): File {
   const file = getDeviceFile(path);
   if (!file.exists) file.create({ intermediates: true });
-  file.write(content, options);
+  return file;
 }
 
 export function createDeviceFileStore(): FileStore {
@@ -26,8 +26,16 @@ export function createDeviceFileStore(): FileStore {
         handle.close();
       }
     },
-    writeFile: async (path, content) => writeDeviceFile(path, content, { append: false }),
-    appendFile: async (path, content) => writeDeviceFile(path, content, { append: true }),
+    writeFile: async (path, content) => ensureDeviceFile(path).write(content),
+    // On iOS, `File.write` with `append` raises an Objective-C exception when the disk is full, which ends the process.
+    async appendFile(path, content) {
+      const handle = ensureDeviceFile(path).open(FileMode.Append);
+      try {
+        handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+      } finally {
+        handle.close();
+      }
+    },
     async getFileSize(path) {
       const file = getDeviceFile(path);
       return file.exists ? file.size : null;
