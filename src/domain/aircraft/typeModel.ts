@@ -102,7 +102,7 @@ export interface CruiseFuelFlowChart {
 
 export interface VneChart {
   readonly source: DataSource;
-  /** Indicated airspeed. Axes: pressure altitude, temperature. */
+  /** Indicated airspeed. Axes: pressure altitude, temperature. Null is the placard's "no flight". */
   readonly speedsKt: LookupTable;
   readonly weightCorrection: {
     readonly applies: 'above' | 'below';
@@ -140,6 +140,8 @@ export interface TypeModelData {
   readonly stations: readonly Station[];
   readonly fuelArms: readonly FuelArm[];
   readonly sources: Readonly<Record<LoadingDataKey, DataSource | null>>;
+  /** The manual substantiates hovering up to this density altitude, although its charts go higher. */
+  readonly maxSubstantiatedDensityAltFt: number | null;
   readonly hoverCharts: Readonly<Partial<Record<HoverBasis, HoverChart>>>;
   readonly perfTable: readonly Omit<PerfTableRow, 'hoverIgeOk'>[];
   readonly powerCharts: PowerCharts | null;

@@ -115,6 +115,7 @@ export const typeModelSchema = z.strictObject({
   stations: stationsSchema,
   fuelArms: fuelArmsSchema,
   sources: z.record(z.enum(['envelope', 'lateralEnvelope', 'stations', 'fuelArms']), sourceSchema.nullable()),
+  maxSubstantiatedDensityAltFt: altitudeSchema.nullable(),
   hoverCharts: z.partialRecord(z.enum(HOVER_BASES), hoverChartSchema),
   perfTable: z.array(perfTableRowSchema),
   powerCharts: powerChartsSchema.nullable(),

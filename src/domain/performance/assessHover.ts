@@ -1,4 +1,5 @@
 import type { DataSource, HoverBasis } from '../aircraft/typeModel';
+import { computeDensityAltFt } from '../atmosphere/atmosphere';
 import { roundLimitDown } from '../loading/weightRounding';
 import type { ChartReading, ChartStatus } from './chartReading';
 import { capLimitKg, readHoverChart, selectChartBasis, type HoverConditions, type HoverModel } from './hoverLimit';
@@ -20,6 +21,8 @@ export interface HoverAssessment extends ChartReading {
   readonly governingLimit: 'chart' | 'mtow' | null;
   readonly source: DataSource | null;
   readonly verdict: HoverVerdict;
+  /** False above the type's `maxSubstantiatedDensityAltFt`. `verdict` compares only the weight with the limit. */
+  readonly isSubstantiated: boolean;
 }
 
 function selectVerdict(status: ChartStatus, marginKg: number | null): HoverVerdict {
@@ -30,6 +33,11 @@ function selectVerdict(status: ChartStatus, marginKg: number | null): HoverVerdi
 function selectGoverningLimit(limitKg: number | null, mtowKg: number): HoverAssessment['governingLimit'] {
   if (limitKg === null) return null;
   return limitKg === mtowKg ? 'mtow' : 'chart';
+}
+
+function isHoverSubstantiated(model: HoverModel, { pressureAltFt, tempC }: HoverQuery): boolean {
+  const maxDensityAltFt = model.maxSubstantiatedDensityAltFt;
+  return maxDensityAltFt === null || computeDensityAltFt(pressureAltFt, tempC) <= maxDensityAltFt;
 }
 
 export function assessHover(model: HoverModel, query: HoverQuery): HoverAssessment {
@@ -49,5 +57,6 @@ export function assessHover(model: HoverModel, query: HoverQuery): HoverAssessme
     governingLimit: selectGoverningLimit(limitKg, model.mtowKg),
     source: chart?.source ?? null,
     verdict: selectVerdict(reading.status, marginKg),
+    isSubstantiated: isHoverSubstantiated(model, query),
   };
 }

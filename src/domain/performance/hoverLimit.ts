@@ -7,7 +7,7 @@ import { readCeilingChart } from './readCeilingChart';
 import { readCurveChart } from './readCurveChart';
 import { readGridChart } from './readGridChart';
 
-export type HoverModel = Pick<TypeModelData, 'mtowKg' | 'hoverCharts'>;
+export type HoverModel = Pick<TypeModelData, 'mtowKg' | 'hoverCharts' | 'maxSubstantiatedDensityAltFt'>;
 
 export interface HoverConditions extends AirConditions {
   readonly basis: HoverBasis;

@@ -17,10 +17,11 @@ function getWeightCorrectionKt({ weightCorrection: correction }: VneChart, weigh
   return isApplicable ? correction.correctionKt : 0;
 }
 
-/** Returns null where Vne is not charted. */
+/** Returns null without a chart, beyond it, and at or beside a "no flight" cell. Its lowest row holds below it. */
 export function assessVne({ vneChart }: TypeModel, conditions: CruiseConditions): VneAssessment | null {
   if (!vneChart) return null;
-  const chartedKt = interpolateTable(vneChart.speedsKt, [conditions.pressureAltFt, conditions.tempC]);
+  const pressureAltFt = Math.max(conditions.pressureAltFt, vneChart.speedsKt.keys[0] ?? -Infinity);
+  const chartedKt = interpolateTable(vneChart.speedsKt, [pressureAltFt, conditions.tempC]);
   if (chartedKt === null) return null;
 
   const vneKt = Math.floor(chartedKt + getWeightCorrectionKt(vneChart, conditions.weightKg));

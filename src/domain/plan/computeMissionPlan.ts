@@ -44,7 +44,7 @@ export function computeMissionPlan({ mission, aircraft, typeModel, weather, terr
     ...findFuelWarnings(fuelBreakdowns, context),
     ...findBalanceWarnings(states, context),
     ...findLoadWarnings(states, steps, context),
-    ...findPerformanceWarnings(rows),
+    ...findPerformanceWarnings(rows, model),
   ]);
   assignRowStatuses(rows, warnings);
 

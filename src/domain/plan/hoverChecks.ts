@@ -37,7 +37,7 @@ function selectMarginBasis({ phase, action }: HoverEvent, { waypoint }: Resolved
 export function getHoverStatus(assessment: HoverAssessment, worstCase: HoverAssessment | null): CheckStatus {
   if (assessment.verdict === 'fail') return 'failed';
   if (assessment.verdict === 'unknown') return 'noData';
-  return worstCase && worstCase.verdict !== 'pass' ? 'marginal' : 'passed';
+  return worstCase && (worstCase.verdict !== 'pass' || !worstCase.isSubstantiated) ? 'marginal' : 'passed';
 }
 
 export function computeHoverCheck(

@@ -7,7 +7,7 @@ import type { SunTimes } from '../route/sunTimes';
 import type { WaypointRole } from '../route/waypointRole';
 import type { AlternateLeg, PlanAir, PlanLeg, PlanState, PlanStep, PlanWeather } from './planStep';
 
-/** `marginal` passes as planned and does not pass in the worst case. */
+/** `marginal` is within the limit as planned, and its worst case does not pass or is not substantiated. */
 export type CheckStatus = 'passed' | 'noData' | 'marginal' | 'failed';
 
 export interface HoverWorstCase {

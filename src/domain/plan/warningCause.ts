@@ -80,6 +80,12 @@ export interface HoverWorstCaseCause extends Cause<'hoverWorstCase'> {
   readonly worstCase: HoverWorstCase;
 }
 
+export interface HoverNotSubstantiated extends Cause<'hoverNotSubstantiated'> {
+  readonly densityAltFt: number;
+  /** True when only the worst case of an assumed temperature is above the substantiated density altitude. */
+  readonly isWorstCaseOnly: boolean;
+}
+
 export interface NoHoverData extends Cause<'noHoverData'> {
   readonly missing: 'elevation' | 'chart' | 'chartCell';
 }
@@ -91,6 +97,10 @@ export interface PowerExceeded extends Cause<'powerExceeded'> {
 export interface VneExceeded extends Cause<'vneExceeded'> {
   readonly trueAirspeedKt: number;
   readonly vne: VneAssessment;
+}
+
+export interface OutsideVneChart extends Cause<'outsideVneChart'> {
+  readonly air: PlanAir;
 }
 
 export interface TimeConstraintMissed extends Cause<'timeConstraintMissed'> {
@@ -121,9 +131,11 @@ export type WarningCause =
   | NoCgData
   | HoverLimit
   | HoverWorstCaseCause
+  | HoverNotSubstantiated
   | NoHoverData
   | PowerExceeded
   | VneExceeded
+  | OutsideVneChart
   | TimeConstraintMissed
   | NoWeather
   | NavdbNotCurrent

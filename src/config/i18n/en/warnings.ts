@@ -216,6 +216,13 @@ export const warnings = {
       overLabel: '{{condition}}: {{excess}} over',
       noLimitLabel: '{{condition}}: off the chart',
     },
+    notSubstantiated: {
+      title: 'Above the substantiated density altitude at {{names}}',
+      detail: 'The density altitude is {{altitude}}. The handbook substantiates hovering only up to {{limit}}.',
+      worstCaseDetail:
+        'The temperature is not known. On a hot day the density altitude is {{altitude}}, and the handbook substantiates hovering only up to {{limit}}.',
+      label: 'Density altitude',
+    },
     noHoverData: {
       title: 'No data for the hover margin at {{names}}',
       elevation: 'The elevation is unknown. Enter it, or download the elevation pack for this area.',
@@ -233,6 +240,11 @@ export const warnings = {
       title: 'Faster than Vne at {{names}}',
       detail: '{{speed}} true is {{calibrated}} calibrated; Vne is {{vne}}.',
       label: 'Over Vne',
+    },
+    outsideVne: {
+      title: 'Outside the Vne placard at {{names}}',
+      detail: 'The placard permits no speed at {{altitude}} pressure altitude and {{temperature}}.',
+      label: 'No flight',
     },
   },
   weather: {

@@ -85,6 +85,8 @@ export function findRemedies(plan: MissionPlan, warning: WarningCause): Remedy[]
       return [findTemperatureRemedy(plan, warning), findWeightRemedy(plan, warning)].filter(
         (remedy) => remedy !== null,
       );
+    case 'hoverNotSubstantiated':
+      return [findTemperatureRemedy(plan, warning)].filter((remedy) => remedy !== null);
     case 'powerExceeded':
     case 'vneExceeded':
       return [findSpeedRemedy(plan, warning)].filter((remedy) => remedy !== null);

@@ -1,7 +1,9 @@
 import type {
   HoverLimit,
+  HoverNotSubstantiated,
   HoverWorstCaseCause,
   NoHoverData,
+  OutsideVneChart,
   PowerExceeded,
   VneExceeded,
 } from '../../../domain/plan/warningCause';
@@ -59,6 +61,20 @@ export function describeHoverWorstCase({ reason, worstCase }: HoverWorstCaseCaus
   };
 }
 
+export function describeHoverNotSubstantiated(
+  { densityAltFt, isWorstCaseOnly }: HoverNotSubstantiated,
+  { t, names, plan, formatQuantity }: TextContext,
+): WarningText {
+  return {
+    title: t('performance.notSubstantiated.title', { names }),
+    detail: t(`performance.notSubstantiated.${isWorstCaseOnly ? 'worstCaseDetail' : 'detail'}`, {
+      altitude: formatQuantity('altitude', densityAltFt, { rounding: 'up' }),
+      limit: formatQuantity('altitude', plan.model.maxSubstantiatedDensityAltFt, { rounding: 'down' }),
+    }),
+    label: t('performance.notSubstantiated.label'),
+  };
+}
+
 export function describeNoHoverData({ missing }: NoHoverData, { t, names, plan }: TextContext): WarningText {
   return {
     title: t('performance.noHoverData.title', { names }),
@@ -96,5 +112,19 @@ export function describeVneExceeded(
       vne: formatQuantity('speed', vne.vneKt),
     }),
     label: t('performance.vne.label'),
+  };
+}
+
+export function describeOutsideVneChart(
+  { air }: OutsideVneChart,
+  { t, names, formatQuantity }: TextContext,
+): WarningText {
+  return {
+    title: t('performance.outsideVne.title', { names }),
+    detail: t('performance.outsideVne.detail', {
+      altitude: formatQuantity('altitude', air.pressureAltFt),
+      temperature: formatQuantity('temperature', air.tempC),
+    }),
+    label: t('performance.outsideVne.label'),
   };
 }

@@ -52,12 +52,16 @@ export function describeWarning(warning: WarningCause, plan: MissionPlan, format
       return performance.describeHoverLimit(warning, context);
     case 'hoverWorstCase':
       return performance.describeHoverWorstCase(warning, context);
+    case 'hoverNotSubstantiated':
+      return performance.describeHoverNotSubstantiated(warning, context);
     case 'noHoverData':
       return performance.describeNoHoverData(warning, context);
     case 'powerExceeded':
       return performance.describePowerExceeded(warning, context);
     case 'vneExceeded':
       return performance.describeVneExceeded(warning, context);
+    case 'outsideVneChart':
+      return performance.describeOutsideVneChart(warning, context);
     case 'noWeather':
       return weather.describeNoWeather(warning, context);
     case 'outsideForecast':
