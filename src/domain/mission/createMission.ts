@@ -1,10 +1,10 @@
 import type { Aircraft, StandardLoadItem } from '../aircraft/aircraft';
 import { mergeOperatorData, type AircraftModel } from '../aircraft/mergeOperatorData';
 import type { TypeModel } from '../aircraft/typeModel';
+import { STANDARD_CREW_WEIGHT_KG } from '../loading/standardWeights';
+import { sumWeightKg } from '../loading/stations';
 import { createLoadItem } from './loadEdits';
 import { NO_MANUAL_WEATHER, type Mission } from './mission';
-
-const DEFAULT_PILOT_WEIGHT_KG = 85;
 
 export interface CreateMissionInput extends Pick<
   Mission,
@@ -26,7 +26,7 @@ function listInitialLoad(
 
   const seat = model.stations.find(({ kind }) => kind === 'crew')?.id ?? null;
   return [
-    { kind: 'crew', name: pilotName, weightKg: DEFAULT_PILOT_WEIGHT_KG, seat, armM: null, lateralArmM: null },
+    { kind: 'crew', name: pilotName, weightKg: STANDARD_CREW_WEIGHT_KG, seat, armM: null, lateralArmM: null },
     ...standardLoad,
   ];
 }
@@ -39,7 +39,7 @@ export function createMission(input: CreateMissionInput): Mission {
   const items = listInitialLoad(aircraft, model, defaultPilotName).map((item) =>
     createLoadItem({ ...item, id: createId(), missionId }),
   );
-  const zeroFuelWeightKg = items.reduce((sumKg, { weightKg }) => sumKg + weightKg, aircraft.emptyWeightKg);
+  const zeroFuelWeightKg = aircraft.emptyWeightKg + sumWeightKg(items);
   const fuelKg = Math.max(0, Math.min(aircraft.maxFuelKg, Math.floor(model.mtowKg - zeroFuelWeightKg)));
 
   return {

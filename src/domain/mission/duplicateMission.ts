@@ -1,11 +1,8 @@
 import { NO_MANUAL_WEATHER, type Mission, type Waypoint } from './mission';
+import { shiftTimeConstraint } from './moveDeparture';
 
 export interface DuplicateMissionInput extends Pick<Mission, 'name' | 'departureAt' | 'updatedAt'> {
   readonly createId: () => string;
-}
-
-function shiftTime(time: string | null, offsetMs: number): string | null {
-  return time === null ? null : new Date(Date.parse(time) + offsetMs).toISOString();
 }
 
 /**
@@ -27,7 +24,7 @@ export function duplicateMission(
       copiedActionIds.set(action.id, id);
       return { ...action, id, waypointId };
     });
-    const constraint = { ...waypoint.constraint, waypointId, timeAt: shiftTime(waypoint.constraint.timeAt, offsetMs) };
+    const constraint = { ...shiftTimeConstraint(waypoint.constraint, offsetMs), waypointId };
     return { ...waypoint, id: waypointId, missionId, tempC: null, qnhHpa: null, actions, constraint };
   });
   const loadItems = mission.loadItems.map((item) => ({

@@ -8,3 +8,4 @@ export const HPA_PER_INCH_OF_MERCURY = 33.8638866667;
 export const MINUTES_PER_HOUR = 60;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 86_400_000;

@@ -12,6 +12,7 @@ import type { Mission } from '../../domain/mission/mission';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AircraftSelectField } from './AircraftSelectField';
 import type { EditorActions } from './createEditorStore';
+import { useAircraftChange } from './useAircraftChange';
 
 interface MissionUnavailableProps {
   readonly mission: Mission | null;
@@ -22,6 +23,7 @@ interface MissionUnavailableProps {
 export function MissionUnavailable({ mission, onEdit }: MissionUnavailableProps): ReactElement {
   const { t } = useTranslation('missions');
   const { openMissionList, openAircraftEditor } = useAppNavigation();
+  const assignAircraft = useAircraftChange();
   return (
     <PanelScreen variant="work" hasBottomInset>
       <ScreenHeader title={mission?.name ?? t('title')} onBack={openMissionList} />
@@ -35,7 +37,7 @@ export function MissionUnavailable({ mission, onEdit }: MissionUnavailableProps)
           />
           <AircraftSelectField
             aircraftId={mission.aircraftId}
-            onChange={(aircraftId) => onEdit((current) => ({ ...current, aircraftId }))}
+            onChange={(aircraftId) => onEdit((current) => assignAircraft(current, aircraftId))}
           />
           <Button label={t('checklist.aircraft')} onPress={() => openAircraftEditor()} />
         </ScrollContent>

@@ -4,9 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
+import { moveDeparture } from '../../domain/mission/moveDeparture';
 import { useRouteExportActions } from '../importExport';
-import { useMissionEditor } from '../missionEditor';
-import { MissionDetailsSheet } from './MissionDetailsSheet';
+import { useAircraftChange, useMissionEditor } from '../missionEditor';
+import { MissionDetailsSheet, type MissionDetails } from './MissionDetailsSheet';
 import { MissionMenu } from './MissionMenu';
 
 /** The editor's menu, and the details sheet that it opens. */
@@ -15,12 +16,18 @@ export function EditorMenuButton(): ReactElement {
   const { storedMission, isReadOnly, editMission, areDetailsOpen, openDetails, closeDetails } = useMissionEditor();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const exportActions = useRouteExportActions(storedMission);
+  const assignAircraft = useAircraftChange();
   const detailsAction = {
     title: t('menu.details'),
     subtitle: t('menu.detailsHint'),
     icon: SlidersHorizontal,
     onPress: openDetails,
   };
+
+  function saveDetails({ name, settings, aircraftId, departureAt }: MissionDetails): void {
+    editMission((mission) => moveDeparture(assignAircraft({ ...mission, name, settings }, aircraftId), departureAt));
+  }
+
   return (
     <>
       <IconButton icon={Ellipsis} accessibilityLabel={t('menu.editorOptions')} onPress={() => setIsMenuOpen(true)} />
@@ -38,7 +45,7 @@ export function EditorMenuButton(): ReactElement {
           initialDetails={storedMission}
           fallbackName={storedMission.name}
           isReadOnly={isReadOnly}
-          onSubmit={(details) => editMission((mission) => ({ ...mission, ...details }))}
+          onSubmit={saveDetails}
           onClose={closeDetails}
         />
       )}

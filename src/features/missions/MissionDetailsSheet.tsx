@@ -61,7 +61,7 @@ export function MissionDetailsSheet(props: MissionDetailsSheetProps): ReactEleme
         isDisabled={isReadOnly}
       />
       {name !== '' && values.aircraftId !== aircraftId && (
-        <Notice tone="caution" title={t('details.aircraftChanged')} />
+        <Notice tone="caution" title={t('details.aircraftChanged')} message={t('details.aircraftChangedDetail')} />
       )}
       <DateTimeField
         label={t('details.departure')}

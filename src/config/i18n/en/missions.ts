@@ -19,6 +19,7 @@ export const missions = {
   allArchivedTitle: 'All your missions are archived',
   sections: { upcoming: 'Upcoming', earlier: 'Earlier' },
   status: { draft: 'Draft', planned: 'Planned', flown: 'Flown', archived: 'Archived' },
+  needsReview: 'New warning',
   tabs: { Route: 'Route', Loading: 'Loading', Weather: 'Weather', Performance: 'Performance', Documents: 'Documents' },
   totals: { distance: 'Distance', time: 'Time', landingFuel: 'Landing fuel', hoverMargin: 'Hover margin' },
   checklist: {
@@ -56,6 +57,8 @@ export const missions = {
     aircraft: 'Aircraft',
     departure: 'Departure',
     aircraftChanged: 'Check seats and fuel in Loading after changing the aircraft.',
+    aircraftChangedDetail:
+      'The role equipment changes with it. Another type also clears the arms and burns that you entered; check any configuration change.',
   },
   editor: {
     expandPanel: 'Expand panel',
