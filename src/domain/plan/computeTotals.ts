@@ -10,14 +10,19 @@ function listSiteChecks({ estimate }: PlanRow): readonly (HoverCheck | null)[] {
   return estimate && estimate.governingHover.phase !== 'flyOver' ? estimate.hoverChecks : [null];
 }
 
-function summarizeHoverChecks(rows: readonly PlanRow[]): Pick<PlanTotals, 'hoverMarginKg' | 'hoverStatus'> {
+function summarizeHoverChecks(
+  rows: readonly PlanRow[],
+): Pick<PlanTotals, 'hoverMarginKg' | 'isHoverMarginAtChartEdge' | 'hoverStatus'> {
   const checks = rows.filter((row) => isSiteRole(row.role)).flatMap(listSiteChecks);
-  if (checks.length === 0) return { hoverMarginKg: null, hoverStatus: 'noData' };
+  if (checks.length === 0) return { hoverMarginKg: null, isHoverMarginAtChartEdge: false, hoverStatus: 'noData' };
 
   const marginsKg = checks.map((check) => check?.assessment?.marginKg ?? null);
   const leastMarginKg = Math.min(...marginsKg.filter((marginKg) => marginKg !== null));
+  const hasFigure = leastMarginKg < 0 || !marginsKg.includes(null);
+  const leastChecks = checks.filter((check) => check?.assessment?.marginKg === leastMarginKg);
   return {
-    hoverMarginKg: leastMarginKg < 0 || !marginsKg.includes(null) ? leastMarginKg : null,
+    hoverMarginKg: hasFigure ? leastMarginKg : null,
+    isHoverMarginAtChartEdge: hasFigure && leastChecks.every((check) => check?.assessment?.status === 'chartEdge'),
     hoverStatus: checks.map((check) => check?.status ?? 'noData').reduce(selectWorseStatus),
   };
 }

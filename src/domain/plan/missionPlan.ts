@@ -68,6 +68,8 @@ export interface PlanTotals {
   readonly extraTimeOnSceneMin: number | null;
   /** The least of any take-off, hover or landing. Null when one has no figure, unless another is negative. */
   readonly hoverMarginKg: number | null;
+  /** True when `hoverMarginKg` is read at a chart's edge, and so is a lower bound. */
+  readonly isHoverMarginAtChartEdge: boolean;
   /** The worst status of those hover checks. */
   readonly hoverStatus: PlanRow['status'];
 }

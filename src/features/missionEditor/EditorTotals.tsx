@@ -3,24 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ValueTile } from '../../components/ValueTile';
-import { spacing, type Tone } from '../../config/theme';
-import type { PlanTotals } from '../../domain/plan/missionPlan';
+import { spacing } from '../../config/theme';
+import { NO_VALUE } from '../../config/timeFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeHoverMargin } from '../plan';
 import { useMissionEditor } from './useMissionEditor';
 
-const HOVER_STATUS_TONES: Record<PlanTotals['hoverStatus'], Tone> = {
-  passed: 'success',
-  marginal: 'caution',
-  failed: 'danger',
-  noData: 'neutral',
-};
-
 export function EditorTotals(): ReactElement {
-  const { t } = useTranslation(['missions', 'common']);
+  const { t } = useTranslation('missions');
   const { formatQuantityParts, formatDuration } = useFormatters();
   const { totals, rows } = useMissionEditor().plan;
   const isBelowReserve = totals.landingFuelKg !== null && totals.landingFuelKg < totals.reserveFuelKg;
-  const hoverMargin = formatQuantityParts('weight', totals.hoverMarginKg, { isSigned: true, rounding: 'down' });
+  const hoverMargin = describeHoverMargin(totals, { formatQuantityParts });
   return (
     <View style={styles.row}>
       <ValueTile
@@ -35,8 +29,8 @@ export function EditorTotals(): ReactElement {
       />
       <ValueTile
         label={t('totals.hoverMargin')}
-        tone={HOVER_STATUS_TONES[totals.hoverStatus]}
-        {...(totals.hoverMarginKg === null && rows.length > 0 ? { value: t('common:noData') } : hoverMargin)}
+        {...hoverMargin}
+        value={rows.length === 0 ? NO_VALUE : hoverMargin.value}
       />
     </View>
   );

@@ -6,7 +6,7 @@ import { ValueTile } from '../../components/ValueTile';
 import { spacing, type Tone } from '../../config/theme';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
 import { useFormatters } from '../../hooks/useFormatters';
-import { CHECK_STATUS_TONES } from '../warnings';
+import { describeHoverMargin } from '../plan';
 import { getShortfallTone } from './fuel/getShortfallTone';
 
 function getTakeOffTone({ sectors }: MissionPlan): Tone | undefined {
@@ -14,10 +14,10 @@ function getTakeOffTone({ sectors }: MissionPlan): Tone | undefined {
 }
 
 export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): ReactElement {
-  const { t } = useTranslation(['performance', 'common']);
-  const { formatQuantityParts } = useFormatters();
-  const { takeOffWeightKg, landingFuelKg, reserveFuelKg, extraTimeOnSceneMin, hoverMarginKg, hoverStatus } =
-    plan.totals;
+  const { t } = useTranslation('performance');
+  const formatters = useFormatters();
+  const { formatQuantityParts } = formatters;
+  const { takeOffWeightKg, landingFuelKg, reserveFuelKg, extraTimeOnSceneMin } = plan.totals;
   const extraFuelKg = landingFuelKg === null ? null : Math.min(...plan.fuelBreakdowns.map(({ extraKg }) => extraKg));
   const extra =
     extraTimeOnSceneMin === null
@@ -26,7 +26,6 @@ export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): Rea
           label: t('totals.extraTimeOnScene'),
           ...formatQuantityParts('duration', extraTimeOnSceneMin, { rounding: 'down' }),
         };
-  const margin = formatQuantityParts('weight', hoverMarginKg, { isSigned: true, rounding: 'down' });
 
   return (
     <Columns minColumnWidth={150} gap={spacing.sm}>
@@ -43,12 +42,7 @@ export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): Rea
         {...formatQuantityParts('fuel', landingFuelKg, { rounding: 'down' })}
       />
       <ValueTile variant="card" tone={getShortfallTone(extraTimeOnSceneMin ?? extraFuelKg)} {...extra} />
-      <ValueTile
-        variant="card"
-        label={t('totals.hoverMargin')}
-        tone={CHECK_STATUS_TONES[hoverStatus]}
-        {...(hoverMarginKg === null ? { value: t('common:noData') } : margin)}
-      />
+      <ValueTile variant="card" label={t('totals.hoverMargin')} {...describeHoverMargin(plan.totals, formatters)} />
     </Columns>
   );
 }

@@ -1,1 +1,2 @@
+export { CHECK_STATUS_TONES, describeHoverMargin } from './describeHoverMargin';
 export { useMissionPlan } from './useMissionPlan';

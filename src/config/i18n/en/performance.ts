@@ -11,6 +11,7 @@ export const performance = {
     extraTimeOnScene: 'Extra on scene',
     extraFuel: 'Extra fuel',
     hoverMargin: 'Hover margin',
+    offChart: 'Off chart',
   },
   columns: {
     waypoint: 'Waypoint',

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors } from '../../../config/theme';
 import type { TypeModel } from '../../../domain/aircraft/typeModel';
-import { computeHoverLimitKg } from '../../../domain/performance/hoverLimit';
+import { assessHover, type HoverAssessment } from '../../../domain/performance/assessHover';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 const PRESSURE_ALTS_FT = [0, 2000, 4000, 6000, 8000, 10_000, 12_000, 14_000];
@@ -21,13 +21,18 @@ export const HoverLimitPreview = memo(function HoverLimitPreview({
   typeModel,
   basis,
 }: HoverLimitPreviewProps): ReactElement {
-  const { t } = useTranslation('aircraft');
+  const { t } = useTranslation(['aircraft', 'performance']);
   const { formatQuantity, formatQuantityParts, getUnitLabel } = useFormatters();
   const rows = PRESSURE_ALTS_FT.map((pressureAltFt) => ({
     pressureAltFt,
-    limitsKg: TEMPS_C.map((tempC) => computeHoverLimitKg(typeModel, { basis, pressureAltFt, tempC })),
-  })).filter(({ limitsKg }) => limitsKg.some((limitKg) => limitKg !== null));
+    cells: TEMPS_C.map((tempC) => assessHover(typeModel, { basis, pressureAltFt, tempC, weightKg: typeModel.mtowKg })),
+  })).filter(({ cells }) => cells.some(({ limitKg }) => limitKg !== null));
   const cornerText = t('hoverTable.previewCorner', { unit: getUnitLabel('weight') });
+
+  function formatLimit({ limitKg, status }: HoverAssessment): string {
+    const { value } = formatQuantityParts('weight', limitKg, { rounding: 'down' });
+    return status === 'chartEdge' ? t('performance:row.atLeast', { value }) : value;
+  }
 
   return (
     <ScrollView horizontal indicatorStyle="white" contentContainerStyle={styles.table}>
@@ -45,14 +50,19 @@ export const HoverLimitPreview = memo(function HoverLimitPreview({
             </AppText>
           ))}
         </View>
-        {rows.map(({ pressureAltFt, limitsKg }) => (
+        {rows.map(({ pressureAltFt, cells }) => (
           <View key={pressureAltFt} accessible style={[styles.row, styles.dataRow]}>
             <AppText variant="caption" tone="neutral" style={styles.cell}>
               {formatQuantity('altitude', pressureAltFt)}
             </AppText>
-            {limitsKg.map((limitKg, index) => (
-              <AppText key={index} tone={limitKg === null ? 'neutral' : undefined} align="right" style={styles.cell}>
-                {formatQuantityParts('weight', limitKg, { rounding: 'down' }).value}
+            {cells.map((cell, index) => (
+              <AppText
+                key={index}
+                tone={cell.limitKg === null ? 'neutral' : undefined}
+                align="right"
+                style={styles.cell}
+              >
+                {formatLimit(cell)}
               </AppText>
             ))}
           </View>
@@ -66,5 +76,5 @@ const styles = StyleSheet.create({
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
   dataRow: { borderTopWidth: 1, borderTopColor: colors.outline },
-  cell: { width: 66, flexGrow: 1 },
+  cell: { width: 72, flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { Columns } from '../../../components/layout/Columns';
 import { ValueTile } from '../../../components/ValueTile';
 import type { HoverCheck } from '../../../domain/plan/planRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { CHECK_STATUS_TONES } from '../../warnings';
+import { CHECK_STATUS_TONES } from '../../plan';
 import { formatMargin, formatOutsideChart } from '../performanceText';
 import { DetailLine } from './DetailLine';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { colors, radii, spacing, tones } from '../../../config/theme';
-import { CHECK_STATUS_TONES } from '../../warnings';
+import { CHECK_STATUS_TONES } from '../../plan';
 import type { PerformanceRowProps } from './RowFrame';
 
 /** A row's number, name and role, with an icon when it is over a limit or marginal. */

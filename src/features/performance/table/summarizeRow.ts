@@ -7,7 +7,8 @@ import type { MissionPlan } from '../../../domain/plan/missionPlan';
 import type { HoverCheck, PlanRow, RowEstimate } from '../../../domain/plan/planRow';
 import type { PlanWarning } from '../../../domain/plan/planWarning';
 import { listRowWarnings } from '../../../domain/plan/rowStatus';
-import { CHECK_STATUS_TONES, describeWarning, getWarningTone } from '../../warnings';
+import { CHECK_STATUS_TONES } from '../../plan';
+import { describeWarning, getWarningTone } from '../../warnings';
 import { formatCeiling, formatMargin, formatOutsideChart, formatPower, formatRowRole } from '../performanceText';
 
 export const COLUMN_KEYS = ['eta', 'fuel', 'weight', 'cg', 'wind', 'power', 'ceiling', 'margin'] as const;
