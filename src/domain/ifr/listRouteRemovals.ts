@@ -3,7 +3,7 @@ import type { LegAction } from '../mission/legAction';
 import type { Mission } from '../mission/mission';
 
 /** `name` is that of the waypoint, or of the load item whose boarding or leaving point is removed. */
-export interface RouteRemoval {
+interface RouteRemoval {
   readonly kind: LegAction['kind'] | 'timeConstraint' | 'loadTransfer';
   readonly name: string;
 }

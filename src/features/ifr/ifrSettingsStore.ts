@@ -4,7 +4,7 @@ import { DEFAULT_FILING_DETAILS, type FilingDetails } from '../../formats/icao/b
 import { useUserScope } from '../../hooks/useUserScope';
 import { memoizeByScope } from '../../services/UserScope';
 
-export interface IfrSettings extends FilingDetails {
+interface IfrSettings extends FilingDetails {
   readonly sectorIndex: number;
   /** Null is the sector's default. */
   readonly ceilingFt: number | null;
