@@ -25,11 +25,22 @@ export function reconcileLoadItems(loadItems: readonly LoadItem[], waypoints: re
   });
 }
 
-/** Returns the items of `edited` whose on or off action differs from `original`, so that the pilot can be told. */
+/** False for an item that goes off at a landing at the departure, or comes on at the final landing. */
+function isItemFlown({ onActionId, offActionId }: LoadItem, { waypoints }: Mission): boolean {
+  const firstAction = listLoadActions(waypoints.slice(0, 1))[0];
+  const lastAction = listLoadActions(waypoints.slice(-1)).at(-1);
+  const isOffBeforeTakeOff = firstAction?.kind === 'landing' && firstAction.id === offActionId;
+  const isOnAfterLanding = lastAction?.kind === 'landing' && lastAction.id === onActionId;
+  return !isOffBeforeTakeOff && !isOnAfterLanding;
+}
+
+/** Returns the items whose on or off action differs from `original`, or that are no longer flown, to tell the pilot. */
 export function findRescheduledLoadItems(original: Mission, edited: Mission): LoadItem[] {
   const originalItems = new Map(original.loadItems.map((item) => [item.id, item]));
-  return edited.loadItems.filter(({ id, onActionId, offActionId }) => {
-    const originalItem = originalItems.get(id);
-    return originalItem && (originalItem.onActionId !== onActionId || originalItem.offActionId !== offActionId);
+  return edited.loadItems.filter((item) => {
+    const originalItem = originalItems.get(item.id);
+    if (!originalItem) return false;
+    if (originalItem.onActionId !== item.onActionId || originalItem.offActionId !== item.offActionId) return true;
+    return isItemFlown(originalItem, original) && !isItemFlown(item, edited);
   });
 }

@@ -6,7 +6,7 @@ import {
   createNorthboundPoints,
   createRoutePointFixture,
 } from '../../../dev/testing/missionFixtures';
-import { addLanding, addSearch } from '../../../dev/testing/planFixtures';
+import { addHover, addLanding, addSearch } from '../../../dev/testing/planFixtures';
 import { moveAction, removeAction } from './actionEdits';
 import { removeLoadItem, saveLoadItem } from './loadEdits';
 import { findRescheduledLoadItems } from './loadSchedule';
@@ -71,6 +71,33 @@ describe('route edits', () => {
     expect(mission.waypoints[3]?.altFt).toBeNull();
   });
 
+  it('clear the entered temperature and QNH of a relocated waypoint', () => {
+    const coldRoute = updateWaypoint(ROUTE, 'waypoint-3', { tempC: -5, qnhHpa: 1030 });
+
+    expect(relocateWaypoint(coldRoute, 'waypoint-3', POINT_X).waypoints[3]).toMatchObject({
+      tempC: null,
+      qnhHpa: null,
+    });
+  });
+
+  it('add the hover height to an entered deck height when the destination becomes a hover waypoint', () => {
+    const deckRoute = updateWaypoint(addHover(ROUTE, 3, { heightFt: 200 }), 'waypoint-3', { altFt: 150 });
+
+    expect(insertWaypoint(deckRoute, 'x', POINT_X).waypoints[3]?.altFt).toBe(150 + 200);
+  });
+
+  it('subtract the hover height from an entered hover altitude when a landing is added', () => {
+    const hoverRoute = updateWaypoint(addHover(ROUTE, 1, { heightFt: 200 }), 'waypoint-1', { altFt: 5200 });
+
+    expect(addLanding(hoverRoute, 1).waypoints[1]?.altFt).toBe(5200 - 200);
+  });
+
+  it('raise an entered hover altitude with the hover height', () => {
+    const hoverRoute = updateWaypoint(addHover(ROUTE, 1, { heightFt: 50 }), 'waypoint-1', { altFt: 5050 });
+
+    expect(addHover(hoverRoute, 1, { heightFt: 250 }).waypoints[1]?.altFt).toBe(5250);
+  });
+
   it('treat an elevation outside the valid range as unknown', () => {
     expect(insertWaypoint(ROUTE, 'x', { ...POINT_X, elevationFt: -107_507 }).waypoints[4]?.elevationFt).toBeNull();
   });
@@ -129,5 +156,16 @@ describe('a passenger from B to C', () => {
 describe('removeLoadItem', () => {
   it('keeps the fuel item', () => {
     expect(removeLoadItem(ROUTE, 'fuel-1')).toEqual(ROUTE);
+  });
+});
+
+describe('a passenger who is no longer flown', () => {
+  it.each([
+    ['leaves at a landing that becomes the departure', { offActionId: 'landing-1' }, 0],
+    ['boards at a landing that becomes the destination', { onActionId: 'landing-1' }, 3],
+  ])('is reported when the passenger %s', (_, timing, toIndex) => {
+    const mission = saveLoadItem(addLanding(ROUTE, 1), createLoadItemFixture(timing));
+
+    expect(findRescheduledLoadItems(mission, moveWaypoint(mission, 1, toIndex))).toMatchObject([{ id: 'passenger-1' }]);
   });
 });

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/latLon';
+import { getWaypointRole, type WaypointRole } from '../route/waypointRole';
 import { reconcileLoadItems } from './loadSchedule';
 import type { Constraint, Mission, RoutePoint, Waypoint } from './mission';
 import { MISSION_RANGES } from './missionLimits';
@@ -39,6 +40,28 @@ function isSamePosition(first: LatLon | undefined, second: LatLon | undefined): 
   return first?.lat === second?.lat && first?.lon === second?.lon;
 }
 
+/** The height above the site to which `altFt` refers: that of the first hover at a hover waypoint, and otherwise 0. */
+export function getAltitudeOffsetFt(waypoint: Waypoint, role: WaypointRole): number {
+  const hover = role === 'hover' ? waypoint.actions.find((action) => action.kind === 'hover') : undefined;
+  return hover?.params.heightFt ?? 0;
+}
+
+/** Keeps the site elevation that an entered altitude implies when the waypoint's role or hover height changes. */
+function convertEnteredAltFt(
+  edited: Waypoint,
+  editedCount: number,
+  original: Waypoint,
+  originalCount: number,
+): number | null {
+  if (edited.altFt === null || edited.altFt !== original.altFt) return edited.altFt;
+
+  const offsetChangeFt =
+    getAltitudeOffsetFt(edited, getWaypointRole(edited, editedCount)) -
+    getAltitudeOffsetFt(original, getWaypointRole(original, originalCount));
+  const { min, max } = MISSION_RANGES.altitudeFt;
+  return Math.min(Math.max(edited.altFt + offsetChangeFt, min), max);
+}
+
 /** Replaces the route. It assigns `seq`, makes an airway leg direct when either end moved, and keeps every load. */
 export function setWaypoints(mission: Mission, waypoints: readonly Waypoint[]): Mission {
   const originals = new Map(mission.waypoints.map((waypoint) => [waypoint.id, waypoint]));
@@ -48,7 +71,9 @@ export function setWaypoints(mission: Mission, waypoints: readonly Waypoint[]): 
       original !== undefined &&
       !(isSamePosition(original, waypoint) && isSamePosition(mission.waypoints[original.seq - 1], waypoints[seq - 1]));
     const airway = hasLegMoved ? null : waypoint.airway;
-    return waypoint.seq === seq && waypoint.airway === airway ? waypoint : { ...waypoint, seq, airway };
+    const edited = waypoint.seq === seq && waypoint.airway === airway ? waypoint : { ...waypoint, seq, airway };
+    const altFt = original ? convertEnteredAltFt(edited, waypoints.length, original, originals.size) : edited.altFt;
+    return altFt === edited.altFt ? edited : { ...edited, altFt };
   });
   return { ...mission, waypoints: sequenced, loadItems: reconcileLoadItems(mission.loadItems, sequenced) };
 }
@@ -96,9 +121,15 @@ export function moveWaypoint(mission: Mission, fromIndex: number, toIndex: numbe
   return setWaypoints(mission, waypoints);
 }
 
-/** Keeps the actions and constraints. The pilot's site altitude applied to the previous position and is cleared. */
+/** Keeps the actions and constraints. The entered altitude, temperature and QNH described the previous position. */
 export function relocateWaypoint(mission: Mission, waypointId: string, point: RoutePoint): Mission {
-  return mapWaypoint(mission, waypointId, (waypoint) => ({ ...waypoint, ...copyRoutePoint(point), altFt: null }));
+  return mapWaypoint(mission, waypointId, (waypoint) => ({
+    ...waypoint,
+    ...copyRoutePoint(point),
+    altFt: null,
+    tempC: null,
+    qnhHpa: null,
+  }));
 }
 
 export function updateWaypoint(mission: Mission, waypointId: string, changes: WaypointChanges): Mission {

@@ -1,5 +1,6 @@
 import type { HoverAction, SarPatternAction } from '../mission/legAction';
 import type { Waypoint } from '../mission/mission';
+import { getAltitudeOffsetFt } from '../mission/waypointEdits';
 import { getWaypointRole, type WaypointRole } from '../route/waypointRole';
 import type { RouteTerrain } from '../terrain/routeTerrain';
 
@@ -52,7 +53,9 @@ export function getHoverAltFt(
   { waypoint, role, groundElevationFt }: ResolvedWaypoint,
   hover: HoverAction,
 ): number | null {
-  if (role === 'hover' && waypoint.altFt !== null) return waypoint.altFt;
+  if (role === 'hover' && waypoint.altFt !== null) {
+    return waypoint.altFt + (hover.params.heightFt - getAltitudeOffsetFt(waypoint, role));
+  }
   return addHeight(groundElevationFt, hover.params.heightFt);
 }
 
