@@ -77,3 +77,17 @@ it('does not undo past a change from another device', async () => {
 
   expect(editor.getMission().name).toBe('Remote');
 });
+
+it('undoes an edit that preceded a forecast download, and keeps the forecast', async () => {
+  const editor = await openEditor();
+  editor.renameMission('Edited');
+  await editor.missionStore.saveRecord({
+    ...editor.getMission(),
+    appliedWeatherSetId: 'weather-1',
+    updatedAt: '2027-01-10T12:05:00.000Z',
+  });
+
+  editor.undoEdit();
+
+  expect(editor.getMission()).toMatchObject({ name: 'Original', appliedWeatherSetId: 'weather-1' });
+});

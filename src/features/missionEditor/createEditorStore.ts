@@ -1,3 +1,4 @@
+import isEqual from 'lodash.isequal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findRescheduledLoadItems } from '../../domain/mission/loadSchedule';
@@ -7,6 +8,7 @@ import { getIsoTime } from '../../services/clock/Clock';
 import type { UserScope } from '../../services/UserScope';
 import { getMissionStore } from '../records';
 import {
+  applyForecastToHistory,
   computeRedoStep,
   computeUndoStep,
   type EditHistory,
@@ -31,16 +33,23 @@ export interface EditorActions {
 
 export interface EditorState {
   readonly history: EditHistory;
-  /** `updatedAt` of this editor's last save. Any other value is a change from elsewhere, which undo must not revert. */
-  readonly savedAt: string | null;
+  /** The mission as this editor last saved it. */
+  readonly savedMission: Mission | null;
   readonly preview: Mission | null;
   readonly selectedWaypointId: string | null;
   readonly areDetailsOpen: boolean;
   readonly actions: EditorActions;
 }
 
-export function selectHistory({ history, savedAt }: EditorState, mission: Mission | null): EditHistory {
-  return savedAt === mission?.updatedAt ? history : EMPTY_EDIT_HISTORY;
+/** Undo must not revert a change from elsewhere. A downloaded forecast keeps the history; any other change clears it. */
+export function selectHistory({ history, savedMission }: EditorState, mission: Mission | null): EditHistory {
+  if (!savedMission || !mission) return EMPTY_EDIT_HISTORY;
+
+  const { appliedWeatherSetId, updatedAt, syncState } = mission;
+  if (!isEqual({ ...savedMission, appliedWeatherSetId, updatedAt, syncState }, mission)) return EMPTY_EDIT_HISTORY;
+  return appliedWeatherSetId === savedMission.appliedWeatherSetId
+    ? history
+    : applyForecastToHistory(history, appliedWeatherSetId);
 }
 
 export function createEditorStore(
@@ -52,7 +61,7 @@ export function createEditorStore(
 
   return createStore<EditorState>((setState, getState) => {
     function saveWithHistory(mission: Mission, history: EditHistory): void {
-      setState({ history, savedAt: mission.updatedAt });
+      setState({ history, savedMission: mission });
       void missionStore.saveRecord(mission);
     }
 
@@ -84,7 +93,7 @@ export function createEditorStore(
     };
     return {
       history: EMPTY_EDIT_HISTORY,
-      savedAt: null,
+      savedMission: null,
       preview: null,
       selectedWaypointId: null,
       areDetailsOpen: false,

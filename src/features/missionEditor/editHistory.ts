@@ -44,3 +44,13 @@ export function computeRedoStep({ undoStack, redoStack }: EditHistory, currentMi
   };
   return mission ? { history, mission } : null;
 }
+
+/** Gives every step the forecast `appliedWeatherSetId`, so that undo and redo keep it. */
+export function applyForecastToHistory(history: EditHistory, appliedWeatherSetId: string | null): EditHistory {
+  const applyForecast = (mission: Mission): Mission => ({ ...mission, appliedWeatherSetId });
+  return {
+    ...history,
+    undoStack: history.undoStack.map(applyForecast),
+    redoStack: history.redoStack.map(applyForecast),
+  };
+}
