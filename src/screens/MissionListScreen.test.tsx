@@ -39,6 +39,14 @@ it('shows an empty state when the search matches no mission', async () => {
   expect(screen.getByText('No missions match')).toBeOnTheScreen();
 });
 
+it('flags a planned mission that has an unacknowledged error', async () => {
+  const lowFuelMission = createMissionFixture({ aircraftId: aircraft.id, status: 'planned', fuelKg: 300 });
+
+  await renderApp({ aircraft: [aircraft], missions: [lowFuelMission] });
+
+  expect(await screen.findByText('New warning')).toBeOnTheScreen();
+});
+
 it('restores a deleted mission on Undo', async () => {
   await renderWithMission();
   await pressButton('Options for Shuttle');

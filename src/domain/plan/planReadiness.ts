@@ -10,8 +10,8 @@ export function getPlanReadiness(warnings: readonly PlanWarning[], isLoading: bo
   return warnings.some(({ severity }) => severity === 'warning') ? 'needsAcknowledgement' : 'ready';
 }
 
-/** A planned mission can gain a warning without an edit, as when an elevation pack is installed. */
+/** A planned mission can gain a warning or an error without an edit, as when an elevation pack is installed. */
 export function hasUnacknowledgedWarning({ acknowledgement }: Mission, warnings: readonly PlanWarning[]): boolean {
   const acknowledgedIds = new Set(acknowledgement?.warnings.map(({ id }) => id));
-  return warnings.some(({ id, severity }) => severity === 'warning' && !acknowledgedIds.has(id));
+  return warnings.some(({ id, severity }) => severity !== 'caution' && !acknowledgedIds.has(id));
 }

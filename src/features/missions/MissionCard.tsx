@@ -9,6 +9,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing, type Tone } from '../../config/theme';
 import type { Mission, MissionStatus } from '../../domain/mission/mission';
+import { hasUnacknowledgedWarning } from '../../domain/plan/planReadiness';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatAircraftName } from '../missionEditor';
@@ -50,20 +51,22 @@ export const MissionCard = memo(function MissionCard({
   const { t } = useTranslation('missions');
   const { openMissionEditor } = useAppNavigation();
   const { formatRelativeDateTime, formatQuantity, formatDuration } = useFormatters();
-  const { plan } = useMissionPlan(mission);
+  const { plan, isLoading } = useMissionPlan(mission);
   const hasRoute = plan !== null && plan.legs.length > 0;
   const figures = hasRoute
     ? [formatQuantity('distance', plan.totals.distanceNm, { decimals: 0 }), formatDuration(plan.totals.durationMin)]
     : [];
   const summary = [formatRelativeDateTime(mission.departureAt, nowMs), ...figures].join(' · ');
   const statusLabel = t(`status.${mission.status}`);
+  const needsReview =
+    mission.status === 'planned' && plan !== null && !isLoading && hasUnacknowledgedWarning(mission, plan.warnings);
 
   return (
     <View>
       <Touchable
         isRow
         accessibilityLabel={`${mission.name}, ${statusLabel}`}
-        accessibilityHint={summary}
+        accessibilityHint={needsReview ? `${t('needsReview')}. ${summary}` : summary}
         onPress={() => openMissionEditor(mission.id)}
         onLongPress={() => onOpenMenu(mission.id)}
         style={[styles.card, isOnMap && styles.selectedCard]}
@@ -72,7 +75,7 @@ export const MissionCard = memo(function MissionCard({
           <AppText variant="heading" numberOfLines={2} style={styles.title}>
             {mission.name}
           </AppText>
-          <StatusPill label={statusLabel} tone={STATUS_TONES[mission.status]} />
+          <StatusPill label={statusLabel} tone={needsReview ? 'neutral' : STATUS_TONES[mission.status]} />
         </View>
         <View style={styles.bodyRow}>
           <View style={styles.details}>
@@ -84,6 +87,7 @@ export const MissionCard = memo(function MissionCard({
               <AppText variant="secondary" numberOfLines={1}>
                 {plan ? formatAircraftName(plan.aircraft) : t('noAircraft')}
               </AppText>
+              {needsReview && <StatusPill label={t('needsReview')} tone="danger" />}
               <MissionSyncPill missionId={mission.id} />
             </View>
           </View>
