@@ -16,6 +16,7 @@ import { colors, spacing } from '../../config/theme';
 import { getStartFuelKg, setStartFuelKg } from '../../domain/mission/loadEdits';
 import { MISSION_RANGES } from '../../domain/mission/missionLimits';
 import { computeMaximumStartFuel, computeMinimumStartFuelKg } from '../../domain/plan/startFuelRange';
+import type { Rounding } from '../../domain/units/formatNumber';
 import type { UnitPreferences } from '../../domain/units/unitPreferences';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMissionEditor } from '../missionEditor';
@@ -41,8 +42,8 @@ export function FuelCard({ startActionId }: { readonly startActionId: string | n
   const entryUnits = useMemo(() => ({ ...units, fuel: entryUnit }), [units, entryUnit]);
   const fuelKg = getStartFuelKg(mission);
   const capacityKg = plan.aircraft.maxFuelKg;
-  const formatFuel = (quantityKg: number, fuel: FuelUnit): string =>
-    createFormatters({ ...units, fuel }, fuelDensityKgPerL).formatQuantity('fuel', quantityKg);
+  const formatFuel = (quantityKg: number, fuel: FuelUnit, rounding?: Rounding): string =>
+    createFormatters({ ...units, fuel }, fuelDensityKgPerL).formatQuantity('fuel', quantityKg, { rounding });
 
   function changeFuel(nextFuelKg: number | null, coalesceKey?: string): void {
     if (nextFuelKg !== null) editMission((current) => setStartFuelKg(current, nextFuelKg), { coalesceKey });
@@ -53,7 +54,7 @@ export function FuelCard({ startActionId }: { readonly startActionId: string | n
     if (minimumKg === null) showToast({ message: t('fuel.needsRoute'), tone: 'caution' });
     else if (minimumKg > capacityKg)
       showToast({
-        message: t('fuel.minimumAboveCapacity', { fuel: formatFuel(minimumKg, entryUnit) }),
+        message: t('fuel.minimumAboveCapacity', { fuel: formatFuel(minimumKg, entryUnit, 'up') }),
         tone: 'caution',
       });
     else changeFuel(minimumKg);
@@ -98,7 +99,9 @@ export function FuelCard({ startActionId }: { readonly startActionId: string | n
         />
         <View style={styles.captions}>
           <AppText variant="secondary">{conversion}</AppText>
-          <AppText variant="secondary">{t('fuel.capacity', { capacity: formatFuel(capacityKg, entryUnit) })}</AppText>
+          <AppText variant="secondary">
+            {t('fuel.capacity', { capacity: formatFuel(capacityKg, entryUnit, 'down') })}
+          </AppText>
         </View>
         {!isReadOnly && (
           <Columns gap={spacing.sm}>
