@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import { LAPSE_RATE_C_PER_FT } from '../atmosphere/atmosphere';
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '../geodesy/angles';
 import { computeLongitudeSpanDeg } from '../geodesy/boundingBox';
@@ -106,11 +107,5 @@ function createForecastSampler(grid: ForecastGrid): ForecastSampler {
   };
 }
 
-const samplerByGrid = new WeakMap<ForecastGrid, ForecastSampler>();
-
 /** A grid is immutable, so its sampler, with the soundings that it has decoded, is shared by every caller. */
-export function getForecastSampler(grid: ForecastGrid): ForecastSampler {
-  const sampler = samplerByGrid.get(grid) ?? createForecastSampler(grid);
-  samplerByGrid.set(grid, sampler);
-  return sampler;
-}
+export const getForecastSampler = memoizeByIdentity(createForecastSampler);
