@@ -26,9 +26,15 @@ function renderHatching({ x, width }: PlotSpan, { top, bottom }: PlotArea): Mark
 }
 
 function renderSpanLabels(text: string, spans: readonly PlotSpan[], y: number): Markup[] {
+  const textWidth = estimateTextWidthPx(text, TEXT_STYLES.body);
+  const { lineHeightPx: textHeight } = TEXT_STYLES.body;
   return spans
-    .filter(({ width }) => width >= estimateTextWidthPx(text, TEXT_STYLES.body))
-    .map(({ x, width }) => renderLabel({ text, x: x + width / 2, y, isName: true }));
+    .filter(({ width }) => width >= textWidth)
+    .map(
+      ({ x, width }) => renderMarkup`
+        <rect class="blank" x="${x + (width - textWidth) / 2}" y="${y - textHeight / 2}" width="${textWidth}" height="${textHeight}"/>
+        ${renderLabel({ text, x: x + width / 2, y })}`,
+    );
 }
 
 function renderProfile({ width, height }: FigureSize, { plan, getUnit, formatFigure }: DocumentContext): Markup {

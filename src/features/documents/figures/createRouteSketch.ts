@@ -72,12 +72,11 @@ function renderScaleBar({ width, height }: FigureSize, unitsPerNm: number, conte
 function renderSketch(size: FigureSize, context: DocumentContext): Markup {
   const { legs, rows } = context.plan;
   const paths = legs.map((leg) => ({ isTransit: leg.kind === 'transit', positions: listLegPositions(leg) }));
-  const { projectPosition, unitsPerNm } = createProjection(
-    paths.flatMap(({ positions }) => positions),
-    size,
-  );
+  const track = paths.flatMap(({ positions }) => positions);
+  const { projectPosition, unitsPerNm } = createProjection(track, size);
   const { markers, labels } = placeSketchMarkers(
     rows.map(({ waypoint, role }) => ({ ...projectPosition(waypoint), waypoint, isFlyOver: role === 'flyOver' })),
+    track.map(projectPosition),
     { left: 2, top: 2, right: size.width - 2, bottom: size.height - PADDING.bottom / 2 },
   );
   return renderMarkup`

@@ -1,3 +1,5 @@
+import { clipPolyline } from 'lineclip';
+
 import type { Box, Point } from '../../../domain/geodesy/mercator';
 import type { Waypoint } from '../../../domain/mission/mission';
 import { shortenWaypointName, sortByLabelPriority } from '../../terrain';
@@ -5,8 +7,10 @@ import { estimateTextWidthPx, TEXT_STYLES } from '../layout/textMetrics';
 import type { Label } from './renderLabel';
 
 export const MARKER_RADIUS = 3.5;
-const LABEL_OFFSET = 8;
-const LABEL_HEIGHT = 12;
+const LABEL_OFFSET = 6;
+const LABEL_HEIGHT = 10;
+/** Beside the marker first, then above, then below. */
+const LABEL_DIRECTIONS = [0, -1, 1].flatMap((y) => (y === 0 ? [1, -1] : [0, 1, -1]).map((x) => [x, y] as const));
 
 interface SketchMarker extends Point {
   readonly waypoint: Waypoint;
@@ -23,31 +27,21 @@ function doBoxesOverlap(first: Box, second: Box): boolean {
   );
 }
 
-/** Lists the centres of a label beside `marker`, starting with the side that faces away from its neighbours. */
-function listLabelCentres(marker: Point, neighbours: readonly Point[], labelWidth: number): Point[] {
-  const directions = [
-    { x: 1, y: 0 },
-    { x: -1, y: 0 },
-    { x: 0, y: -1 },
-    { x: 0, y: 1 },
-  ];
-  const computeLegAlignment = (direction: Point): number =>
-    Math.max(
-      ...neighbours.map(({ x, y }) =>
-        Math.cos(Math.atan2(y - marker.y, x - marker.x) - Math.atan2(direction.y, direction.x)),
-      ),
-    );
-  return directions
-    .sort((first, second) => computeLegAlignment(first) - computeLegAlignment(second))
-    .map(({ x, y }) => ({
-      x: marker.x + x * (LABEL_OFFSET + labelWidth / 2),
-      y: marker.y + y * (MARKER_RADIUS + 2 + LABEL_HEIGHT / 2),
-    }));
+function isCrossedByTrack({ left, top, right, bottom }: Box, track: [number, number][]): boolean {
+  return clipPolyline(track, [left, top, right, bottom]).length > 0;
 }
 
-/** Returns the markers of `route` that do not overlap, and the names that fit between them within `bounds`. */
+function listLabelCentres({ x, y }: Point, labelWidth: number): Point[] {
+  return LABEL_DIRECTIONS.map(([xDirection, yDirection]) => ({
+    x: x + xDirection * (labelWidth / 2 + (yDirection === 0 ? LABEL_OFFSET : MARKER_RADIUS)),
+    y: y + yDirection * (LABEL_HEIGHT / 2 + LABEL_OFFSET),
+  }));
+}
+
+/** Returns the markers of `route` that do not overlap, and the names that fit beside the track within `bounds`. */
 export function placeSketchMarkers(
   route: readonly SketchMarker[],
+  trackPoints: readonly Point[],
   bounds: Box,
 ): { markers: SketchMarker[]; labels: Label[] } {
   const occupiedBoxes: Box[] = [];
@@ -63,14 +57,14 @@ export function placeSketchMarkers(
   const markers = sortByLabelPriority(route, null).filter((marker) =>
     reserveBox(createBox(marker, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)),
   );
+  const track = trackPoints.map(({ x, y }): [number, number] => [x, y]);
   const labels = markers.flatMap((marker): Label[] => {
-    const { name, seq } = marker.waypoint;
-    const text = shortenWaypointName(name);
+    const text = shortenWaypointName(marker.waypoint.name);
     const width = estimateTextWidthPx(text, TEXT_STYLES.body);
-    const neighbours = [route[seq - 1], route[seq + 1]].filter((neighbour) => neighbour !== undefined);
-    const centre = listLabelCentres(marker, neighbours, width).find((point) =>
-      reserveBox(createBox(point, width, LABEL_HEIGHT)),
-    );
+    const centre = listLabelCentres(marker, width).find((point) => {
+      const box = createBox(point, width, LABEL_HEIGHT);
+      return !isCrossedByTrack(box, track) && reserveBox(box);
+    });
     return centre ? [{ ...centre, text, isName: true }] : [];
   });
   return { markers, labels };

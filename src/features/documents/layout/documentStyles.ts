@@ -9,7 +9,7 @@ export const BOX_SIZES = {
   cellPaddingX: 3,
   cellPaddingY: 2.5,
   rule: 1,
-  signatureHeight: 36,
+  signatureHeight: 48,
   sectionGap: 12,
   titleGap: 3,
   logo: 40,
@@ -57,12 +57,11 @@ table { width: 100%; table-layout: fixed; border-spacing: 0; border-top: ${sizes
 th, td { padding: ${sizes.cellPaddingY}px ${sizes.cellPaddingX}px; border-bottom: ${sizes.rule}px solid ${rule}; text-align: left; vertical-align: top; white-space: pre-line; }
 th { ${renderFont(TEXT_STYLES.small)}; background: ${fill}; }
 th, tr:last-child td { border-bottom-color: ${ink}; }
-td div, td small, .mission { unicode-bidi: plaintext; }
-.mission { text-align: left; }
 .ruled th + th, .ruled td + td { border-left: ${sizes.rule}px solid ${rule}; }
 .numeric { text-align: right; overflow-wrap: normal; padding-left: 0; }
 .strong, .alert, .total { font-weight: bold; }
-.alert mark { background: none; color: inherit; box-shadow: 0 0 0 1px ${paper}, 0 0 0 2px ${ink}; }
+.alert mark { background: none; color: inherit; border: 1px solid ${ink}; padding: 0 1px; margin: 0 -2px; }
+.alert + small { margin: 1px 0 -1px; }
 .action div { font-style: italic; }
 .action .numeric div { font-style: normal; }
 .total td { background: ${fill}; }
@@ -77,6 +76,7 @@ svg .line, svg .track, svg .dashed, svg .grid { fill: none; stroke: ${ink}; stro
 svg .track { stroke-width: 2; }
 svg .dashed { stroke-dasharray: 4 3; }
 svg .grid { stroke: ${rule}; stroke-width: 0.5; }
+svg .blank { fill: ${paper}; }
 svg .light { fill: ${fill}; }
 svg .dark { fill: ${rule}; }
 svg .hollow { fill: ${paper}; stroke: ${ink}; stroke-width: 1.5; }

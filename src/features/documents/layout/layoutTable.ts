@@ -20,7 +20,7 @@ export function renderSectionTitle(title: string, subtitle: string | undefined):
 function layoutCell(cell: Cell, spannedColumns: readonly Column[], isHeader: boolean): Block {
   const { label, text, note, emphasis } = cell;
   const { cellPaddingX, cellPaddingY, rule } = BOX_SIZES;
-  const isNumeric = spannedColumns[0]?.isNumeric === true;
+  const isNumeric = spannedColumns.length === 1 && spannedColumns[0]?.isNumeric === true;
   const textWidthPx = sumWidths(spannedColumns) - rule - (isNumeric ? cellPaddingX : 2 * cellPaddingX);
   const textHeightPx =
     estimateTextHeightPx(label, TEXT_STYLES.small, textWidthPx) +
@@ -69,6 +69,7 @@ export function layoutTable(table: Table): SectionLayout {
   return {
     headerHeightPx: BOX_SIZES.sectionGap + estimateTitleHeightPx(table) + BOX_SIZES.rule + (header?.heightPx ?? 0),
     blocks: rows.map((row) => layoutRow(row, columns)),
+    isKeptWithPrevious: rows[0]?.variant === 'signature',
     renderPart: (rowMarkups, isContinued) => renderMarkup`<section>
       ${title && renderSectionTitle(isContinued ? t('page.continued', { title }) : title, subtitle)}
       <table class="${hasColumnRules && 'ruled'}">

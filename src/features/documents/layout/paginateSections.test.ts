@@ -39,6 +39,12 @@ describe('paginateSections', () => {
     expect(listPageTexts(createSection('A', 3, 20), createSection('B', 5, 5))).toEqual(['A:123', 'B:12345']);
   });
 
+  it('moves the last blocks of a section along with a section that is kept with it', () => {
+    const signatures = { ...createSection('B', 1, 20), isKeptWithPrevious: true };
+
+    expect(listPageTexts(createSection('A', 4, 20), signatures)).toEqual(['A:12', 'A+:34 B:1']);
+  });
+
   it('omits a section without blocks', () => {
     expect(listPageTexts(createSection('A', 0, 20), createSection('B', 1, 20))).toEqual(['B:1']);
   });

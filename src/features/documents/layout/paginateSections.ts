@@ -15,11 +15,17 @@ export interface SectionLayout {
   /** Height of what `renderPart` adds to its blocks: the spacing, the title and the header row. */
   readonly headerHeightPx: number;
   readonly blocks: readonly Block[];
+  /** The section never begins a page, so that a signature always has figures above it. */
+  readonly isKeptWithPrevious?: boolean;
   readonly renderPart: (blocks: Markup[], isContinued: boolean) => Markup;
 }
 
 function sumHeightPx(blocks: readonly Block[]): number {
   return blocks.reduce((sumPx, { heightPx }) => sumPx + heightPx, 0);
+}
+
+function computeReservedHeightPx(nextSection: SectionLayout | undefined): number {
+  return nextSection?.isKeptWithPrevious ? nextSection.headerHeightPx + sumHeightPx(nextSection.blocks) : 0;
 }
 
 /** Returns the runs of blocks between which a page may break. */
@@ -39,13 +45,16 @@ export function paginateSections(sections: readonly SectionLayout[], pageHeightP
   let page: Markup[] = [];
   let usedHeightPx = 0;
 
-  for (const { headerHeightPx, blocks, renderPart } of sections.filter((section) => section.blocks.length > 0)) {
+  const filledSections = sections.filter(({ blocks }) => blocks.length > 0);
+  for (const [sectionIndex, { headerHeightPx, blocks, renderPart }] of filledSections.entries()) {
+    const groups = groupBlocks(blocks, pageHeightPx);
     let part: Markup[] = [];
     let isContinued = false;
-    for (const group of groupBlocks(blocks, pageHeightPx)) {
+    for (const group of groups) {
       const groupHeightPx = sumHeightPx(group);
       const neededHeightPx = groupHeightPx + (part.length === 0 ? headerHeightPx : 0);
-      if (usedHeightPx > 0 && usedHeightPx + neededHeightPx > pageHeightPx) {
+      const reservedHeightPx = group === groups.at(-1) ? computeReservedHeightPx(filledSections[sectionIndex + 1]) : 0;
+      if (usedHeightPx > 0 && usedHeightPx + neededHeightPx + reservedHeightPx > pageHeightPx) {
         fullPages.push(part.length === 0 ? page : [...page, renderPart(part, isContinued)]);
         isContinued = part.length > 0;
         page = [];

@@ -60,6 +60,6 @@ export function createItemTable(
       createNumberColumn('sector', 38),
       createTextColumn('checked', 48),
     ],
-    rows: [...rows, { variant: 'total', cells: totalCells }],
+    rows: rows.length > 1 ? [...rows, { variant: 'total', cells: totalCells }] : rows,
   };
 }

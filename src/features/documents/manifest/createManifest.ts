@@ -75,12 +75,12 @@ export function createManifest(context: DocumentContext): Section[] {
   ];
   return [
     createSummaryTable(figures, context),
+    createDataTable(context),
     createItemTable('passengers', selectItems(items, 'passenger'), context),
     createItemTable('crew', selectItems(items, 'crew'), context),
     createItemTable('freight', selectItems(items, 'baggage', 'cargo'), context),
     createSectorTable(context),
-    createWarningTable(context),
-    createDataTable(context),
+    createWarningTable({ hasCautions: false }, context),
     createSignatureTable(['preparer', 'commander']),
   ];
 }

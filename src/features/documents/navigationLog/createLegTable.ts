@@ -81,7 +81,7 @@ function createWaypointRow(row: PlanRow, context: LegContext): Row {
 }
 
 function describeStepDetails(
-  { action, upliftKg, timeOnScene }: PlanStep,
+  { action, upliftKg, alternateLeg, timeOnScene }: PlanStep,
   { formatQuantity, formatTime }: DocumentContext,
 ): string {
   return joinPhrases([
@@ -89,6 +89,7 @@ function describeStepDetails(
       t('terrain:limits.aboveGround', { height: formatQuantity('altitude', action.params.heightFt) }),
     action?.kind === 'landing' && t(action.params.isRotorsRunning ? 'legs.rotorsRunning' : 'legs.rotorsStopped'),
     upliftKg > 0 && t('legs.uplift', { fuel: formatQuantity('fuel', upliftKg, { rounding: 'up' }) }),
+    alternateLeg && t('performance:details.alternate', { name: alternateLeg.alternate.name }),
     timeOnScene &&
       t('legs.leaveBy', {
         time: formatTime(timeOnScene.leaveAtMs),
@@ -104,9 +105,9 @@ function createDescriptionCells(step: PlanStep, row: PlanRow, context: LegContex
   const patternLeg = kind === 'sarPattern' && action && context.profileLegsById.get(action.id);
   if (!patternLeg) return [{ text, note, columnSpan: DESCRIPTION_COLUMN_COUNT }];
   return [
-    { text },
+    { text: t('legs.steps.sarPattern') },
     ...createAltitudeCells(patternLeg, null, context),
-    { text: '', note, columnSpan: WIND_TRIANGLE_COLUMN_COUNT },
+    { text, note, columnSpan: WIND_TRIANGLE_COLUMN_COUNT },
   ];
 }
 

@@ -35,7 +35,8 @@ export function createNavigationLog(context: DocumentContext): Section[] {
   ];
   return [
     createSummaryTable(figures, context),
-    createWarningTable(context),
+    createDataTable(context),
+    createWarningTable({ hasCautions: true }, context),
     { figures: [createRouteSketch(context), createProfileFigure(context)], heightPx: 164 },
     createLegTable(context),
     createFuelTable(context),
@@ -44,7 +45,6 @@ export function createNavigationLog(context: DocumentContext): Section[] {
     ...listSearchTables(context),
     createFrequencyTable(context),
     createWeatherTable(context),
-    createDataTable(context),
     createSignatureTable(['commander']),
   ];
 }

@@ -4,6 +4,16 @@ import { describeReportSource, describeSigmetCoverage, listSiteWeather } from '.
 import { type DocumentContext, t } from '../documentContext';
 import type { Row, Table } from '../layout/documentContent';
 
+const REPORT_TYPES = ['METAR', 'TAF'] as const;
+
+interface ReportUse {
+  readonly siteName: string;
+  /** The report, or the reason why there is none. */
+  readonly text: string;
+  readonly source: string | null;
+  readonly distanceNm: number | null;
+}
+
 function listSigmetRows(weather: WeatherSet, { plan }: DocumentContext): Row[] {
   const sigmets = findSigmetWarnings(plan, weather).map(({ sigmet }) => sigmet);
   const coverage = describeSigmetCoverage(plan, weather, sigmets);
@@ -20,26 +30,33 @@ function listSigmetRows(weather: WeatherSet, { plan }: DocumentContext): Row[] {
   return rows;
 }
 
-/** A report that serves several sites is printed once. */
-function listReportRows(weather: WeatherSet, context: DocumentContext): Row[] {
-  const usesByReport = new Map<string, Map<string, string>>();
-  for (const { site, metar, taf } of listSiteWeather(context.plan, weather)) {
-    for (const [type, siteReport] of [
-      ['METAR', metar],
-      ['TAF', taf],
-    ] as const) {
+function listReportUses(weather: WeatherSet, context: DocumentContext): ReportUse[] {
+  return listSiteWeather(context.plan, weather).flatMap(({ site, metar, taf }) =>
+    REPORT_TYPES.map((type) => {
+      const siteReport = type === 'METAR' ? metar : taf;
       const source = describeReportSource(type, siteReport, weather.incompleteReportTypes, context);
-      const text = siteReport?.report.raw ?? source;
-      const sourcesBySiteName = usesByReport.get(text) ?? new Map<string, string>();
-      usesByReport.set(text, sourcesBySiteName.set(site.name, siteReport ? source : ''));
-    }
-  }
-  return [...usesByReport].map(([text, sourcesBySiteName]) => {
-    const [firstName = '', ...otherNames] = sourcesBySiteName.keys();
+      if (!siteReport) return { siteName: site.name, text: source, source: null, distanceNm: null };
+      return { siteName: site.name, text: siteReport.report.raw, source, distanceNm: siteReport.distanceNm };
+    }),
+  );
+}
+
+function describeSite({ siteName, distanceNm }: ReportUse, { formatQuantity }: DocumentContext): string {
+  if (distanceNm === null) return siteName;
+  return t('weather.distantSite', { name: siteName, distance: formatQuantity('distance', distanceNm) });
+}
+
+/** A report that serves several sites is printed once, at the first of them. */
+function listReportRows(weather: WeatherSet, context: DocumentContext): Row[] {
+  const uses = listReportUses(weather, context);
+  const firstUses = uses.filter((use) => use === uses.find(({ text }) => text === use.text));
+  return firstUses.map(({ siteName, source, text }) => {
+    const otherUses = uses.filter((use) => use.text === text && use.siteName !== siteName);
+    const sites = [...new Set(otherUses.map((use) => describeSite(use, context)))].join(', ');
     return {
       cells: [
-        { text: firstName, note: sourcesBySiteName.get(firstName), emphasis: 'strong' },
-        { text, note: otherNames.length > 0 ? t('weather.alsoFor', { names: otherNames.join(', ') }) : null },
+        { text: siteName, note: source, emphasis: 'strong' },
+        { text, note: sites && t('weather.alsoFor', { sites }) },
       ],
     };
   });

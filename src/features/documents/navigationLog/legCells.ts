@@ -21,7 +21,7 @@ export function lacksObstacleData({ clearance }: ProfileLeg): boolean {
 export function createAltitudeCells(profileLeg: ProfileLeg, airway: string | null, context: DocumentContext): Cell[] {
   const { leg, clearance, heightAboveGroundFt } = profileLeg;
   const { safeAltFt = null, knownSafeAltFt = null, highestPoint = null } = clearance ?? {};
-  const safeAltitude = safeAltFt === null ? t('common:noData') : context.formatFigure('altitude', safeAltFt, 'up');
+  const safeAltitude = safeAltFt === null ? t('common:noData') : context.formatFigure('altitude', safeAltFt);
   return [
     {
       text: context.formatFigure('altitude', heightAboveGroundFt ?? leg.altFt),

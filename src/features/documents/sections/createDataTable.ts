@@ -1,27 +1,28 @@
 import { listSourceDocuments } from '../../../domain/aircraft/dataCoverage';
-import { isPackExpired, type PublishedPack } from '../../../domain/packs/dataPack';
+import { isPackExpired, type RegionPack } from '../../../domain/packs/dataPack';
 import { formatPackVersion } from '../../packs';
 import { type DocumentContext, joinPhrases, t } from '../documentContext';
-import type { Cell, Row, Table } from '../layout/documentContent';
+import type { Cell, Table } from '../layout/documentContent';
+import { selectEmphasis } from './columns';
 
-function createExpiryCell(pack: PublishedPack, { generatedAtMs, formatDate }: DocumentContext): Cell {
-  if (pack.expiresAt === null) return { text: '' };
-  const date = formatDate(pack.expiresAt);
-  return isPackExpired(pack, generatedAtMs)
-    ? { text: t('data.notCurrent', { date }), emphasis: 'alert' }
-    : { text: t('packs:expiry.valid', { date }) };
+function describePack({ region, pack }: RegionPack, { generatedAtMs, formatDate }: DocumentContext): string {
+  const validity = isPackExpired(pack, generatedAtMs) ? 'expired' : 'valid';
+  const expiry = pack.expiresAt && t(`packs:expiry.${validity}`, { date: formatDate(pack.expiresAt) });
+  return joinPhrases([region.name, formatPackVersion(pack), expiry]);
 }
 
-function listPackRows(kind: 'navdb' | 'elevation', context: DocumentContext): Row[] {
+function createPackCell(kind: 'navdb' | 'elevation', context: DocumentContext): Cell {
   const label = t(`packs:kinds.${kind}`);
   const regionPacks = context.routePacks.filter(({ pack }) => pack.kind === kind);
-  if (regionPacks.length === 0) return [{ cells: [label, t('data.noPack'), ''] }];
-  return regionPacks.map(({ region, pack }) => ({
-    cells: [label, joinPhrases([region.name, formatPackVersion(pack)]), createExpiryCell(pack, context)],
-  }));
+  const isExpired = regionPacks.some(({ pack }) => isPackExpired(pack, context.generatedAtMs));
+  return {
+    text: isExpired ? t('data.notCurrent', { label }) : label,
+    note: regionPacks.map((regionPack) => describePack(regionPack, context)).join('\n') || t('data.noPack'),
+    emphasis: selectEmphasis(isExpired),
+  };
 }
 
-function createWeatherRow({ plan, formatDateTime, formatQuantity, formatWind }: DocumentContext): Row {
+function createWeatherCell({ plan, formatDateTime, formatQuantity, formatWind }: DocumentContext): Cell {
   const { weather, mission, warnings } = plan;
   const { wind, tempC, qnhHpa } = mission.manualWeather;
   const entries = joinPhrases([
@@ -34,32 +35,29 @@ function createWeatherRow({ plan, formatDateTime, formatQuantity, formatWind }: 
     : t('data.noForecast');
   const isStale = warnings.some(({ kind }) => kind === 'staleWeather');
   return {
-    cells: [
-      t('data.weather'),
-      { text: joinPhrases([forecast, entries && t('data.manualWeather', { entries })]), note: weather?.attribution },
-      isStale ? { text: t('data.stale'), emphasis: 'alert' } : '',
-    ],
+    text: t(isStale ? 'data.staleWeather' : 'data.weather'),
+    note: joinPhrases([forecast, weather?.attribution, entries && t('data.manualWeather', { entries })]),
+    emphasis: selectEmphasis(isStale),
   };
 }
 
-function createAircraftRow({ plan: { aircraft, typeModel } }: DocumentContext): Row {
+function createAircraftCell({ plan: { aircraft, typeModel } }: DocumentContext): Cell {
   const hasOperatorData = Object.values(aircraft.operatorData).some((data) => data !== null);
-  const text = joinPhrases([
-    ...listSourceDocuments(typeModel),
-    hasOperatorData && t('aircraft:typeData.origin.operator'),
-  ]);
-  return { cells: [t('data.aircraft'), { text, note: t('aircraft:typeData.transcription'), columnSpan: 2 }] };
+  const sources = [hasOperatorData && t('aircraft:typeData.origin.operator'), ...listSourceDocuments(typeModel)];
+  return { text: t('data.aircraft'), note: joinPhrases([...sources, t('aircraft:typeData.transcription')]) };
 }
 
+/** The version and the age of the data behind the figures. */
 export function createDataTable(context: DocumentContext): Table {
+  const cells = [
+    createPackCell('navdb', context),
+    createPackCell('elevation', context),
+    createWeatherCell(context),
+    createAircraftCell(context),
+  ];
   return {
-    title: t('data.title'),
-    columns: [{ width: 1 }, { width: 3.2 }, { width: 1.8, isNumeric: true }],
-    rows: [
-      ...listPackRows('navdb', context),
-      ...listPackRows('elevation', context),
-      createWeatherRow(context),
-      createAircraftRow(context),
-    ],
+    hasColumnRules: true,
+    columns: [{ width: 272 }, { width: 112 }, { width: 142 }, { width: 170 }],
+    rows: [{ cells }],
   };
 }

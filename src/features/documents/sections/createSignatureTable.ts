@@ -2,16 +2,6 @@ import { t } from '../documentContext';
 import type { Table } from '../layout/documentContent';
 
 export function createSignatureTable(roles: readonly ('preparer' | 'loadingSupervisor' | 'commander')[]): Table {
-  return {
-    title: t('signatures.title'),
-    hasColumnRules: true,
-    columns: [{ width: 5 }, { width: 5 }, { width: 2 }],
-    rows: roles.map((role) => ({
-      variant: 'signature',
-      cells: [t(`signatures.${role}`), t('signatures.signature'), t('signatures.time')].map((label) => ({
-        label,
-        text: '',
-      })),
-    })),
-  };
+  const cells = roles.map((role) => ({ label: t('signatures.label', { role: t(`signatures.${role}`) }), text: '' }));
+  return { hasColumnRules: true, columns: roles.map(() => ({ width: 1 })), rows: [{ variant: 'signature', cells }] };
 }

@@ -8,7 +8,10 @@ function createWarningRow(status: Cell, title: string, detail: Cell): Row {
 }
 
 /** Prints what the pilot accepted word for word, since a warning can change or end without an edit of the mission. */
-export function createWarningTable(context: DocumentContext): Table {
+export function createWarningTable(
+  { hasCautions }: { readonly hasCautions: boolean },
+  context: DocumentContext,
+): Table {
   const { plan, formatDateTime } = context;
   const { acknowledgedAt = null, warnings: acknowledgedWarnings = [] } = plan.mission.acknowledgement ?? {};
   const openWarnings = plan.warnings.filter((warning) => !acknowledgedWarnings.some(({ id }) => id === warning.id));
@@ -33,12 +36,12 @@ export function createWarningTable(context: DocumentContext): Table {
   });
 
   return {
-    title: t('warnings.title'),
-    columns: [{ width: 1 }, { width: 2 }, { width: 3 }],
+    title: t(hasCautions ? 'warnings.titleWithCautions' : 'warnings.title'),
+    columns: [{ width: 108 }, { width: 222 }, { width: 366 }],
     rows: [
       ...openWarnings.filter(({ severity }) => severity !== 'caution').map(createOpenRow),
       ...acknowledgedRows,
-      ...openWarnings.filter(({ severity }) => severity === 'caution').map(createOpenRow),
+      ...openWarnings.filter(({ severity }) => hasCautions && severity === 'caution').map(createOpenRow),
     ],
   };
 }

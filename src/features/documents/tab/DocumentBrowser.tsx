@@ -16,6 +16,7 @@ import type { DocumentKind } from '../renderDocuments';
 import { DocumentList } from './DocumentList';
 import { DocumentPreview } from './DocumentPreview';
 import { ExportList } from './ExportList';
+import { ListGroup } from './ListGroup';
 import { ShareControls } from './ShareControls';
 import { useDocumentRenderer } from './useDocumentRenderer';
 import { useDocumentSharing } from './useDocumentSharing';
@@ -31,7 +32,7 @@ interface DocumentBrowserProps {
 
 export function DocumentBrowser({ paperSize, onPaperSizeChange }: DocumentBrowserProps): ReactElement {
   const { t } = useTranslation('documents');
-  const { mission, openTab } = useMissionEditor();
+  const { mission, isReadOnly, openTab } = useMissionEditor();
   const isSplit = useLayout().width >= SPLIT_LAYOUT_MIN_WIDTH;
   const layout = PAGE_LAYOUTS[paperSize];
   const renderDocuments = useDocumentRenderer(layout);
@@ -47,7 +48,9 @@ export function DocumentBrowser({ paperSize, onPaperSizeChange }: DocumentBrowse
     mission.status === 'draft' && t('tab.draft'),
   ]);
   const preview = <DocumentPreview title={title} html={documents[kind].html} layout={layout} />;
-  const shareControls = <ShareControls kind={kind} label={t('tab.share')} sharing={sharing} />;
+  // While the editor offers Mark planned, that is the view's primary action.
+  const shareVariant = mission.status === 'draft' && !isReadOnly ? 'secondary' : 'primary';
+  const shareProps = { kind, label: t('tab.share'), sharing };
 
   return (
     <View style={styles.container}>
@@ -62,13 +65,18 @@ export function DocumentBrowser({ paperSize, onPaperSizeChange }: DocumentBrowse
             />
           )}
           <DocumentList documents={documents} selectedKind={isSplit ? kind : null} onSelect={setOpenKind} />
-          {!isSplit && <ShareControls kind="briefing" label={t('tab.shareBriefing')} sharing={sharing} />}
-          <SegmentedControl
-            label={t('tab.paperSize')}
-            options={PAPER_SIZES.map((value) => ({ value, label: t(`tab.paperSizes.${value}`) }))}
-            value={paperSize}
-            onChange={onPaperSizeChange}
-          />
+          {!isSplit && (
+            <ShareControls kind="briefing" label={t('tab.shareBriefing')} variant={shareVariant} sharing={sharing} />
+          )}
+          <ListGroup title={t('tab.paperSize')}>
+            <SegmentedControl
+              isLabelHidden
+              label={t('tab.paperSize')}
+              options={PAPER_SIZES.map((value) => ({ value, label: t(`tab.paperSizes.${value}`) }))}
+              value={paperSize}
+              onChange={onPaperSizeChange}
+            />
+          </ListGroup>
           <ExportList />
         </ScrollContent>
       </View>
@@ -81,7 +89,7 @@ export function DocumentBrowser({ paperSize, onPaperSizeChange }: DocumentBrowse
               </AppText>
               <AppText variant="secondary">{subtitle}</AppText>
             </View>
-            {shareControls}
+            <ShareControls {...shareProps} variant={shareVariant} />
           </View>
           {preview}
         </View>
@@ -91,7 +99,7 @@ export function DocumentBrowser({ paperSize, onPaperSizeChange }: DocumentBrowse
           title={title}
           subtitle={subtitle}
           contentMode="fill"
-          footer={shareControls}
+          footer={<ShareControls {...shareProps} variant="primary" />}
           onClose={() => setOpenKind(null)}
         >
           {preview}

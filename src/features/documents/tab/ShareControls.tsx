@@ -12,11 +12,12 @@ import type { DocumentSharing } from './useDocumentSharing';
 interface ShareControlsProps {
   readonly kind: DocumentKind;
   readonly label: string;
+  readonly variant: 'primary' | 'secondary';
   readonly sharing: DocumentSharing;
 }
 
 /** The share button, or in its place the progress with Cancel, or the failure with Retry. */
-export function ShareControls({ kind, label, sharing }: ShareControlsProps): ReactElement {
+export function ShareControls({ kind, label, variant, sharing }: ShareControlsProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const { generation, shareDocument, cancelGeneration } = sharing;
   const isRunning = generation?.status === 'running';
@@ -28,7 +29,7 @@ export function ShareControls({ kind, label, sharing }: ShareControlsProps): Rea
   return (
     <View style={styles.row}>
       <Button
-        variant="primary"
+        variant={variant}
         icon={Share}
         label={isRunning ? t('tab.generating') : label}
         isLoading={isRunning}

@@ -21,11 +21,11 @@ function listColumns({ getUnitLabel }: DocumentContext): Column[] {
   const [weightUnit, armUnit] = [getUnitLabel('weight'), getUnitLabel('arm')];
   const momentUnit = t('columnNotes.moment', { weight: weightUnit, arm: armUnit });
   return [
-    createTextColumn('item', 176),
+    createTextColumn('item', 172),
     createTextColumn('station', 92),
     createNumberColumn('weight', 48, weightUnit),
     createNumberColumn('arm', 52, armUnit),
-    createNumberColumn('moment', 72, momentUnit),
+    createNumberColumn('moment', 76, momentUnit),
     createNumberColumn('lateralArm', 52, armUnit),
     createNumberColumn('lateralMoment', 64, momentUnit),
     createNumberColumn('maximum', 56, weightUnit),

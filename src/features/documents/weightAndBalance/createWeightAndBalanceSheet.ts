@@ -56,14 +56,14 @@ function listLoadTables(context: DocumentContext): Table[] {
 export function createWeightAndBalanceSheet(context: DocumentContext): Section[] {
   return [
     createSummaryTable(listSummaryCells(context), context),
-    createWarningTable(context),
+    createDataTable(context),
+    createWarningTable({ hasCautions: false }, context),
     {
       figures: [createEnvelopeFigure('longitudinal', context), createEnvelopeFigure('lateral', context)],
-      heightPx: 190,
+      heightPx: 176,
     },
     ...listLoadTables(context),
     createHoverTable(context),
-    createDataTable(context),
     createSignatureTable(['preparer', 'loadingSupervisor', 'commander']),
   ];
 }
