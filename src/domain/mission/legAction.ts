@@ -30,7 +30,7 @@ export interface Alternate extends LatLon {
 export interface LandingParams extends BurnOverride {
   readonly isRotorsRunning: boolean;
   readonly fillToFuelKg: number | null;
-  /** Null is IGE at an airport and OGE elsewhere. */
+  /** Null is the waypoint's basis, or else IGE at an airport and OGE elsewhere. */
   readonly basis: MarginBasis | null;
   readonly alternate: Alternate | null;
 }

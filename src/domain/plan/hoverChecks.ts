@@ -1,7 +1,7 @@
 import type { HoverAction, LandingAction, MarginBasis } from '../mission/legAction';
 import { assessHover, type HoverAssessment } from '../performance/assessHover';
 import { selectHoverBasis } from '../performance/hoverLimit';
-import { getDefaultMarginBasis } from '../route/waypointRole';
+import { getMarginBasis } from '../route/waypointRole';
 import type { PlanContext } from './planContext';
 import type { CheckStatus, HoverCheck, HoverWorstCase } from './planRow';
 import type { PlanState } from './planStep';
@@ -29,11 +29,6 @@ export function selectWorseHoverCheck(first: HoverCheck, second: HoverCheck): Ho
   return (second.assessment?.marginKg ?? -Infinity) < (first.assessment?.marginKg ?? -Infinity) ? second : first;
 }
 
-function selectMarginBasis({ phase, action }: HoverEvent, { waypoint }: ResolvedWaypoint): MarginBasis {
-  if (phase === 'flyOver') return 'oge';
-  return (action ? action.params.basis : waypoint.marginBasis) ?? getDefaultMarginBasis(waypoint.kind);
-}
-
 export function getHoverStatus(assessment: HoverAssessment, worstCase: HoverAssessment | null): CheckStatus {
   if (assessment.verdict === 'fail') return 'failed';
   if (assessment.verdict === 'unknown') return 'noData';
@@ -47,7 +42,7 @@ export function computeHoverCheck(
 ): HoverCheck {
   const { phase, action, state } = event;
   const { waypoint } = location;
-  const basis = selectMarginBasis(event, location);
+  const basis = phase === 'flyOver' ? 'oge' : getMarginBasis(waypoint, action);
   const altFt = action?.kind === 'hover' ? getHoverAltFt(location, action) : getWaypointAltFt(location);
   const { wind, air } = resolveWeather(waypoint, altFt, state.timeMs, waypoint);
   if (!air) return { phase, action, basis, state, wind, air, assessment: null, worstCase: null, status: 'noData' };

@@ -117,6 +117,12 @@ describe('margin basis', () => {
     expect(getGoverningHover(plan, 0).assessment?.basis).toBe('categoryAClearArea');
   });
 
+  it('is kept when a landing action is added at the waypoint', () => {
+    const mission = addLanding(setMarginBasis(ROUTE, 'waypoint-2', null, 'categoryA'), 2);
+
+    expect(getGoverningHover(computePlanFixture(mission), 2).basis).toBe('categoryA');
+  });
+
   it('selects the Category A chart of each phase at a heliport', () => {
     const mission = addLanding(updateWaypoint(ROUTE, 'waypoint-1', { kind: 'heliport' }), 1, { basis: 'categoryA' });
     const checks = computePlanFixture(mission).rows[1]?.estimate?.hoverChecks;

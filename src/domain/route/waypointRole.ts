@@ -1,4 +1,4 @@
-import type { LegAction, MarginBasis } from '../mission/legAction';
+import type { HoverAction, LandingAction, LegAction, MarginBasis } from '../mission/legAction';
 import type { Waypoint, WaypointKind } from '../mission/mission';
 
 /** The most demanding thing that the aircraft does at a waypoint. */
@@ -22,4 +22,9 @@ export function isSiteRole(role: WaypointRole): boolean {
 
 export function getDefaultMarginBasis(kind: WaypointKind): MarginBasis {
   return kind === 'airport' ? 'ige' : 'oge';
+}
+
+/** `action` is null for a first take-off or a final landing that has no landing action. */
+export function getMarginBasis(waypoint: Waypoint, action: HoverAction | LandingAction | null): MarginBasis {
+  return action?.params.basis ?? waypoint.marginBasis ?? getDefaultMarginBasis(waypoint.kind);
 }
