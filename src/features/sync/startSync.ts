@@ -6,7 +6,9 @@ import { restoreAttachments } from './engine/applyRemoteRecords';
 import { createPuller } from './engine/createPuller';
 import { createSyncScheduler } from './engine/createSyncScheduler';
 import { pushRecords } from './engine/pushRecords';
+import { runWithPlanInvalidation } from './engine/runWithPlanInvalidation';
 import type { SyncContext } from './engine/syncContext';
+import { getPlanInvalidationContext } from './getPlanInvalidationContext';
 import { getSyncCollections } from './getSyncCollections';
 import { getSyncProgressStore, getSyncStatusStore } from './syncStatusStore';
 
@@ -31,7 +33,8 @@ export function startSync(scope: UserScope, isSubscribed: () => boolean): () => 
   }
 
   async function runPull(): Promise<void> {
-    statusStore.setState({ skippedChanges: await pullChanges() });
+    const skippedChanges = await runWithPlanInvalidation(getPlanInvalidationContext(scope), pullChanges);
+    statusStore.setState({ skippedChanges });
   }
 
   async function runRestore(): Promise<void> {

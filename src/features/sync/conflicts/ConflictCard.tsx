@@ -13,6 +13,8 @@ import { StatusPill } from '../../../components/StatusPill';
 import { colors, spacing } from '../../../config/theme';
 import { useUserScope } from '../../../hooks/useUserScope';
 import { useRequireSubscription } from '../../account';
+import { runWithPlanInvalidation } from '../engine/runWithPlanInvalidation';
+import { getPlanInvalidationContext } from '../getPlanInvalidationContext';
 import { getRecordName } from '../getRecordName';
 import { keepBothCopies, keepOneCopy } from './conflictChoices';
 import { DifferenceTable } from './DifferenceTable';
@@ -46,22 +48,27 @@ export function ConflictCard<Item>({
   const { store, recordId, local, remote } = conflict;
   const { kind } = store.format;
 
+  function applyChoice(saveChoice: () => Promise<boolean>): Promise<boolean> {
+    return runWithPlanInvalidation(getPlanInvalidationContext(scope), saveChoice);
+  }
+
   function chooseCopy(side: 'local' | 'remote'): void {
     const discardedCopy = side === 'local' ? remote : local;
-    void keepOneCopy(store, recordId, side);
+    void applyChoice(() => keepOneCopy(store, recordId, side));
     showToast({
       message: t(`conflicts.resolved.${side}`),
       action:
         discardedCopy === null
           ? undefined
-          : { label: t('conflicts.useOther'), onPress: () => void store.saveRecord(discardedCopy) },
+          : { label: t('conflicts.useOther'), onPress: () => void applyChoice(() => store.saveRecord(discardedCopy)) },
     });
   }
 
   async function chooseBothCopies(localCopy: Item): Promise<void> {
     if (!requireSubscription()) return;
     setIsCopying(true);
-    if (await keepBothCopies(store, recordId, localCopy)) showToast({ message: t('conflicts.resolved.both') });
+    const isSaved = await applyChoice(() => keepBothCopies(store, recordId, localCopy));
+    if (isSaved) showToast({ message: t('conflicts.resolved.both') });
     setIsCopying(false);
   }
 
