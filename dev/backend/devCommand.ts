@@ -7,6 +7,7 @@ import { startBackend } from './startBackend';
 import { getEmulatorLogPath } from './startEmulators';
 import { TEST_LOGINS } from './testLogins';
 import { waitForHttpStatus } from './waitForHttpStatus';
+import { warmUpFunctions } from './warmUpFunctions';
 import { watchFunctions } from './watchFunctions';
 
 const METRO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
@@ -45,4 +46,5 @@ ProcessSupervisor.runCommand(async (supervisor) => {
   await startBackend(supervisor);
   await watchFunctions();
   printAddresses(hasApp ? await startMetro(supervisor, values.port) : null);
+  await warmUpFunctions();
 });

@@ -1,9 +1,8 @@
-import { createFunctions } from '../../server/createFunctions';
 import { createDevDependencies } from '../functions/createDevDependencies';
 import { buildDevPacks } from '../packs/buildDevPacks';
 import { createPublishedNavdbLoader } from '../weather/createPublishedNavdbLoader';
 import { createWeatherServer } from '../weather/createWeatherServer';
-import { getBackendProfile, getFunctionsUrl } from './backendAddresses';
+import { getBackendProfile } from './backendAddresses';
 import { checkPrerequisites } from './checkPrerequisites';
 import type { InboxMessage } from './controlClient';
 import { createControlServer } from './createControlServer';
@@ -32,7 +31,4 @@ export async function startBackend(supervisor: ProcessSupervisor): Promise<void>
     startHttpServer('weather', createWeatherServer(createPublishedNavdbLoader(), Date.now)),
     startHttpServer('packs', createPackServer(getPackStoreDirectory())),
   ]);
-  // The emulator starts a function's worker at its first request, which can take seconds of the app's timeout.
-  const functionNames = Object.keys(createFunctions(() => dependencies));
-  await Promise.all(functionNames.map((name) => fetch(`${getFunctionsUrl()}/${name}`, { method: 'OPTIONS' })));
 }

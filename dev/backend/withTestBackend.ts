@@ -1,5 +1,6 @@
 import { ProcessSupervisor } from './ProcessSupervisor';
 import { startBackend } from './startBackend';
+import { warmUpFunctions } from './warmUpFunctions';
 
 // Starts an empty backend on the test ports, runs the command in the arguments, and exits with that command's code.
 ProcessSupervisor.runCommand(async (supervisor) => {
@@ -8,5 +9,6 @@ ProcessSupervisor.runCommand(async (supervisor) => {
 
   process.env.EXPO_PUBLIC_BACKEND_PROFILE = 'test';
   await startBackend(supervisor);
+  await warmUpFunctions();
   supervisor.spawnProcess(command, commandArguments, { stdio: 'inherit' });
 });

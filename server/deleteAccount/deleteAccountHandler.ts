@@ -25,7 +25,8 @@ export const deleteAccountHandler: UserHandler<{ userId: string }, EmptyBody> = 
       getRoleReference(firestore, userId).delete(),
       deleteOwnedDocuments(firestore, 'orders', userId),
       deleteOwnedDocuments(firestore, 'portalTokens', userId),
-      firestore.recursiveDelete(getUserReference(firestore, userId)),
+      // The default writer starts at 500 deletions per second, which a large account cannot fit into 20 s.
+      firestore.recursiveDelete(getUserReference(firestore, userId), firestore.bulkWriter({ throttling: false })),
     ]);
     // The sign-in goes last, so that the user can repeat a deletion that failed part-way.
     await auth.deleteUser(userId);
