@@ -5,6 +5,7 @@ import type { Navdb } from '../../domain/navdb/navdb';
 import type { RegionPack } from '../../domain/packs/dataPack';
 import { listRoutePacks } from '../../domain/packs/listRoutePacks';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
+import type { PlanState } from '../../domain/plan/planStep';
 import type { QuantityKind } from '../../domain/units/displayUnit';
 import type { Rounding } from '../../domain/units/formatNumber';
 
@@ -31,6 +32,8 @@ export interface DocumentInput {
 }
 
 export interface DocumentContext extends Formatters, Pick<DocumentInput, 'plan' | 'navdb' | 'generatedAtMs'> {
+  /** Unlike `plan.takeOff`, it follows any boarding and refuelling at the first waypoint. */
+  readonly firstTakeOff: PlanState;
   readonly routePacks: readonly RegionPack[];
   /** A quantity without its unit, for a column that names the unit. */
   formatFigure(kind: QuantityKind, value: number | null | undefined, rounding?: Rounding): string;
@@ -42,6 +45,7 @@ export function createDocumentContext({ formatters, installedPacks, ...input }: 
   return {
     ...formatters,
     ...input,
+    firstTakeOff: input.plan.sectors[0]?.takeOff ?? input.plan.takeOff,
     routePacks: listRoutePacks(waypoints, installedPacks),
     formatFigure: (kind, value, rounding) => formatters.formatQuantityParts(kind, value ?? null, { rounding }).value,
     getWaypointName: (waypointIndex) => waypoints[waypointIndex]?.name ?? NO_VALUE,

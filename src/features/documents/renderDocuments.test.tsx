@@ -60,6 +60,15 @@ describe.each(['navigationLog', 'weightAndBalance', 'manifest'] as const)('%s', 
     expect(renderText(kind, MISSION)).toContain('Test mission N225HL 10 Jan 2027 Draft');
   });
 
+  it('counts a passenger who boards at a landing action of the first waypoint in the take-off', () => {
+    const mission = addItems(
+      addLanding(MISSION, 0, { durationMin: 5 }),
+      createLoadItemFixture({ onActionId: 'landing-0' }),
+    );
+
+    expect(renderText(kind, mission)).toMatch(/Take-off 10 Jan 16:05Z .* Persons at take-off 2 /);
+  });
+
   it('has no Draft stamp once the mission is planned', () => {
     expect(renderText(kind, { ...MISSION, status: 'planned' })).not.toContain('Draft');
   });

@@ -60,7 +60,7 @@ function createSectorTable(context: DocumentContext): Table {
 }
 
 export function createManifest(context: DocumentContext): Section[] {
-  const { mission, takeOff } = context.plan;
+  const { mission } = context.plan;
   // The sectors end at a leg that cannot be flown, so the lists come from the mission itself.
   const items = reconcileLoadItems(mission.loadItems, mission.waypoints);
   const formatTotal = (kind: LoadItemKind): string =>
@@ -71,7 +71,7 @@ export function createManifest(context: DocumentContext): Section[] {
     createSummaryCell(t('summary.passengerWeight'), formatTotal('passenger')),
     createSummaryCell(t('columns.baggage'), formatTotal('baggage')),
     createSummaryCell(t('columns.cargo'), formatTotal('cargo')),
-    createSummaryCell(t('summary.personsAtTakeOff'), String(takeOff.load.personCount)),
+    createSummaryCell(t('summary.personsAtTakeOff'), String(context.firstTakeOff.load.personCount)),
   ];
   return [
     createSummaryTable(figures, context),

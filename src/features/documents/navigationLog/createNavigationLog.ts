@@ -14,14 +14,14 @@ import { createAlternateTable, createFuelTable } from './fuelTables';
 import { listSearchTables } from './listSearchTables';
 
 export function createNavigationLog(context: DocumentContext): Section[] {
-  const { plan, formatQuantity, formatDuration } = context;
-  const { totals, takeOff } = plan;
+  const { plan, firstTakeOff, formatQuantity, formatDuration } = context;
+  const { totals } = plan;
   const figures = [
     createSummaryCell(t('missions:totals.distance'), formatQuantity('distance', totals.distanceNm)),
     createSummaryCell(t('summary.flightTime'), formatDuration(totals.flightTimeMin)),
     createSummaryCell(
       t('performance:details.takeOffFuel'),
-      formatQuantity('fuel', takeOff.fuelKg, { rounding: 'down' }),
+      formatQuantity('fuel', firstTakeOff.fuelKg, { rounding: 'down' }),
     ),
     createSummaryCell(
       t('missions:totals.landingFuel'),
@@ -29,9 +29,9 @@ export function createNavigationLog(context: DocumentContext): Section[] {
     ),
     createSummaryCell(
       t('performance:totals.takeOffWeight'),
-      formatQuantity('weight', totals.takeOffWeightKg, { rounding: 'up' }),
+      formatQuantity('weight', firstTakeOff.weightKg, { rounding: 'up' }),
     ),
-    createSummaryCell(t('summary.personsAtTakeOff'), String(takeOff.load.personCount)),
+    createSummaryCell(t('summary.personsAtTakeOff'), String(firstTakeOff.load.personCount)),
   ];
   return [
     createSummaryTable(figures, context),

@@ -11,6 +11,7 @@ function createSiteCells(
   context: DocumentContext,
 ): Cell[] {
   const { formatDateTime, formatTime } = context;
+  const state = site === 'departure' ? context.firstTakeOff : row?.estimate?.arrival;
   const sunTimes = row?.estimate?.sunTimes;
   return [
     {
@@ -22,7 +23,7 @@ function createSiteCells(
     },
     {
       label: t(`summary.${site}Time`),
-      text: formatDateTime(row?.estimate?.arrival.timeMs ?? null),
+      text: formatDateTime(state?.timeMs ?? null),
       note:
         sunTimes &&
         t('summary.sun', { sunrise: formatTime(sunTimes.sunriseAtMs), sunset: formatTime(sunTimes.sunsetAtMs) }),

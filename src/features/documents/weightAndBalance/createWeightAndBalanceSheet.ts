@@ -1,3 +1,4 @@
+import { describeHoverMargin } from '../../plan';
 import { type DocumentContext, t } from '../documentContext';
 import { createEnvelopeFigure } from '../figures/createEnvelopeFigure';
 import type { Cell, Section, Table } from '../layout/documentContent';
@@ -8,12 +9,12 @@ import { createSummaryCell, createSummaryTable } from '../sections/createSummary
 import { createWarningTable } from '../sections/createWarningTable';
 import { createLoadTable } from './createLoadTable';
 
-function listSummaryCells({ plan: { totals, takeOff }, formatQuantity }: DocumentContext): Cell[] {
+function listSummaryCells(context: DocumentContext): Cell[] {
+  const { firstTakeOff: takeOff, formatQuantity } = context;
+  const { totals } = context.plan;
   const { weightKg, maxWeightKg, overweightKg } = takeOff.balance;
-  const hoverMargin =
-    totals.hoverMarginKg === null
-      ? t('common:noData')
-      : formatQuantity('weight', totals.hoverMarginKg, { isSigned: true, rounding: 'down' });
+  const { value, unit } = describeHoverMargin(totals, context);
+  const hoverMargin = unit ? `${value} ${unit}` : value;
   return [
     createSummaryCell(
       t('balance.zeroFuel'),
