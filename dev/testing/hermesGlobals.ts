@@ -9,3 +9,6 @@ Reflect.defineProperty(Array.prototype, 'at', {
     return this[index < 0 ? this.length + index : index];
   },
 });
+
+// @date-fns/utc constructs date formats when it loads, and uses them only in toString. A device's Hermes has this class.
+Object.assign(globalThis, { Intl: { DateTimeFormat: Object } });

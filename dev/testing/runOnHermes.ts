@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 import { transformAsync } from '@babel/core';
 import { build } from 'esbuild';
 
+import { omitUnusedModules } from './omitUnusedModules';
+
 const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = { darwin: 'osx-bin', win32: 'win64-bin' };
 const HERMES_PATH = path.resolve(
   'node_modules/hermes-engine-cli',
@@ -49,6 +51,9 @@ async function bundleForHermes(modulePath: string): Promise<string> {
     // FlexSearch imports this Node module dynamically, for workers that are never started here.
     external: ['worker_threads'],
     supported: { 'dynamic-import': false },
+    jsx: 'automatic',
+    define: { 'process.env.NODE_ENV': '"production"' },
+    plugins: [omitUnusedModules],
     logLevel: 'error',
   });
   const lowered = await transformAsync(outputFiles.map(({ text }) => text).join(''), {
