@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { solveGeodesic } from '../../src/domain/geodesy/geodesic';
 import { type FlightContext, isUnderway } from '../../src/domain/guidance/flight';
+import { MS_PER_SECOND } from '../../src/domain/units/conversionFactors';
 import { getFlightContextStore } from '../../src/features/flight';
 import { getMissionStore } from '../../src/features/records';
 import { useUserScope } from '../../src/hooks/useUserScope';
@@ -39,7 +40,9 @@ function startSimulation(scope: UserScope, speedUp: number): () => void {
     const context = getFlightContextStore(scope).getState();
     const start = getStartingAircraft(scope, context);
     const aircraft =
-      speedUp === 0 ? start : advanceAircraft(start, context, stepMs / 1000, isFlyingLow ? -LOW_FLIGHT_OFFSET_FT : 0);
+      speedUp === 0
+        ? start
+        : advanceAircraft(start, context, stepMs / MS_PER_SECOND, isFlyingLow ? -LOW_FLIGHT_OFFSET_FT : 0);
 
     if (isUnderway(context))
       advanceSimulatedClock(Math.max(0, Math.round(steppedAtMs + stepMs - simulatedClock.getMonotonicMs())));

@@ -2,7 +2,9 @@ import { normalizeBearingDeg, normalizeSignedAngleDeg } from '../../src/domain/g
 import { computeDestination, solveGeodesic } from '../../src/domain/geodesy/geodesic';
 import type { LatLon } from '../../src/domain/geodesy/latLon';
 import type { FlightContext } from '../../src/domain/guidance/flight';
+import { clamp } from '../../src/domain/math/clamp';
 import type { PositionFix } from '../../src/domain/position/positionFix';
+import { SECONDS_PER_HOUR } from '../../src/domain/units/conversionFactors';
 
 const DEFAULT_SPEED_KT = 120;
 const SEARCH_SPEED_KT = 70;
@@ -63,7 +65,7 @@ export function advanceAircraft(
   const trackTrueDeg = normalizeBearingDeg(aircraft.trackTrueDeg + limitMagnitude(turnDeg, maxTurnDeg));
   const gsKt = aircraft.gsKt + limitMagnitude(target.gsKt - aircraft.gsKt, ACCELERATION_KT_PER_S * stepSeconds);
   return {
-    ...computeDestination(aircraft, trackTrueDeg, (gsKt * stepSeconds) / 3600),
+    ...computeDestination(aircraft, trackTrueDeg, (gsKt * stepSeconds) / SECONDS_PER_HOUR),
     altFt: aircraft.altFt + limitMagnitude(target.altFt - aircraft.altFt, VERTICAL_RATE_FT_PER_S * stepSeconds),
     gsKt,
     trackTrueDeg,
@@ -98,5 +100,5 @@ function selectTarget(
 }
 
 function limitMagnitude(value: number, limit: number): number {
-  return Math.max(-limit, Math.min(limit, value));
+  return clamp(value, -limit, limit);
 }

@@ -1,9 +1,15 @@
 import type { LatLon } from '../../src/domain/geodesy/latLon';
-import { METRES_PER_FOOT, METRES_PER_NM, MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
+import {
+  HOURS_PER_DAY,
+  METRES_PER_FOOT,
+  METRES_PER_NM,
+  MS_PER_HOUR,
+  SECONDS_PER_HOUR,
+} from '../../src/domain/units/conversionFactors';
 import { roundNumber } from '../../src/domain/units/formatNumber';
 import { estimateGroundElevationFt, simulateWeather, type SimulationContext } from './simulateWeather';
 
-const FORECAST_HOUR_COUNT = 9 * 24;
+const FORECAST_HOUR_COUNT = 9 * HOURS_PER_DAY;
 const HOURLY_STEP_COUNT = 60;
 const LATE_STEP_HOURS = 6;
 
@@ -23,7 +29,7 @@ export function simulateMetNorway({ navdb, nowMs }: SimulationContext, position:
         air_pressure_at_sea_level: roundNumber(qnhHpa, 1),
         air_temperature: roundNumber(tempC, 1),
         wind_from_direction: roundNumber(windDirDeg, 1),
-        wind_speed: roundNumber((windKt * METRES_PER_NM) / 3600, 1),
+        wind_speed: roundNumber((windKt * METRES_PER_NM) / SECONDS_PER_HOUR, 1),
       };
       return { time: new Date(hour * MS_PER_HOUR).toISOString().replace('.000', ''), data: { instant: { details } } };
     });

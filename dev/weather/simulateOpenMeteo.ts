@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { positionShape } from '../../src/contract/missionFieldSchemas';
 import { computePressureAltFt } from '../../src/domain/atmosphere/atmosphere';
 import type { LatLon } from '../../src/domain/geodesy/latLon';
-import { METRES_PER_FOOT, MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
+import { METRES_PER_FOOT, METRES_PER_KM, MS_PER_HOUR, MS_PER_SECOND } from '../../src/domain/units/conversionFactors';
 import { roundNumber } from '../../src/domain/units/formatNumber';
 import {
   estimateGroundElevationFt,
@@ -31,7 +31,7 @@ const VARIABLES: Readonly<Record<string, Variable>> = {
   wind_direction: { unit: '°', getValue: ({ windDirDeg }) => Math.round(windDirDeg) },
   geopotential_height: { unit: 'm', getValue: (_weather, altFt) => Math.round(altFt * METRES_PER_FOOT) },
   pressure_msl: { unit: 'hPa', getValue: ({ qnhHpa }) => qnhHpa },
-  visibility: { unit: 'm', getValue: ({ visKm }) => Math.round(visKm * 1000) },
+  visibility: { unit: 'm', getValue: ({ visKm }) => Math.round(visKm * METRES_PER_KM) },
 };
 
 const listSchema = z.string().transform((text) => text.split(','));
@@ -61,7 +61,7 @@ function simulateLocation({ navdb }: SimulationContext, query: OpenMeteoQuery, p
   const hourCount = (query.end_hour - query.start_hour) / MS_PER_HOUR + 1;
   const timesMs = Array.from({ length: hourCount }, (_, index) => query.start_hour + index * MS_PER_HOUR);
   const units: Record<string, string> = { time: 'unixtime' };
-  const hourly: Record<string, (number | null)[]> = { time: timesMs.map((timeMs) => timeMs / 1000) };
+  const hourly: Record<string, (number | null)[]> = { time: timesMs.map((timeMs) => timeMs / MS_PER_SECOND) };
 
   for (const name of query.hourly) {
     const [, quantity = name, levelHpa] = /^(.+)_(?:(\d+)hPa|\d+m)$/.exec(name) ?? [];

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../src/domain/geodesy/latLon';
-import { MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../src/domain/units/conversionFactors';
 import { formatDayAndTime } from './simulateStationReports';
 
 const VALIDITY_MS = 6 * MS_PER_HOUR;
@@ -28,8 +28,8 @@ function computeValidity(nowMs: number): { validTimeFrom: number; validTimeTo: n
   const startMs = nowMs - (nowMs % MS_PER_HOUR);
   const endMs = startMs + VALIDITY_MS;
   return {
-    validTimeFrom: startMs / 1000,
-    validTimeTo: endMs / 1000,
+    validTimeFrom: startMs / MS_PER_SECOND,
+    validTimeTo: endMs / MS_PER_SECOND,
     text: `VALID ${formatDayAndTime(startMs)}/${formatDayAndTime(endMs)}`,
   };
 }

@@ -2,7 +2,13 @@ import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
 import { isSite, type Site } from '../../src/domain/navdb/navPoint';
-import { METRES_PER_STATUTE_MILE, MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
+import { padDigits } from '../../src/domain/text/padDigits';
+import {
+  METRES_PER_KM,
+  METRES_PER_STATUTE_MILE,
+  MS_PER_HOUR,
+  MS_PER_SECOND,
+} from '../../src/domain/units/conversionFactors';
 import { roundNumber } from '../../src/domain/units/formatNumber';
 import { simulateWeather, type SimulatedWeather, type SimulationContext } from './simulateWeather';
 
@@ -24,7 +30,7 @@ export function formatDayAndTime(timeMs: number, pattern = 'ddHHmm'): string {
 
 function formatDigits(value: number, digitCount: number): string {
   const wholeValue = Math.round(value);
-  return (wholeValue < 0 ? 'M' : '') + String(Math.abs(wholeValue)).padStart(digitCount, '0');
+  return (wholeValue < 0 ? 'M' : '') + padDigits(Math.abs(wholeValue), digitCount);
 }
 
 function simulateAtStation(station: Site, timeMs: number): SimulatedWeather {
@@ -39,7 +45,7 @@ function encodeConditions({ windDirDeg, windKt, visKm, ceilingFt }: SimulatedWea
   const wdir = roundNumber(windDirDeg, -1);
   const wspd = Math.round(windKt);
   const isClear = visKm >= 9.5;
-  const visibilityM = roundNumber(visKm * 1000, visKm < 5 ? -2 : -3);
+  const visibilityM = roundNumber(visKm * METRES_PER_KM, visKm < 5 ? -2 : -3);
   const wxString = isClear ? null : '-RA';
   const cloud = ceilingFt === null ? { cover: 'FEW', base: 8000 } : { cover: 'BKN', base: roundNumber(ceilingFt, -2) };
   const groups = [
@@ -75,7 +81,7 @@ export function simulateMetar(station: Site, nowMs: number): object {
   const [temp, dewp, altim] = [Math.round(weather.tempC), Math.round(weather.dewPointC), Math.round(weather.qnhHpa)];
   const airGroups = `${formatDigits(temp, 2)}/${formatDigits(dewp, 2)} Q${formatDigits(altim, 4)}`;
   const rawOb = `METAR ${station.ident} ${formatDayAndTime(observedAtMs)}Z ${text} ${airGroups} RMK SIMULATED`;
-  return { ...encodeStation(station), ...fields, obsTime: observedAtMs / 1000, temp, dewp, altim, rawOb };
+  return { ...encodeStation(station), ...fields, obsTime: observedAtMs / MS_PER_SECOND, temp, dewp, altim, rawOb };
 }
 
 export function simulateTaf(station: Site, nowMs: number): object {
@@ -93,13 +99,18 @@ export function simulateTaf(station: Site, nowMs: number): object {
     };
     return {
       text: `${fcstChange ? prefixes[fcstChange] : formatPeriod(0, TAF_LENGTH_HOURS)} ${text}`,
-      period: { ...fields, fcstChange, timeFrom: getTimeMs(startHour) / 1000, timeTo: getTimeMs(endHour) / 1000 },
+      period: {
+        ...fields,
+        fcstChange,
+        timeFrom: getTimeMs(startHour) / MS_PER_SECOND,
+        timeTo: getTimeMs(endHour) / MS_PER_SECOND,
+      },
     };
   });
   return {
     ...encodeStation(station),
-    validTimeFrom: startMs / 1000,
-    validTimeTo: getTimeMs(TAF_LENGTH_HOURS) / 1000,
+    validTimeFrom: startMs / MS_PER_SECOND,
+    validTimeTo: getTimeMs(TAF_LENGTH_HOURS) / MS_PER_SECOND,
     rawTAF: `TAF ${station.ident} ${formatDayAndTime(startMs)}Z ${groups.map(({ text }) => text).join(' ')} RMK SIMULATED`,
     fcsts: groups.map(({ period }) => period),
   };

@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto';
 
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { type DocumentReference, type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/domain/units/conversionFactors';
 import { computeHmac } from '../computeHmac';
 import type { ServerDependencies } from '../ServerDependencies';
 
 /** A `link` token travels in a URL and is exchanged once for a `session` token, which travels in the cookie. */
-const TOKEN_LIFETIMES_MS = { link: 2 * millisecondsInMinute, session: millisecondsInHour };
+const TOKEN_LIFETIMES_MS = { link: 2 * MS_PER_MINUTE, session: MS_PER_HOUR };
 
 type TokenPurpose = keyof typeof TOKEN_LIFETIMES_MS;
 

@@ -1,6 +1,6 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
 import { computeHmac } from '../computeHmac';
 import type { ServerDependencies } from '../ServerDependencies';
 import { HttpError } from './HttpError';
@@ -20,9 +20,9 @@ export async function enforceRateLimit(
   { firestore, settings, getNowMs }: ServerDependencies,
   { operation, subject, maxRequestsPerHour }: RateLimit,
 ): Promise<void> {
-  const windowIndex = Math.floor(getNowMs() / millisecondsInHour);
+  const windowIndex = Math.floor(getNowMs() / MS_PER_HOUR);
   const counter = firestore.doc(`rateLimits/${computeHmac(settings.hmacSecret, [operation, subject, windowIndex])}`);
-  const expiresAt = new Date((windowIndex + 1) * millisecondsInHour);
+  const expiresAt = new Date((windowIndex + 1) * MS_PER_HOUR);
 
   await counter.set({ requestCount: FieldValue.increment(1), expiresAt }, { merge: true });
   const snapshot = await counter.get();

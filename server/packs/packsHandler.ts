@@ -1,15 +1,14 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
 import { packsEndpoint, type PacksRequest, type PacksResponse } from '../../src/contract/packsEndpoint';
 import { findPublishedPack, type PublishedPack } from '../../src/domain/packs/dataPack';
 import { getPackDirectory, getPackFilePath } from '../../src/domain/packs/packPaths';
+import { MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
 import { assertActiveSubscription } from '../accounts/subscriptions';
 import type { UserHandler } from '../http/EndpointHandler';
 import { HttpError } from '../http/HttpError';
 import type { ServerDependencies } from '../ServerDependencies';
 import { readPublishedRegions } from './readPublishedRegions';
 
-const URL_LIFETIME_MS = millisecondsInHour;
+const URL_LIFETIME_MS = MS_PER_HOUR;
 
 async function createDownloadUrls(
   { packStore, getNowMs }: ServerDependencies,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 
 import { fetchSignInCode } from '../../dev/backend/controlClient';
@@ -11,6 +10,7 @@ import {
   requestSignInCodeEndpoint,
   verifySignInCodeEndpoint,
 } from '../../src/contract/accountEndpoints';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/units/conversionFactors';
 import { DEFAULT_SIGN_IN_LIMITS } from '../ServerDependencies';
 import { sendSignInCode, signInWithCode } from './signInByEmail';
 
@@ -87,7 +87,7 @@ describe('signInWithCode', () => {
     const { clock, requestCode, submitCode } = createSignInFixture();
     const code = await requestCode();
 
-    clock.advanceTime(10 * millisecondsInMinute);
+    clock.advanceTime(10 * MS_PER_MINUTE);
 
     await expect(submitCode(code)).rejects.toMatchObject({ code: 'codeExpired' });
   });
@@ -114,7 +114,7 @@ describe('signInWithCode', () => {
     const { clock, requestCode, submitIncorrectCodes } = createSignInFixture();
     for (let codeIndex = 0; codeIndex < 4; codeIndex += 1) await submitIncorrectCodes(5);
 
-    clock.advanceTime(millisecondsInDay - 1);
+    clock.advanceTime(MS_PER_DAY - 1);
     await expect(requestCode()).rejects.toMatchObject({ code: 'signInLocked' });
     clock.advanceTime(1);
     await expect(requestCode()).resolves.toMatch(/^\d{6}$/);

@@ -1,9 +1,10 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from '../../src/contract/accountEndpoints';
+import { padDigits } from '../../src/domain/text/padDigits';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/units/conversionFactors';
 import { computeHmac } from '../computeHmac';
 import { HttpError } from '../http/HttpError';
 import type { ServerDependencies } from '../ServerDependencies';
@@ -29,24 +30,24 @@ function updateSignInState(
   return firestore.runTransaction(async (transaction) => {
     const storedState = signInStateSchema.parse((await transaction.get(reference)).data() ?? {});
     const nowMs = getNowMs();
-    const failureTimesMs = storedState.failureTimesMs.filter((timeMs) => timeMs > nowMs - millisecondsInDay);
+    const failureTimesMs = storedState.failureTimesMs.filter((timeMs) => timeMs > nowMs - MS_PER_DAY);
     if (failureTimesMs.length >= MAX_FAILURES_PER_DAY) {
       throw new HttpError('signInLocked', `The address had ${MAX_FAILURES_PER_DAY} incorrect codes in 24 hours`);
     }
     const nextState = computeNextState({ ...storedState, failureTimesMs }, nowMs);
-    transaction.set(reference, { ...nextState, expiresAt: new Date(nowMs + millisecondsInDay) });
+    transaction.set(reference, { ...nextState, expiresAt: new Date(nowMs + MS_PER_DAY) });
     return nextState;
   });
 }
 
 /** Creates a code that replaces any earlier code of the address. */
 export async function createSignInCode(dependencies: ServerDependencies, email: string): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const code = padDigits(randomInt(10 ** SIGN_IN_CODE_LENGTH), SIGN_IN_CODE_LENGTH);
   const hmac = computeHmac(dependencies.settings.hmacSecret, [email, code]);
 
   await updateSignInState(dependencies, email, (state, nowMs) => ({
     ...state,
-    code: { hmac, expiresAtMs: nowMs + SIGN_IN_CODE_LIFETIME_MIN * millisecondsInMinute, attemptCount: 0 },
+    code: { hmac, expiresAtMs: nowMs + SIGN_IN_CODE_LIFETIME_MIN * MS_PER_MINUTE, attemptCount: 0 },
   }));
   return code;
 }

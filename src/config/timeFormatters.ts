@@ -2,7 +2,8 @@ import { utc } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../domain/units/conversionFactors';
+import { padDigits } from '../domain/text/padDigits';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE, SECONDS_PER_HOUR } from '../domain/units/conversionFactors';
 import { i18n } from './i18n/i18n';
 
 /** Epoch milliseconds or an ISO 8601 string. */
@@ -11,7 +12,6 @@ type Instant = number | string;
 /** Shown in place of a value that is unknown. */
 export const NO_VALUE = '–';
 
-const HOURS_PER_DAY = 24;
 const DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** Formats in UTC with a date-fns pattern. */
@@ -22,7 +22,7 @@ function formatUtc(instant: Instant | null, pattern: string): string {
 }
 
 function joinSexagesimal(total: number): string {
-  return `${Math.floor(total / 60)}:${String(total % 60).padStart(2, '0')}`;
+  return `${Math.floor(total / 60)}:${padDigits(total % 60, 2)}`;
 }
 
 export const timeFormatters = {
@@ -51,8 +51,8 @@ export const timeFormatters = {
   formatStopwatch(durationS: number | null): string {
     if (durationS === null || !Number.isFinite(durationS)) return NO_VALUE;
     const seconds = Math.max(0, Math.round(durationS));
-    if (seconds < 3600) return joinSexagesimal(seconds);
-    return `${Math.floor(seconds / 3600)}:${joinSexagesimal(seconds % 3600).padStart(5, '0')}`;
+    if (seconds < SECONDS_PER_HOUR) return joinSexagesimal(seconds);
+    return `${Math.floor(seconds / SECONDS_PER_HOUR)}:${joinSexagesimal(seconds % SECONDS_PER_HOUR).padStart(5, '0')}`;
   },
   /** `2 min ago` */
   formatAge(instant: Instant, nowMs: number): string {

@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 
+import { sumBy } from '../../../src/domain/collections/sumBy';
 import {
   isPackExpired,
   type PackKind,
@@ -25,7 +26,7 @@ function renderExpiry(pack: PublishedPack, nowMs: number): string | Html {
 }
 
 function renderRegion({ name, packs }: PublishedRegion, nowMs: number): Html {
-  const totalSizeMb = packs.reduce((sum, { sizeMb }) => sum + sizeMb, 0);
+  const totalSizeMb = sumBy(packs, ({ sizeMb }) => sizeMb);
   const rows = packs.map((pack) => [
     PACK_NAMES[pack.kind],
     pack.version,

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { MS_PER_MINUTE } from '../../../src/domain/units/conversionFactors';
+import { HOURS_PER_DAY, MS_PER_MINUTE } from '../../../src/domain/units/conversionFactors';
 import { createProviderClient, parseJsonText, type ProviderClientOptions } from '../createProviderClient';
 import type { ForecastProvider } from './ForecastProvider';
 import { parseMetNorway } from './parseMetNorway';
@@ -41,7 +41,7 @@ export function createMetNorwayProvider(
       attribution: 'Weather data from MET Norway (CC BY 4.0)',
       isSurfaceOnly: true,
       pastHours: 0,
-      forecastHours: 8 * 24,
+      forecastHours: 8 * HOURS_PER_DAY,
     },
     maxPositionCount: MAX_POSITION_COUNT,
 

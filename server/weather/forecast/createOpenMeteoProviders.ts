@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '../../../src/domain/units/conversionFactors';
+import { HOURS_PER_DAY, MS_PER_MINUTE } from '../../../src/domain/units/conversionFactors';
 import { createProviderClient, type ProviderClientOptions } from '../createProviderClient';
 import type { ForecastProvider } from './ForecastProvider';
 import { listOpenMeteoVariables, parseOpenMeteo } from './parseOpenMeteo';
@@ -6,25 +6,25 @@ import { listOpenMeteoVariables, parseOpenMeteo } from './parseOpenMeteo';
 /** Each position is billed as one call for every ten variables. */
 const MAX_POSITION_COUNT = 90;
 const CACHE_LIFETIME_MS = 10 * MS_PER_MINUTE;
-const PAST_HOURS = 7 * 24;
+const PAST_HOURS = 7 * HOURS_PER_DAY;
 const FINE_LEVELS_HPA = [1000, 950, 900, 850, 800, 700, 600, 500];
 
 /** `forecastHours` is about a day less than each model's run, which is that old by the time it is replaced. */
 const MODELS = [
-  { id: 'gfs', name: 'GFS', modelId: 'gfs_seamless', forecastHours: 15 * 24, levelsHpa: FINE_LEVELS_HPA },
-  { id: 'icon', name: 'ICON', modelId: 'icon_seamless', forecastHours: 6 * 24, levelsHpa: FINE_LEVELS_HPA },
+  { id: 'gfs', name: 'GFS', modelId: 'gfs_seamless', forecastHours: 15 * HOURS_PER_DAY, levelsHpa: FINE_LEVELS_HPA },
+  { id: 'icon', name: 'ICON', modelId: 'icon_seamless', forecastHours: 6 * HOURS_PER_DAY, levelsHpa: FINE_LEVELS_HPA },
   {
     id: 'ecmwf',
     name: 'ECMWF',
     modelId: 'ecmwf_ifs025',
-    forecastHours: 14 * 24,
+    forecastHours: 14 * HOURS_PER_DAY,
     levelsHpa: [1000, 925, 850, 700, 600, 500],
   },
   {
     id: 'meteoFrance',
     name: 'Météo-France',
     modelId: 'meteofrance_seamless',
-    forecastHours: 3 * 24,
+    forecastHours: 3 * HOURS_PER_DAY,
     levelsHpa: FINE_LEVELS_HPA,
   },
 ];

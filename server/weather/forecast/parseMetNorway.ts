@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { METRES_PER_FOOT, METRES_PER_NM } from '../../../src/domain/units/conversionFactors';
+import { METRES_PER_FOOT, METRES_PER_NM, SECONDS_PER_HOUR } from '../../../src/domain/units/conversionFactors';
 import type { PointForecast } from './ForecastProvider';
 
-const KNOTS_PER_METRE_PER_SECOND = 3600 / METRES_PER_NM;
+const KNOTS_PER_METRE_PER_SECOND = SECONDS_PER_HOUR / METRES_PER_NM;
 
 const featureSchema = z.object({
   /** Longitude, latitude, and the ground elevation in metres that the temperatures apply to. */

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { METRES_PER_FOOT, METRES_PER_NM } from '../../../src/domain/units/conversionFactors';
+import {
+  METRES_PER_FOOT,
+  METRES_PER_KM,
+  METRES_PER_NM,
+  MS_PER_SECOND,
+} from '../../../src/domain/units/conversionFactors';
 import type { SoundingLevel } from '../../../src/domain/weather/sounding';
 import { parseJsonText } from '../createProviderClient';
 import type { ForecastStep, PointForecast } from './ForecastProvider';
@@ -8,7 +13,7 @@ import type { ForecastStep, PointForecast } from './ForecastProvider';
 /** Factors to knots and metres. A variable in any other unit, such as "undefined", is not read. */
 const FACTOR_BY_UNIT: Readonly<Record<string, number>> = {
   kn: 1,
-  'km/h': 1000 / METRES_PER_NM,
+  'km/h': METRES_PER_KM / METRES_PER_NM,
   m: 1,
   hPa: 1,
   '°': 1,
@@ -69,10 +74,13 @@ function parseStep(
 
   return {
     // An ISO time has no zone, and is local to the reply's UTC offset.
-    timeMs: typeof time === 'number' ? time * 1000 : Date.parse(`${time}Z`) - location.utc_offset_seconds * 1000,
+    timeMs:
+      typeof time === 'number'
+        ? time * MS_PER_SECOND
+        : Date.parse(`${time}Z`) - location.utc_offset_seconds * MS_PER_SECOND,
     levels: [surface, ...levelsAloft].filter(isCompleteLevel),
     qnhHpa: readValue('pressure_msl'),
-    visKm: readValue('visibility', 1 / 1000),
+    visKm: readValue('visibility', 1 / METRES_PER_KM),
   };
 }
 

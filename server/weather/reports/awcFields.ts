@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { positionShape } from '../../../src/contract/missionFieldSchemas';
+import { MS_PER_SECOND } from '../../../src/domain/units/conversionFactors';
 import type { ReportedConditions, ReportedVisibility } from '../../../src/domain/weather/aeroReport';
 import { convertStatuteMilesToKm } from '../../../src/domain/weather/flightCategory';
 
@@ -16,7 +17,7 @@ export const optionalTextSchema = z.string().trim().min(1).nullable().catch(null
 /** Epoch seconds in JSON replies, and ISO 8601 in GeoJSON replies. */
 export const timeSchema = z
   .union([z.number().min(0).max(MAX_EPOCH_S), z.iso.datetime()])
-  .transform((time) => new Date(typeof time === 'number' ? time * 1000 : time).toISOString());
+  .transform((time) => new Date(typeof time === 'number' ? time * MS_PER_SECOND : time).toISOString());
 
 export const stationShape = { icaoId: z.string().min(1), name: optionalTextSchema, ...positionShape };
 

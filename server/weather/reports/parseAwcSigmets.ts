@@ -1,9 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { positionShape } from '../../../src/contract/missionFieldSchemas';
 import { normalizeSignedAngleDeg } from '../../../src/domain/geodesy/angles';
-import type { LatLon } from '../../../src/domain/geodesy/latLon';
+import { isSamePosition, type LatLon } from '../../../src/domain/geodesy/latLon';
+import { MS_PER_DAY } from '../../../src/domain/units/conversionFactors';
 import type { Sigmet, SigmetHazard } from '../../../src/domain/weather/aeroReport';
 import { optionalNumberSchema, optionalTextSchema, parseRecords, timeSchema } from './awcFields';
 
@@ -69,7 +69,7 @@ function convertFeaturesToRecords(json: unknown): unknown {
 function closeRing(vertices: readonly LatLon[]): readonly LatLon[] {
   const [first] = vertices;
   const last = vertices.at(-1);
-  return first && (first.lat !== last?.lat || first.lon !== last.lon) ? [...vertices, first] : vertices;
+  return first && !isSamePosition(first, last) ? [...vertices, first] : vertices;
 }
 
 /** `coords` is one ring, or a list of rings when `geom` is "AREAS". */
@@ -92,7 +92,7 @@ function parseValidTo({ validTimeFrom, validTimeTo }: SigmetRecord, raw: string)
   const [, hours, minutes] = /VALID UNTIL (\d\d)(\d\d)Z/.exec(raw) ?? [];
   if (!hours) return validTimeTo;
   const sameDayMs = new Date(validTimeFrom).setUTCHours(Number(hours), Number(minutes));
-  const textEndMs = sameDayMs < Date.parse(validTimeFrom) ? sameDayMs + millisecondsInDay : sameDayMs;
+  const textEndMs = sameDayMs < Date.parse(validTimeFrom) ? sameDayMs + MS_PER_DAY : sameDayMs;
   return new Date(Math.max(textEndMs, Date.parse(validTimeTo))).toISOString();
 }
 

@@ -3,6 +3,7 @@ import KDBush from 'kdbush';
 
 import type { LegAction } from '../mission/legAction';
 import type { Waypoint } from '../mission/mission';
+import { METRES_PER_KM } from '../units/conversionFactors';
 import { MAX_USER_WAYPOINT_COUNT, type FmsExport, type FmsWaypoint } from './fmsExport';
 
 /** A GTN merges user waypoints within 0.001 degree on both axes, and failures are reported at 160 m. */
@@ -31,7 +32,7 @@ function findMergeTargets(waypoints: readonly FmsWaypoint[]): Map<FmsWaypoint, F
 
   const mergeTargets = new Map<FmsWaypoint, FmsWaypoint>();
   for (const waypoint of waypoints) {
-    const neighbour = around(spatialIndex, waypoint.lon, waypoint.lat, 2, MIN_GTN_SEPARATION_M / 1000)
+    const neighbour = around(spatialIndex, waypoint.lon, waypoint.lat, 2, MIN_GTN_SEPARATION_M / METRES_PER_KM)
       .map((index) => waypoints[index])
       .find((candidate) => candidate !== waypoint);
     if (neighbour) mergeTargets.set(waypoint, neighbour);

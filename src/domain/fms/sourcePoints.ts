@@ -2,6 +2,7 @@ import { solveGeodesic } from '../geodesy/geodesic';
 import type { RoutePoint, Waypoint } from '../mission/mission';
 import { createPositionPoint } from '../route/positionPoint';
 import { listPathSegments } from '../route/routePath';
+import { padDigits } from '../text/padDigits';
 
 /** A sector search crosses its datum. A turn point closer than this to the waypoint is the waypoint. */
 const MAX_DATUM_DISTANCE_NM = 0.001;
@@ -39,7 +40,7 @@ export function listRouteSourcePoints(waypoints: readonly Waypoint[]): SourcePoi
       sourcePoints.push(createSourcePoint(waypoint));
     } else {
       turnPointCount++;
-      const point = createPositionPoint(`${waypoint.name}-${String(turnPointCount).padStart(2, '0')}`, to);
+      const point = createPositionPoint(`${waypoint.name}-${padDigits(turnPointCount, 2)}`, to);
       sourcePoints.push({ point, airway: null, patternKey: formatPatternKey(waypoint) });
     }
   }

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import type { LatLon } from '../geodesy/latLon';
 import {
   computeChordNm,
@@ -25,7 +26,7 @@ function listChords(track: readonly LatLon[]): TrackChord[] {
 }
 
 function sampleEvenly(chords: readonly TrackChord[]): EarthVector[] {
-  const spacingNm = chords.reduce((sumNm, { lengthNm }) => sumNm + lengthNm, 0) / SAMPLE_COUNT;
+  const spacingNm = sumBy(chords, ({ lengthNm }) => lengthNm) / SAMPLE_COUNT;
   const samples: EarthVector[] = [];
   let offsetNm = spacingNm / 2;
   for (const { from, to, lengthNm } of chords) {

@@ -1,6 +1,7 @@
 import type { Station } from '../aircraft/loadingData';
 import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { TypeModel } from '../aircraft/typeModel';
+import { sumBy } from '../collections/sumBy';
 import type { LoadItem } from '../mission/mission';
 
 export type StationModel = Pick<TypeModel, 'stations'>;
@@ -37,5 +38,5 @@ export function isPerson({ kind }: Pick<LoadItem, 'kind'>): boolean {
 }
 
 export function sumWeightKg(items: readonly Pick<LoadItem, 'weightKg'>[]): number {
-  return items.reduce((totalKg, item) => totalKg + item.weightKg, 0);
+  return sumBy(items, (item) => item.weightKg);
 }

@@ -3,6 +3,7 @@ import { mergeOperatorData, type AircraftModel } from '../aircraft/mergeOperator
 import type { TypeModel } from '../aircraft/typeModel';
 import { STANDARD_CREW_WEIGHT_KG } from '../loading/standardWeights';
 import { sumWeightKg } from '../loading/stations';
+import { clamp } from '../math/clamp';
 import { createLoadItem } from './loadEdits';
 import { NO_MANUAL_WEATHER, type Mission } from './mission';
 
@@ -40,7 +41,7 @@ export function createMission(input: CreateMissionInput): Mission {
     createLoadItem({ ...item, id: createId(), missionId }),
   );
   const zeroFuelWeightKg = aircraft.emptyWeightKg + sumWeightKg(items);
-  const fuelKg = Math.max(0, Math.min(aircraft.maxFuelKg, Math.floor(model.mtowKg - zeroFuelWeightKg)));
+  const fuelKg = clamp(Math.floor(model.mtowKg - zeroFuelWeightKg), 0, aircraft.maxFuelKg);
 
   return {
     id: missionId,

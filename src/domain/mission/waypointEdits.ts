@@ -1,4 +1,5 @@
-import type { LatLon } from '../geodesy/latLon';
+import { isSamePosition, type LatLon } from '../geodesy/latLon';
+import { clamp } from '../math/clamp';
 import { getWaypointRole, type WaypointRole } from '../route/waypointRole';
 import { reconcileLoadItems } from './loadSchedule';
 import type { Constraint, Mission, RoutePoint, Waypoint } from './mission';
@@ -36,10 +37,6 @@ export function createWaypoint(id: string, missionId: string, point: RoutePoint)
   };
 }
 
-function isSamePosition(first: LatLon | undefined, second: LatLon | undefined): boolean {
-  return first?.lat === second?.lat && first?.lon === second?.lon;
-}
-
 /** The height above the site to which `altFt` refers: that of the first hover at a hover waypoint, and otherwise 0. */
 export function getAltitudeOffsetFt(waypoint: Waypoint, role: WaypointRole): number {
   const hover = role === 'hover' ? waypoint.actions.find((action) => action.kind === 'hover') : undefined;
@@ -59,7 +56,7 @@ function convertEnteredAltFt(
     getAltitudeOffsetFt(edited, getWaypointRole(edited, editedCount)) -
     getAltitudeOffsetFt(original, getWaypointRole(original, originalCount));
   const { min, max } = MISSION_RANGES.altitudeFt;
-  return Math.min(Math.max(edited.altFt + offsetChangeFt, min), max);
+  return clamp(edited.altFt + offsetChangeFt, min, max);
 }
 
 /** Replaces the route. It assigns `seq`, makes an airway leg direct when either end moved, and keeps every load. */

@@ -1,14 +1,12 @@
 import { assessBalance } from '../loading/assessBalance';
 import { getStartFuelKg } from '../mission/loadEdits';
-import { MINUTES_PER_HOUR } from '../units/conversionFactors';
+import { MINUTES_PER_HOUR, MS_PER_SECOND } from '../units/conversionFactors';
 import { computeAlternateLeg } from './alternateLeg';
 import { assignMinimumFuel, type StepDraft } from './minimumFuel';
 import type { PlanContext } from './planContext';
 import { createLoadPlanner } from './planLoad';
 import type { PlanLoad, PlanState, PlanStep } from './planStep';
 import { computeWorstCaseBurnFraction, WORST_CASE_BURN_FRACTION } from './worstCase';
-
-const MS_PER_SECOND = 1000;
 
 interface FuelLevel {
   readonly plannedKg: number;

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import { isSiteRole } from '../route/waypointRole';
 import { selectWorseStatus } from './hoverChecks';
 import type { MissionPlan, PlanTotals } from './missionPlan';
@@ -45,7 +46,7 @@ export function computeTotals(
   }
 
   return {
-    distanceNm: legs.reduce((sumNm, leg) => sumNm + leg.distanceNm, 0),
+    distanceNm: sumBy(legs, (leg) => leg.distanceNm),
     durationMin: landing && durationMin,
     flightTimeMin: landing && flightTimeMin,
     landingAtMs: landing && landing.timeMs,

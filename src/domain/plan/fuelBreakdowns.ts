@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import type { LandingAction } from '../mission/legAction';
 import { MINUTES_PER_HOUR } from '../units/conversionFactors';
 import { computeContingencyKg, computeMinimumFuelBeforeKg } from './minimumFuel';
@@ -18,7 +19,7 @@ function computeBreakdown(
 
   const { fuelKg, waypointIndex } = firstStep.start;
   const taxiKg = refuelAction ? 0 : context.mission.settings.taxiFuelKg;
-  const tripKg = steps.reduce((sumKg, step) => sumKg + step.fuelUsedKg, 0);
+  const tripKg = sumBy(steps, (step) => step.fuelUsedKg);
   const contingencyKg = computeContingencyKg(tripKg, context);
   const reserveKg = context.reserveFuelKg;
   // The alternate of an intermediate landing adds only what it needs beyond the rest of the trip.

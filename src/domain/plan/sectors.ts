@@ -1,3 +1,4 @@
+import { sumBy } from '../collections/sumBy';
 import type { LandingAction } from '../mission/legAction';
 import type { PlanSector } from './missionPlan';
 import type { PlanContext } from './planContext';
@@ -23,7 +24,7 @@ export function computeSectors(departure: PlanState, steps: readonly PlanStep[],
       startAction,
       endAction,
       items: takeOff.load.items.concat(flightSteps.flatMap((step) => step.itemsOn)),
-      distanceNm: flightSteps.reduce((sumNm, step) => sumNm + step.distanceNm, 0),
+      distanceNm: sumBy(flightSteps, (step) => step.distanceNm),
       takeOff,
       landing,
     });

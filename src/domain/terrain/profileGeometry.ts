@@ -1,6 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
+import { clamp } from '../math/clamp';
 import type { Waypoint } from '../mission/mission';
 import { findColumnRanges, isBelowSafeAltitude, listProfileColumns, type ProfileColumn } from './profileColumns';
 import {
@@ -107,7 +108,7 @@ export function createObstaclePath({ obstacles, altitudeScale, plot }: ProfileGe
   return obstacles
     .map(({ x, y, point }) => {
       const baseY = altitudeScale(point.elevationFt - (point.obstacle?.heightAglFt ?? 0));
-      const height = Math.min(Math.max(baseY - y, MIN_OBSTACLE_SYMBOL_HEIGHT), plot.bottom - y);
+      const height = clamp(baseY - y, MIN_OBSTACLE_SYMBOL_HEIGHT, plot.bottom - y);
       return `M${x - 2.5},${y + height}l2.5,${-height}l2.5,${height}`;
     })
     .join('');

@@ -1,3 +1,4 @@
+export const METRES_PER_KM = 1000;
 export const METRES_PER_NM = 1852;
 export const METRES_PER_STATUTE_MILE = 1609.344;
 export const METRES_PER_FOOT = 0.3048;
@@ -5,7 +6,11 @@ export const METRES_PER_INCH = 0.0254;
 export const KG_PER_POUND = 0.45359237;
 export const LITRES_PER_US_GALLON = 3.785411784;
 export const HPA_PER_INCH_OF_MERCURY = 33.8638866667;
+export const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_HOUR = 3600;
 export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;

@@ -4,6 +4,7 @@ import {
   LITRES_PER_US_GALLON,
   METRES_PER_FOOT,
   METRES_PER_INCH,
+  METRES_PER_KM,
   METRES_PER_NM,
   METRES_PER_STATUTE_MILE,
 } from './conversionFactors';
@@ -36,12 +37,12 @@ const CONFIGURABLE_UNITS: { [Kind in Exclude<ConfigurableKind, 'fuel'>]: Record<
   {
     distance: {
       nm: defineUnit('nm', 1, 1),
-      km: defineUnit('km', METRES_PER_NM / 1000, 1),
+      km: defineUnit('km', METRES_PER_NM / METRES_PER_KM, 1),
       sm: defineUnit('sm', METRES_PER_NM / METRES_PER_STATUTE_MILE, 1),
     },
     speed: {
       kt: defineUnit('kt'),
-      kmh: defineUnit('kmh', METRES_PER_NM / 1000),
+      kmh: defineUnit('kmh', METRES_PER_NM / METRES_PER_KM),
       mph: defineUnit('mph', METRES_PER_NM / METRES_PER_STATUTE_MILE),
     },
     altitude: { ft: defineUnit('ft'), m: defineUnit('m', METRES_PER_FOOT) },

@@ -1,6 +1,7 @@
 import { forward as convertToMgrs } from 'mgrs';
 
 import type { LatLon } from '../geodesy/latLon';
+import { padDigits } from '../text/padDigits';
 import type { UnitPreferences } from './unitPreferences';
 
 const MGRS_MIN_LATITUDE_DEG = -80;
@@ -11,7 +12,7 @@ const DEFAULT_MINUTE_DECIMALS = 2;
 type AngleFormatter = (magnitudeDeg: number, degreeDigitCount: number) => string;
 
 function padInteger(value: number, digitCount: number): string {
-  return String(Math.floor(value)).padStart(digitCount, '0');
+  return padDigits(Math.floor(value), digitCount);
 }
 
 /** Rounds the total before splitting it, so that the minutes are never 60. */

@@ -1,4 +1,4 @@
-import { METRES_PER_STATUTE_MILE } from '../units/conversionFactors';
+import { METRES_PER_KM, METRES_PER_STATUTE_MILE } from '../units/conversionFactors';
 import type { ReportedConditions } from './aeroReport';
 
 /** The FAA's categories, from best to worst. */
@@ -7,7 +7,7 @@ export const FLIGHT_CATEGORIES = ['vfr', 'mvfr', 'ifr', 'lifr'] as const;
 export type FlightCategory = (typeof FLIGHT_CATEGORIES)[number];
 
 export function convertStatuteMilesToKm(statuteMiles: number): number {
-  return (statuteMiles * METRES_PER_STATUTE_MILE) / 1000;
+  return (statuteMiles * METRES_PER_STATUTE_MILE) / METRES_PER_KM;
 }
 
 /** MVFR includes its limit; the others lie below theirs. */

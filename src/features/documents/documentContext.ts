@@ -51,7 +51,3 @@ export function createDocumentContext({ formatters, installedPacks, ...input }: 
     getWaypointName: (waypointIndex) => waypoints[waypointIndex]?.name ?? NO_VALUE,
   };
 }
-
-export function joinPhrases(phrases: readonly (string | null | undefined | false)[]): string {
-  return phrases.filter(Boolean).join(' · ');
-}

@@ -1,7 +1,8 @@
 import { MIN_WAYPOINT_COUNT } from '../../domain/mission/missionLimits';
+import { joinPhrases } from '../../domain/text/joinPhrases';
 import type { Markup } from '../../formats/xml/renderMarkup';
 import type { PageLayout } from '../../services/documents/DocumentService';
-import { createDocumentContext, type DocumentContext, type DocumentInput, joinPhrases, t } from './documentContext';
+import { createDocumentContext, type DocumentContext, type DocumentInput, t } from './documentContext';
 import type { Section } from './layout/documentContent';
 import { renderHtml, renderPages } from './layout/renderPages';
 import { createManifest } from './manifest/createManifest';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { colors, spacing } from '../../config/theme';
+import { joinPhrases } from '../../domain/text/joinPhrases';
 import type { SkippedEntry } from '../../formats/routeFile/routeFile';
 import { PagedItems } from './PagedItems';
 
@@ -28,9 +29,7 @@ export function SkippedEntryCard({ entries }: { readonly entries: readonly Skipp
         initialCount={INITIAL_ENTRY_COUNT}
         renderItem={({ kind, ordinal, name, reason, value }, index) => (
           <View key={index} accessible>
-            <AppText variant="caption">
-              {[t(`entry.${kind}`, { number: ordinal }), name].filter(Boolean).join(' · ')}
-            </AppText>
+            <AppText variant="caption">{joinPhrases([t(`entry.${kind}`, { number: ordinal }), name])}</AppText>
             <AppText variant="secondary">{t(`skipReason.${reason}`, { value })}</AppText>
           </View>
         )}

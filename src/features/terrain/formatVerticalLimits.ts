@@ -1,6 +1,7 @@
 import type { Formatters } from '../../config/createFormatters';
 import { i18n } from '../../config/i18n/i18n';
 import type { Airspace, AirspaceLimit } from '../../domain/navdb/airspace';
+import { padDigits } from '../../domain/text/padDigits';
 
 const FEET_PER_FLIGHT_LEVEL = 100;
 
@@ -9,7 +10,7 @@ export function formatVerticalLimit(limit: AirspaceLimit | null, formatters: For
   const { altitudeFt, reference } = limit;
   if (altitudeFt <= 0) return i18n.t('terrain:limits.surface');
   if (reference === 'flightLevel') {
-    const level = String(Math.round(altitudeFt / FEET_PER_FLIGHT_LEVEL)).padStart(3, '0');
+    const level = padDigits(Math.round(altitudeFt / FEET_PER_FLIGHT_LEVEL), 3);
     return i18n.t('terrain:limits.flightLevel', { level });
   }
   const height = formatters.formatQuantity('altitude', altitudeFt);

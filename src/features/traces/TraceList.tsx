@@ -8,6 +8,7 @@ import { PanelScreen } from '../../components/layout/PanelScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { MapGestureSurface } from '../../components/map';
 import { sizes, spacing } from '../../config/theme';
+import { sumBy } from '../../domain/collections/sumBy';
 import { computeTraceDurationMs } from '../../domain/traces/trace';
 import { MS_PER_MINUTE } from '../../domain/units/conversionFactors';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -33,7 +34,7 @@ export function TraceList(): ReactElement {
   );
 
   const mapTrace = isWide ? traces[0] : undefined;
-  const totalDurationMs = traces.reduce((sumMs, trace) => sumMs + computeTraceDurationMs(trace), 0);
+  const totalDurationMs = sumBy(traces, computeTraceDurationMs);
   const totals = t('totals', { count: traces.length, duration: formatDuration(totalDurationMs / MS_PER_MINUTE) });
   return (
     <>

@@ -1,13 +1,14 @@
 import type { FmsRoutePoint } from '../../domain/fms/fmsExport';
 import type { LatLon } from '../../domain/geodesy/latLon';
+import { padDigits } from '../../domain/text/padDigits';
 
 const MINUTE_TENTHS_PER_DEGREE = 600;
 
 /** Rounds the whole angle before splitting it, so that 59.97 minutes carries into the degrees. */
 function formatAngle(angleDeg: number, degreeDigitCount: number): string {
   const minuteTenths = Math.round(Math.abs(angleDeg) * MINUTE_TENTHS_PER_DEGREE);
-  const degreeText = String(Math.floor(minuteTenths / MINUTE_TENTHS_PER_DEGREE)).padStart(degreeDigitCount, '0');
-  return degreeText + String(minuteTenths % MINUTE_TENTHS_PER_DEGREE).padStart(3, '0');
+  const degreeText = padDigits(Math.floor(minuteTenths / MINUTE_TENTHS_PER_DEGREE), degreeDigitCount);
+  return degreeText + padDigits(minuteTenths % MINUTE_TENTHS_PER_DEGREE, 3);
 }
 
 function formatPosition({ lat, lon }: LatLon): string {

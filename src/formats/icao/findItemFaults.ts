@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/collections/sumBy';
 import type { FiledRoute, FlightRules } from '../../domain/ifr/filedRoute';
 import type { ItemFault } from '../../domain/ifr/validation/flightPlanFault';
 import type { FlightPlanMessage, Indicator } from './flightPlanMessage';
@@ -99,7 +100,7 @@ function findTimeFaults({ otherInformation, totalTime }: FlightPlanMessage, { st
   if (estimatesMin.some((timeMin, index) => timeMin >= totalMin || timeMin < (estimatesMin[index - 1] ?? 0))) {
     faults.push({ kind: 'elapsedTimesOutOfOrder' });
   }
-  if (delays.length > 0 && delays.reduce((sumMin, delay) => sumMin + parseEntryMin(delay), 0) >= totalMin) {
+  if (delays.length > 0 && sumBy(delays, parseEntryMin) >= totalMin) {
     faults.push({ kind: 'delaysTooLong' });
   }
   return faults;

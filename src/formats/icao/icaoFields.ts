@@ -1,6 +1,7 @@
 import type { LatLon } from '../../domain/geodesy/latLon';
 import type { SpeedAndLevel } from '../../domain/ifr/filedRoute';
 import { normalizeSearchText } from '../../domain/navdb/searchWords';
+import { padDigits } from '../../domain/text/padDigits';
 import { METRES_PER_FOOT, METRES_PER_NM, MINUTES_PER_HOUR } from '../../domain/units/conversionFactors';
 
 export const NAMED_POINT_PATTERN = /^(?!(DCT|IFR|VFR)$)[A-Z]{2,5}$/;
@@ -19,10 +20,6 @@ const FT_PER_LEVEL_UNIT: Readonly<Record<string, number>> = {
   S: 10 / METRES_PER_FOOT,
   M: 10 / METRES_PER_FOOT,
 };
-
-export function padDigits(value: number, digitCount: number): string {
-  return String(value).padStart(digitCount, '0');
-}
 
 function parseMeasure(text: string, factorsByUnit: Readonly<Record<string, number>>): number | null {
   const factor = factorsByUnit[text.charAt(0)];

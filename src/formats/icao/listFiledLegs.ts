@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/collections/sumBy';
 import { getSectorSites, listSectorRows } from '../../domain/ifr/sectorSites';
 import type { Waypoint } from '../../domain/mission/mission';
 import type { MissionPlan, PlanSector } from '../../domain/plan/missionPlan';
@@ -23,7 +24,7 @@ export function sumDelaysMin({ rows }: MissionPlan, sector: FlownSector): Map<st
     const delaySteps = steps
       .filter((step) => isFlightStep(step) && step.kind !== 'transit')
       .filter(({ start, end }) => start.timeMs >= takeOff.timeMs && end.timeMs <= landing.timeMs);
-    const delayMin = Math.round(delaySteps.reduce((sumMin, { durationMin }) => sumMin + durationMin, 0));
+    const delayMin = Math.round(sumBy(delaySteps, ({ durationMin }) => durationMin));
     const point = formatRoutePoint(waypoint);
     if (delayMin > 0) delaysMin.set(point, (delaysMin.get(point) ?? 0) + delayMin);
   }

@@ -6,10 +6,11 @@ import type { FlightPlanFault } from '../../domain/ifr/validation/flightPlanFaul
 import type { Waypoint } from '../../domain/mission/mission';
 import type { Navdb } from '../../domain/navdb/navdb';
 import type { MissionPlan, PlanSector } from '../../domain/plan/missionPlan';
+import { padDigits } from '../../domain/text/padDigits';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/units/conversionFactors';
 import { buildFlightPlan, type FilingDetails } from './buildFlightPlan';
 import type { FlightPlanMessage } from './flightPlanMessage';
-import { formatElapsedTime, padDigits } from './icaoFields';
+import { formatElapsedTime } from './icaoFields';
 import { type FlownSector, formatRoutePoint } from './listFiledLegs';
 import { serializeFlightPlan } from './serializeFlightPlan';
 import { validateFlightPlan } from './validateFlightPlan';

@@ -1,5 +1,5 @@
 import { isValidLatLon, type LatLon } from '../../domain/geodesy/latLon';
-import { METRES_PER_FOOT, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/units/conversionFactors';
+import { METRES_PER_FOOT, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../domain/units/conversionFactors';
 
 interface SentenceBase {
   readonly timeOfDayMs: number | null;
@@ -88,7 +88,7 @@ function parseTimeOfDayMs(text = ''): number | null {
   const match = /^([01]\d|2[0-3])([0-5]\d)([0-6]\d(?:\.\d*)?)$/.exec(text);
   if (!match) return null;
   const [, hours, minutes, seconds] = match;
-  return Number(hours) * MS_PER_HOUR + Number(minutes) * MS_PER_MINUTE + Math.round(Number(seconds) * 1000);
+  return Number(hours) * MS_PER_HOUR + Number(minutes) * MS_PER_MINUTE + Math.round(Number(seconds) * MS_PER_SECOND);
 }
 
 function parseDateMs(text = ''): number | null {

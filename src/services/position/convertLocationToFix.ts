@@ -1,11 +1,10 @@
 import type { LocationObject } from 'expo-location';
 
 import type { PositionFix } from '../../domain/position/positionFix';
-import { METRES_PER_FOOT, METRES_PER_NM } from '../../domain/units/conversionFactors';
+import { METRES_PER_FOOT, METRES_PER_NM, SECONDS_PER_HOUR } from '../../domain/units/conversionFactors';
 
 /** A less accurate location comes from Wi-Fi, a cell tower or the approximate location permission. */
 const MAX_HORIZONTAL_ERROR_M = 150;
-const SECONDS_PER_HOUR = 3600;
 
 /**
  * Returns null when the location is too inaccurate for navigation.

@@ -2,7 +2,7 @@ import { around } from 'geokdbush';
 
 import { solveGeodesic } from '../../geodesy/geodesic';
 import type { LatLon } from '../../geodesy/latLon';
-import { METRES_PER_NM } from '../../units/conversionFactors';
+import { METRES_PER_KM, METRES_PER_NM } from '../../units/conversionFactors';
 import { MAX_DIRECT_LEG_NM } from '../ifrLimits';
 import type { IfrRouteQuery } from '../ifrRoute';
 import type { AirwayGraph, GraphEdge, GraphNode } from './airwayGraph';
@@ -11,7 +11,7 @@ import type { PathSearch } from './pathSearch';
 
 /** With more candidates, the shortest route would consist mostly of its direct legs. */
 const JOIN_FIX_COUNT = 6;
-const MAX_DIRECT_LEG_KM = (MAX_DIRECT_LEG_NM * METRES_PER_NM) / 1000;
+const MAX_DIRECT_LEG_KM = (MAX_DIRECT_LEG_NM * METRES_PER_NM) / METRES_PER_KM;
 const MAX_DETOUR_FACTOR = 2;
 
 export function isEquippedFor({ isRnav }: GraphEdge, { hasGnss }: IfrRouteQuery): boolean {

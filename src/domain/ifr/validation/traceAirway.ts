@@ -1,5 +1,5 @@
 import { solveGeodesic } from '../../geodesy/geodesic';
-import type { LatLon } from '../../geodesy/latLon';
+import { isSamePosition, type LatLon } from '../../geodesy/latLon';
 import type { AirwayFix, AirwaySegment } from '../../navdb/airway';
 import { type AirwayLeg, formatFixKey, listAirwayLegs } from '../airwayLeg';
 
@@ -28,7 +28,7 @@ export function traceAirway(
   for (const { fix, legs } of tracesByFixKey.values()) {
     if (fix.ident === exitIdent) return legs;
     for (const leg of legsByIdent.get(fix.ident) ?? []) {
-      const startsAtFix = leg.from.lat === fix.lat && leg.from.lon === fix.lon;
+      const startsAtFix = isSamePosition(leg.from, fix);
       const nextKey = formatFixKey(leg.to);
       if (startsAtFix && !tracesByFixKey.has(nextKey))
         tracesByFixKey.set(nextKey, { fix: leg.to, legs: [...legs, leg] });

@@ -7,6 +7,7 @@ import { useMapView } from '../../../components/map';
 import { Notice } from '../../../components/Notice';
 import { spacing } from '../../../config/theme';
 import { intersectsBox } from '../../../domain/geodesy/boxIntersection';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { useUserScope } from '../../../hooks/useUserScope';
 import { useArePacksLoaded, useTileSources } from '../../packs';
 import { getMapFailureStore } from '../mapFailureStore';
@@ -43,7 +44,7 @@ function TileAttribution(): ReactElement | null {
     const credits = tileSources
       .filter(({ bounds }) => intersectsBox(bounds, view.bounds))
       .map((source) => source.attribution);
-    return credits.length === 0 ? t('coverage.noMap') : [...new Set(credits)].filter(Boolean).join(' · ');
+    return credits.length === 0 ? t('coverage.noMap') : joinPhrases([...new Set(credits)]);
   });
   return attribution === '' ? null : <MapCaption text={attribution} />;
 }

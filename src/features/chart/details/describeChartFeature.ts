@@ -6,6 +6,7 @@ import type { Airspace } from '../../../domain/navdb/airspace';
 import type { AirwaySegment } from '../../../domain/navdb/airway';
 import { isSite, type Navaid, type NavPoint, type Runway, type Site } from '../../../domain/navdb/navPoint';
 import type { Obstacle } from '../../../domain/navdb/obstacle';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { formatVerticalLimits } from '../../terrain';
 import type { ChartFeature } from '../chartFeature';
 
@@ -28,10 +29,6 @@ interface FeatureDescription {
 
 const t = i18n.getFixedT(null, 'chart');
 
-function joinParts(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function createAltitudeRow(label: string, altitudeFt: number | null, formatters: Formatters): DetailRow {
   return { label, value: altitudeFt === null ? i18n.t('noData') : formatters.formatQuantity('altitude', altitudeFt) };
 }
@@ -49,15 +46,15 @@ function formatRunwaySize({ lengthFt, widthFt }: Runway, formatters: Formatters)
 function describeSite(site: Site, formatters: Formatters): FeatureDescription {
   const runwayRows = site.runways.map((runway) => ({
     label: runway.name,
-    value: joinParts(
+    value: joinPhrases([
       formatRunwaySize(runway, formatters),
       runway.surface && t(`surfaces.${runway.surface}`),
       runway.isLighted && t('details.lit'),
-    ),
+    ]),
   }));
   return {
     title: site.name,
-    subtitle: joinParts(site.ident, t(`kinds.${site.kind}`), site.municipality),
+    subtitle: joinPhrases([site.ident, t(`kinds.${site.kind}`), site.municipality]),
     sections: [
       {
         title: null,
@@ -83,7 +80,7 @@ export function listFrequencies(point: NavPoint): DetailRow[] {
   if (point.kind === 'navaid') return [{ label: point.type, value: formatNavaidFrequency(point) }];
   if (!isSite(point)) return [];
   return point.frequencies.map(({ type, description, frequencyMhz }) => ({
-    label: joinParts(type, description !== type && description),
+    label: joinPhrases([type, description !== type && description]),
     value: frequencyMhz.toFixed(3),
   }));
 }
@@ -100,7 +97,7 @@ function describePoint(point: NavPoint, formatters: Formatters): FeatureDescript
     createAltitudeRow(t('details.elevation'), point.elevationFt, formatters),
     positionRow,
   ];
-  return { title: point.name, subtitle: joinParts(point.ident, point.type), sections: [{ title: null, rows }] };
+  return { title: point.name, subtitle: joinPhrases([point.ident, point.type]), sections: [{ title: null, rows }] };
 }
 
 function describeObstacle(obstacle: Obstacle, formatters: Formatters): FeatureDescription {
@@ -114,7 +111,7 @@ function describeObstacle(obstacle: Obstacle, formatters: Formatters): FeatureDe
   ];
   return {
     title: i18n.t(`terrain:obstacleTypes.${type}`),
-    subtitle: joinParts(t('kinds.obstacle'), !isVerified && t('details.unverified')),
+    subtitle: joinPhrases([t('kinds.obstacle'), !isVerified && t('details.unverified')]),
     sections: [{ title: null, rows }],
   };
 }
@@ -136,16 +133,16 @@ function describeAirway(segment: AirwaySegment, formatters: Formatters): Feature
   ];
   return {
     title: airway,
-    subtitle: joinParts(t(isRnav ? 'kinds.rnavAirway' : 'kinds.airway'), `${from.ident} – ${to.ident}`),
+    subtitle: joinPhrases([t(isRnav ? 'kinds.rnavAirway' : 'kinds.airway'), `${from.ident} – ${to.ident}`]),
     sections: [{ title: null, rows }],
   };
 }
 
 function describeAirspace(airspace: Airspace, formatters: Formatters): FeatureDescription {
-  const subtitle = joinParts(
+  const subtitle = joinPhrases([
     i18n.t(`terrain:airspaceTypes.${airspace.type}`),
     formatVerticalLimits(airspace, formatters),
-  );
+  ]);
   return { title: airspace.name, subtitle, sections: [] };
 }
 

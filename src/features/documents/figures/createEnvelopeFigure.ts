@@ -4,8 +4,9 @@ import {
   type EnvelopeChartLayout,
 } from '../../../domain/loading/envelopeChartLayout';
 import { getEnvelopeTrace, summarizeEnvelopeTrace, type EnvelopeAxis } from '../../../domain/loading/envelopeTrace';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { renderMarkup, type Markup } from '../../../formats/xml/renderMarkup';
-import { type DocumentContext, joinPhrases, t } from '../documentContext';
+import { type DocumentContext, t } from '../documentContext';
 import type { Figure } from '../layout/documentContent';
 import { renderGridLine, renderLabel } from './renderLabel';
 

@@ -1,4 +1,5 @@
 import { i18n } from '../../../config/i18n/i18n';
+import { sumBy } from '../../../domain/collections/sumBy';
 import { renderMarkup, type Markup } from '../../../formats/xml/renderMarkup';
 import type { Cell, Column, Row, Table } from './documentContent';
 import { BOX_SIZES } from './documentStyles';
@@ -9,7 +10,7 @@ import { estimateTextHeightPx, TEXT_STYLES } from './textMetrics';
 const t = i18n.getFixedT(null, 'documents');
 
 export function sumWidths(entries: readonly { readonly width: number }[]): number {
-  return entries.reduce((sum, { width }) => sum + width, 0);
+  return sumBy(entries, ({ width }) => width);
 }
 
 export function renderSectionTitle(title: string, subtitle: string | undefined): Markup {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/collections/sumBy';
 import type { Markup } from '../../../formats/xml/renderMarkup';
 
 /** A section up to this fraction of a page moves to the next page whole. */
@@ -21,7 +22,7 @@ export interface SectionLayout {
 }
 
 function sumHeightPx(blocks: readonly Block[]): number {
-  return blocks.reduce((sumPx, { heightPx }) => sumPx + heightPx, 0);
+  return sumBy(blocks, ({ heightPx }) => heightPx);
 }
 
 function computeReservedHeightPx(nextSection: SectionLayout | undefined): number {

@@ -1,3 +1,5 @@
+import { sumBy } from '../../../domain/collections/sumBy';
+
 export interface TextStyle {
   readonly fontSizePx: number;
   readonly lineHeightPx: number;
@@ -30,10 +32,7 @@ const WIDTHS_EM = new Map(
 );
 
 export function estimateTextWidthPx(text: string, { fontSizePx }: TextStyle): number {
-  return (
-    fontSizePx *
-    text.split('').reduce((sumEm, character) => sumEm + (WIDTHS_EM.get(character) ?? MAX_CHARACTER_WIDTH_EM), 0)
-  );
+  return fontSizePx * sumBy(text.split(''), (character) => WIDTHS_EM.get(character) ?? MAX_CHARACTER_WIDTH_EM);
 }
 
 function estimateLineCount(paragraph: string, style: TextStyle, maxWidthPx: number): number {
@@ -55,8 +54,5 @@ function estimateLineCount(paragraph: string, style: TextStyle, maxWidthPx: numb
 /** The print engine does the wrapping. This errs high, which leaves spare room at the foot of a page. */
 export function estimateTextHeightPx(text: string | null | undefined, style: TextStyle, maxWidthPx: number): number {
   if (!text) return 0;
-  return (
-    style.lineHeightPx *
-    text.split('\n').reduce((sum, paragraph) => sum + estimateLineCount(paragraph, style, maxWidthPx), 0)
-  );
+  return style.lineHeightPx * sumBy(text.split('\n'), (paragraph) => estimateLineCount(paragraph, style, maxWidthPx));
 }

@@ -1,12 +1,11 @@
 import type { SarPatternAction } from '../../../domain/mission/legAction';
 import type { Waypoint } from '../../../domain/mission/mission';
 import type { PlanLeg } from '../../../domain/plan/planStep';
+import { SECONDS_PER_MINUTE } from '../../../domain/units/conversionFactors';
 import { type DocumentContext, t } from '../documentContext';
 import type { Row, Table } from '../layout/documentContent';
 import { createNumberColumn, createTextColumn } from '../sections/columns';
 import { formatMagneticHeading } from './legCells';
-
-const SECONDS_PER_MINUTE = 60;
 
 function createSearchLegRow(leg: PlanLeg, legIndex: number, context: DocumentContext): Row {
   const { formatBearing, formatFigure, formatPosition, formatStopwatch } = context;

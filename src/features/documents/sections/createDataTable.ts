@@ -1,7 +1,8 @@
 import { listSourceDocuments } from '../../../domain/aircraft/dataCoverage';
 import { isPackExpired, type RegionPack } from '../../../domain/packs/dataPack';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { formatPackVersion } from '../../packs';
-import { type DocumentContext, joinPhrases, t } from '../documentContext';
+import { type DocumentContext, t } from '../documentContext';
 import type { Cell, Table } from '../layout/documentContent';
 import { selectEmphasis } from './columns';
 

@@ -1,8 +1,9 @@
 import { NO_VALUE } from '../../../config/timeFormatters';
 import { assessOneEngineHover, computeCheckPower } from '../../../domain/plan/hoverDetails';
 import type { HoverCheck, PlanRow } from '../../../domain/plan/planRow';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { formatMargin, formatOutsideChart, formatPower } from '../../performance';
-import { type DocumentContext, joinPhrases, t } from '../documentContext';
+import { type DocumentContext, t } from '../documentContext';
 import type { Cell, Row, Table } from '../layout/documentContent';
 import { createNumberColumn, createTextColumn, selectEmphasis } from './columns';
 

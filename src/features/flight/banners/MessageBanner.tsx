@@ -6,6 +6,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { MS_PER_SECOND } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUserScope } from '../../../hooks/useUserScope';
 import { type FlightPanel, usePanelActions } from '../panels/panelStore';
@@ -59,7 +60,7 @@ export function MessageBanner(): ReactElement | null {
         return { tone: 'success', icon: CircleCheck, title: t('messages.traceSaved'), detail };
       }
       case 'traceGap': {
-        const detail = t('messages.traceGapDetail', { duration: formatStopwatch(message.durationMs / 1000) });
+        const detail = t('messages.traceGapDetail', { duration: formatStopwatch(message.durationMs / MS_PER_SECOND) });
         return { tone: 'caution', icon: TriangleAlert, title: t('messages.traceGap'), detail };
       }
       default:

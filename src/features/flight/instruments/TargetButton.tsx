@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { colors, sizes, spacing } from '../../../config/theme';
 import { computeMagneticBearingDeg } from '../../../domain/position/magneticBearing';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { MS_PER_HOUR } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNow } from '../../../hooks/useNow';
@@ -49,7 +50,7 @@ export function TargetButton({ style }: { readonly style: StyleProp<ViewStyle> }
   const nextCourseDeg = computeMagneticBearingDeg(active.nextLeg?.courseTrueDeg ?? null, active.leg.to, nowMs);
   const nextCourse = active.nextLeg && t('instruments.thenCourse', { course: formatBearing(nextCourseDeg, 'M') });
   const labelParts = pattern ? [t('instruments.searchLeg', pattern), nextCourse] : [mode, description];
-  const label = labelParts.filter(Boolean).join(' · ');
+  const label = joinPhrases(labelParts);
   return (
     <Touchable
       accessibilityLabel={`${label}: ${name}`}

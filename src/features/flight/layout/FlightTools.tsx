@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { colors, spacing } from '../../../config/theme';
+import { MS_PER_SECOND } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUserScope } from '../../../hooks/useUserScope';
 import { useMarkPosition } from '../marks/useMarkPosition';
@@ -47,7 +48,7 @@ function ToolButton({ icon: Icon, state = 'idle', children, ...touchableProps }:
 }
 
 function ElapsedTime({ startedAtMs }: { readonly startedAtMs: number }): string {
-  const elapsedSeconds = usePosition(({ timeMs }) => Math.floor((timeMs - startedAtMs) / 1000));
+  const elapsedSeconds = usePosition(({ timeMs }) => Math.floor((timeMs - startedAtMs) / MS_PER_SECOND));
   return useFormatters().formatStopwatch(elapsedSeconds);
 }
 

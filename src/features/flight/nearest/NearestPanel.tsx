@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import { LoadingState } from '../../../components/LoadingState';
+import { isSamePosition } from '../../../domain/geodesy/latLon';
 import { convertRoutePointToTarget } from '../../../domain/guidance/guidanceLeg';
 import type { LandingSite } from '../../../domain/guidance/landingSite';
 import { useLayout } from '../../../hooks/useLayout';
@@ -76,7 +77,7 @@ export function NearestPanel(): ReactElement {
         renderItem={({ item }) => (
           <NearestRow
             assessment={item}
-            isTarget={item.site.lat === target?.lat && item.site.lon === target.lon}
+            isTarget={isSamePosition(item.site, target)}
             onPress={() => goDirectToSite(item.site)}
           />
         )}

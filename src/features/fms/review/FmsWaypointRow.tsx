@@ -7,6 +7,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { colors, spacing } from '../../../config/theme';
 import type { FmsRoutePoint } from '../../../domain/fms/fmsExport';
 import type { FmsReview } from '../../../domain/fms/reviewFmsExport';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { OrdinalBadge } from '../OrdinalBadge';
 
@@ -37,7 +38,7 @@ export const FmsWaypointRow = memo(function FmsWaypointRow(props: FmsWaypointRow
       <View style={styles.text}>
         <AppText variant="strong">{waypoint.identifier}</AppText>
         <AppText variant="secondary" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
+          {joinPhrases(details)}
         </AppText>
         {!hasPositionColumn && positionText}
       </View>

@@ -1,5 +1,6 @@
 import type { Formatters } from '../../../config/createFormatters';
 import { i18n } from '../../../config/i18n/i18n';
+import { sumWeightKg } from '../../../domain/loading/stations';
 import type { LegAction } from '../../../domain/mission/legAction';
 import type { LoadItem } from '../../../domain/mission/mission';
 import type { PlanRow } from '../../../domain/plan/planRow';
@@ -15,7 +16,7 @@ export function findActionStep(row: PlanRow, action: LegAction): PlanStep | null
 function describeLoadChange(items: readonly LoadItem[], direction: 'On' | 'Off', formatters: Formatters): string[] {
   const cargo = items.filter(({ kind }) => kind !== 'crew' && kind !== 'passenger');
   const personCount = items.length - cargo.length;
-  const cargoKg = cargo.reduce((sumKg, { weightKg }) => sumKg + weightKg, 0);
+  const cargoKg = sumWeightKg(cargo);
   return [
     ...(personCount > 0 ? [t(`action.persons${direction}`, { count: personCount })] : []),
     ...(cargo.length > 0

@@ -21,6 +21,7 @@ import type { LatLon } from '../../../domain/geodesy/latLon';
 import type { RoutePoint, WaypointKind } from '../../../domain/mission/mission';
 import { isSite } from '../../../domain/navdb/navPoint';
 import type { SearchResult } from '../../../domain/search/searchRoutePoints';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 const KIND_ICONS: Record<WaypointKind, LucideIcon> = {
@@ -59,7 +60,7 @@ function describeResult(
       const { navPoint } = result;
       const kindName = navPoint.kind === 'navaid' ? navPoint.type : t(`chart:kinds.${navPoint.kind}`);
       const details = [point.description && point.name, kindName, isSite(navPoint) && navPoint.municipality];
-      return { title: navPoint.name, subtitle: details.filter(Boolean).join(' · ') };
+      return { title: navPoint.name, subtitle: joinPhrases(details) };
     }
   }
 }

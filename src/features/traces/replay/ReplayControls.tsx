@@ -12,6 +12,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ValueTile } from '../../../components/ValueTile';
 import { colors, sizes, spacing } from '../../../config/theme';
 import type { ReplayFrame } from '../../../domain/traces/replayFrame';
+import { MS_PER_SECOND } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { type Playback, PLAYBACK_RATES } from './usePlayback';
 
@@ -58,13 +59,13 @@ export function ReplayControls({ playback, frame, startMs, durationMs }: ReplayC
           style={styles.slider}
         />
         <View style={styles.captions}>
-          <AppText variant="secondary">{formatStopwatch(elapsedMs / 1000)}</AppText>
+          <AppText variant="secondary">{formatStopwatch(elapsedMs / MS_PER_SECOND)}</AppText>
           {frame.isInGap && (
             <AppText variant="secondary" tone="caution">
               {t('replay.inGap')}
             </AppText>
           )}
-          <AppText variant="secondary">{formatStopwatch(durationMs / 1000)}</AppText>
+          <AppText variant="secondary">{formatStopwatch(durationMs / MS_PER_SECOND)}</AppText>
         </View>
       </View>
       <View style={styles.row}>

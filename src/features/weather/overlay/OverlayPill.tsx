@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/layout/Panel';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../config/theme';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
 import { getGridPeriod } from '../../../domain/weather/gridExtent';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { MissionWeather } from '../useMissionWeather';
@@ -42,9 +43,11 @@ export function OverlayPill({
     return [source, formatQuantity('altitude', altFt), formatTime(timeMs)].join(' · ');
   }
 
-  const text = [isStale && t('forecast.stale'), !isApplied && t('forecast.notApplied'), describeSelection()]
-    .filter(Boolean)
-    .join(' · ');
+  const text = joinPhrases([
+    isStale && t('forecast.stale'),
+    !isApplied && t('forecast.notApplied'),
+    describeSelection(),
+  ]);
   return (
     <Panel style={styles.panel}>
       <Touchable

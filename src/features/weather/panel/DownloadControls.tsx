@@ -9,15 +9,13 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { SelectField } from '../../../components/fields/SelectField';
 import { colors, spacing } from '../../../config/theme';
-import { MS_PER_HOUR } from '../../../domain/units/conversionFactors';
+import { HOURS_PER_DAY, MS_PER_HOUR } from '../../../domain/units/conversionFactors';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUserScope } from '../../../hooks/useUserScope';
 import { useHandleApiError, useRequireSubscription, useSubscription } from '../../account';
 import { callWeatherEndpoint } from '../download/fetchMissionWeather';
 import { cancelWeatherDownload, downloadWeather, getDownloadStatusStore } from '../download/weatherDownloads';
 import { getWeatherStore, selectProvider } from '../weatherStore';
-
-const HOURS_PER_DAY = 24;
 
 interface DownloadControlsProps {
   readonly missionId: string;
