@@ -219,10 +219,10 @@ describe('airspace and obstacles', () => {
 
   it('makes the KCOS class C core a circle of 5.0 NM', async () => {
     // N38°48′21.00″ W104°42′03.00″, from its UC record.
-    const centre = { lat: 38.805833, lon: -104.700833 };
+    const center = { lat: 38.805833, lon: -104.700833 };
     const core = await findSurfaceAirspace('Colorado Springs', 'classC');
 
-    expect(new Set(core?.boundary.map((position) => solveGeodesic(centre, position).distanceNm.toFixed(2)))).toEqual(
+    expect(new Set(core?.boundary.map((position) => solveGeodesic(center, position).distanceNm.toFixed(2)))).toEqual(
       new Set(['5.00']),
     );
   });

@@ -31,7 +31,7 @@ const REGION: RegionDefinition = {
   maxZoom: 3,
   sources: { relief: 'hgt' },
 };
-const CENTRE = { lat: 10.5, lon: 20.5 };
+const CENTER = { lat: 10.5, lon: 20.5 };
 const TOWN_ROW = '1\tMesa Town\t\t\t10.2\t20.2\tP\tPPL\tNA\t\t\t\t\t\t900\t\t\t\t2023-01-01';
 
 let options: SourceOptions;
@@ -100,7 +100,7 @@ it('builds its elevation pack', async () => {
     createStoreFileOpener(storeDirectory),
   );
 
-  expect((await reader.loadSampler([CENTRE])).getElevationM(CENTRE)).toBe(1234);
+  expect((await reader.loadSampler([CENTER])).getElevationM(CENTER)).toBe(1234);
 });
 
 it('builds map tiles that are transparent outside the region', async () => {
@@ -109,7 +109,7 @@ it('builds map tiles that are transparent outside the region', async () => {
     createStoreFileOpener(storeDirectory),
   );
 
-  expect([await classifyTilePixel(tiles, CENTRE), await classifyTilePixel(tiles, { lat: 10.5, lon: 21.5 })]).toEqual([
+  expect([await classifyTilePixel(tiles, CENTER), await classifyTilePixel(tiles, { lat: 10.5, lon: 21.5 })]).toEqual([
     'land',
     'transparent',
   ]);

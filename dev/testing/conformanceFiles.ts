@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** Third-party files that the conformance tests read in place. Relative paths resolve from the repository root. */
-export const SAMPLES_DIRECTORY = path.resolve(process.env.SAMPLES_DIRECTORY ?? '../shared/samples');
+const SAMPLES_DIRECTORY = path.resolve(process.env.SAMPLES_DIRECTORY ?? '../shared/samples');
 export const PACK_SOURCE_DIRECTORY = path.resolve(process.env.PACK_SOURCE_DIRECTORY ?? '../shared/data');
 
 export function getSamplePath(relativePath: string): string {

@@ -5,7 +5,7 @@ import type { LatLon } from '../../src/domain/geodesy/latLon';
 import { createSeededRandom } from './createSeededRandom';
 
 const SEED = 2027;
-const CENTRE: LatLon = { lat: 44.5, lon: -35.38 };
+const CENTER: LatLon = { lat: 44.5, lon: -35.38 };
 const LAT_RADIUS_DEG = 0.31;
 const LON_RADIUS_DEG = 0.46;
 const COASTAL_PLAIN_M = 220;
@@ -53,14 +53,14 @@ export function computeIslandPosition(
   const north = Math.cos(bearingDeg * RADIANS_PER_DEGREE);
   const radius = coastFraction * computeCoastRadius(east, north, octaveCount);
   return {
-    lat: Number((CENTRE.lat + north * radius * LAT_RADIUS_DEG).toFixed(5)),
-    lon: Number((CENTRE.lon + east * radius * LON_RADIUS_DEG).toFixed(5)),
+    lat: Number((CENTER.lat + north * radius * LAT_RADIUS_DEG).toFixed(5)),
+    lon: Number((CENTER.lon + east * radius * LON_RADIUS_DEG).toFixed(5)),
   };
 }
 
 export function computeIslandElevationM({ lat, lon }: LatLon): number {
-  const x = (lon - CENTRE.lon) / LON_RADIUS_DEG;
-  const y = (lat - CENTRE.lat) / LAT_RADIUS_DEG;
+  const x = (lon - CENTER.lon) / LON_RADIUS_DEG;
+  const y = (lat - CENTER.lat) / LAT_RADIUS_DEG;
   const radius = Math.sqrt(x * x + y * y) || Number.EPSILON;
   if (radius > MAX_COAST_RADIUS) return 0;
   const coastFraction = radius / computeCoastRadius(x / radius, y / radius, COAST_OCTAVE_COUNT);

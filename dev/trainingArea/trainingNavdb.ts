@@ -48,9 +48,9 @@ function createSegment(
   };
 }
 
-function createCircle(centre: LatLon, radiusNm: number): LatLon[] {
+function createCircle(center: LatLon, radiusNm: number): LatLon[] {
   return Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) =>
-    computeDestination(centre, (360 * index) / CIRCLE_VERTEX_COUNT, radiusNm),
+    computeDestination(center, (360 * index) / CIRCLE_VERTEX_COUNT, radiusNm),
   );
 }
 

@@ -14,11 +14,11 @@ const OUTLINE = [
 
 /** The feeds take no area, so there is one SIGMET in each development region and one across the antimeridian. */
 const INTERNATIONAL_SIGMETS = [
-  { firId: 'LFMM', hazard: 'TS', qualifier: 'EMBD', top: 32_000, centre: { lat: 43, lon: 7.7 } },
-  { firId: 'LPPO', hazard: 'MTW', qualifier: 'SEV', top: 12_000, centre: { lat: 44.9, lon: -34.7 } },
-  { firId: 'NFFF', hazard: 'TS', qualifier: 'EMBD', top: 48_000, centre: { lat: -17, lon: 180 } },
+  { firId: 'LFMM', hazard: 'TS', qualifier: 'EMBD', top: 32_000, center: { lat: 43, lon: 7.7 } },
+  { firId: 'LPPO', hazard: 'MTW', qualifier: 'SEV', top: 12_000, center: { lat: 44.9, lon: -34.7 } },
+  { firId: 'NFFF', hazard: 'TS', qualifier: 'EMBD', top: 48_000, center: { lat: -17, lon: 180 } },
 ];
-const US_SIGMET_CENTRE = { lat: 39.4, lon: -105.7 };
+const US_SIGMET_CENTER = { lat: 39.4, lon: -105.7 };
 
 function createOutline({ lat, lon }: LatLon): LatLon[] {
   return OUTLINE.map(([northDeg, eastDeg]) => ({ lat: lat + northDeg, lon: lon + eastDeg }));
@@ -36,14 +36,14 @@ function computeValidity(nowMs: number): { validTimeFrom: number; validTimeTo: n
 
 export function simulateInternationalSigmets(nowMs: number): object[] {
   const { text, ...validity } = computeValidity(nowMs);
-  return INTERNATIONAL_SIGMETS.map(({ centre, ...sigmet }) => ({
+  return INTERNATIONAL_SIGMETS.map(({ center, ...sigmet }) => ({
     ...sigmet,
     ...validity,
     icaoId: sigmet.firId,
     seriesId: 'A01',
     base: null,
     geom: 'AREA',
-    coords: createOutline(centre),
+    coords: createOutline(center),
     rawSigmet: `${sigmet.firId} SIGMET A01 ${text}\n${sigmet.qualifier} ${sigmet.hazard} FCST TOP FL${sigmet.top / 100} STNR NC SIMULATED=`,
   }));
 }
@@ -59,7 +59,7 @@ export function simulateUsSigmets(nowMs: number): object[] {
       hazard: 'TURB',
       altitudeLow1: 14_000,
       altitudeHi1: 24_000,
-      coords: createOutline(US_SIGMET_CENTRE),
+      coords: createOutline(US_SIGMET_CENTER),
       rawAirSigmet: `SIGMET UNIFORM 1 ${text}\nCO OCNL SEV TURB BTN 140 AND FL240 DUE TO MTN WV ACT. SIMULATED.`,
     },
   ];

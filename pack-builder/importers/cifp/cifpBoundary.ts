@@ -20,19 +20,19 @@ function listFractions(stepCount: number): number[] {
 }
 
 function expandCircle(line: string): LatLon[] {
-  const centre = parseCifpPosition(line, 52);
+  const center = parseCifpPosition(line, 52);
   const radiusNm = parseNumber('arc distance', sliceColumns(line, 71, 74)) / 10;
-  return listFractions(360 / MAX_ARC_STEP_DEG).map((fraction) => computeDestination(centre, 360 * fraction, radiusNm));
+  return listFractions(360 / MAX_ARC_STEP_DEG).map((fraction) => computeDestination(center, 360 * fraction, radiusNm));
 }
 
 /** The published radius is rounded to 0.1 NM, so the radius is interpolated between the two end points instead. */
-function expandArc(centre: LatLon, start: LatLon, end: LatLon, direction: 1 | -1): LatLon[] {
-  const startRadial = solveGeodesic(centre, start);
-  const endRadial = solveGeodesic(centre, end);
+function expandArc(center: LatLon, start: LatLon, end: LatLon, direction: 1 | -1): LatLon[] {
+  const startRadial = solveGeodesic(center, start);
+  const endRadial = solveGeodesic(center, end);
   const sweepDeg = normalizeBearingDeg(direction * (endRadial.courseTrueDeg - startRadial.courseTrueDeg));
   return listFractions(sweepDeg / MAX_ARC_STEP_DEG).map((fraction) => {
     const radiusNm = startRadial.distanceNm + fraction * (endRadial.distanceNm - startRadial.distanceNm);
-    return computeDestination(centre, startRadial.courseTrueDeg + direction * sweepDeg * fraction, radiusNm);
+    return computeDestination(center, startRadial.courseTrueDeg + direction * sweepDeg * fraction, radiusNm);
   });
 }
 

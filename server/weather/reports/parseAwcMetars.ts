@@ -26,7 +26,7 @@ const metarSchema = conditionsSchema.extend({
 });
 
 /** An empty `clouds` also stands for a sky that was not observed, so only the text proves a clear one. */
-function reportsClearSky(raw: string): boolean {
+function isClearSkyReported(raw: string): boolean {
   const [observation = ''] = raw.split(/ (?:RMK|TEMPO|BECMG) /);
   return /\b(?:CAVOK|CLR|SKC|NSC|NCD)\b/.test(observation);
 }
@@ -35,7 +35,7 @@ export function parseAwcMetars(json: unknown): Metar[] {
   return parseRecords(json, metarSchema).map((record) => {
     const { rawOb: raw, vertVis } = record;
     const conditions = parseConditions(record, vertVis === null ? null : vertVis * FEET_PER_VERTICAL_VISIBILITY_UNIT);
-    const isSkyClear = record.clouds.length === 0 && reportsClearSky(raw);
+    const isSkyClear = record.clouds.length === 0 && isClearSkyReported(raw);
     return {
       type: 'METAR',
       station: record.icaoId,

@@ -13,7 +13,6 @@ export { MapGestureSurface } from './MapGestureSurface';
 export { MapHost } from './MapHost';
 export type * from './mapLayer';
 export { MapProvider } from './MapProvider';
-export { containsBox, intersectBoxes, listWorldCopies } from './scene/boxGeometry';
 export type { MapVehicle, TrackVectorSegment } from './scene/drawVehicle';
 export { listBoundaryAnchors } from './scene/listBoundaryAnchors';
 export { projectToScreen, unprojectFromScreen, type MapView } from './scene/mapView';

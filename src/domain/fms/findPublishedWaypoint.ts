@@ -1,10 +1,10 @@
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { RoutePoint } from '../mission/mission';
+import { isLocationIndicator } from '../navdb/isLocationIndicator';
 import type { Navdb } from '../navdb/navdb';
 import type { Fix, Navaid } from '../navdb/navPoint';
 import type { FmsWaypoint } from './fmsExport';
 
-const ICAO_LOCATION_INDICATOR = /^[A-Z]{4}$/;
 const ENROUTE_IDENTIFIER = /^[A-Z0-9]{1,5}$/;
 /** A namesake farther away is another fix, or one that has moved since the mission was planned. */
 const MAX_FIX_OFFSET_NM = 0.1;
@@ -23,8 +23,7 @@ export function findPublishedWaypoint(point: RoutePoint, navdb: Navdb): FmsWaypo
   if (navRef === null) return null;
 
   const fields = { identifier: navRef, name, lat, lon, isPatternPoint: false };
-  if (kind === 'airport' && ICAO_LOCATION_INDICATOR.test(navRef))
-    return { ...fields, type: 'airport', icaoRegion: null };
+  if (kind === 'airport' && isLocationIndicator(navRef)) return { ...fields, type: 'airport', icaoRegion: null };
   if (!ENROUTE_IDENTIFIER.test(navRef)) return null;
 
   const navPoint = navdb.findPointsByIdent(navRef, point).find((candidate) => candidate.kind === kind);

@@ -58,11 +58,11 @@ export function clipChordsToRing(chords: readonly Chord[], ring: readonly LatLon
   const coordinates = unwrapRing(ring);
   const area = polygon([coordinates]);
   const longitudes = coordinates.map(([lon]) => lon);
-  const centreLon = (Math.min(...longitudes) + Math.max(...longitudes)) / 2;
+  const centerLon = (Math.min(...longitudes) + Math.max(...longitudes)) / 2;
   const ranges: { startFraction: number; endFraction: number }[] = [];
 
   chords.forEach((wrappedChord, chordIndex) => {
-    const chord = { ...wrappedChord, lon: unwrapLongitude(wrappedChord.lon, centreLon) };
+    const chord = { ...wrappedChord, lon: unwrapLongitude(wrappedChord.lon, centerLon) };
     let start = 0;
     for (const end of [...findCrossingFractions(chord, coordinates), 1]) {
       const middle = (start + end) / 2;

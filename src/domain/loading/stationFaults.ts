@@ -1,4 +1,5 @@
 import type { Station } from '../aircraft/loadingData';
+import { appendToGroup } from '../collections/groupBy';
 import type { LoadItem } from '../mission/mission';
 import { findStation, isPerson, isSeat, sumWeightKg, type StationModel } from './stations';
 import { computeExcessKg } from './weightRounding';
@@ -14,7 +15,7 @@ type StationItem = Pick<LoadItem, 'id' | 'kind' | 'weightKg' | 'seat'>;
 function groupItemsByStation(model: StationModel, items: readonly StationItem[]): Map<Station, StationItem[]> {
   const itemsByStation = new Map<Station, StationItem[]>();
   const addItem = (station: Station | null, item: StationItem): void => {
-    if (station) itemsByStation.set(station, (itemsByStation.get(station) ?? []).concat(item));
+    if (station) appendToGroup(itemsByStation, station, item);
   };
   for (const item of items) {
     const station = findStation(model, item.seat);

@@ -1,3 +1,4 @@
+import { upsertById } from '../collections/upsertById';
 import { computeSarPatternLengthNm } from '../route/sarPattern';
 import { MINUTES_PER_HOUR } from '../units/conversionFactors';
 import type {
@@ -10,7 +11,6 @@ import type {
   SarPatternParams,
 } from './legAction';
 import type { Mission } from './mission';
-import { upsertById } from './upsertById';
 import { mapWaypoint, updateWaypoint } from './waypointEdits';
 
 type ActionReference = Pick<LegAction, 'id' | 'waypointId'>;

@@ -1,6 +1,6 @@
+import { upsertById } from '../collections/upsertById';
 import { reconcileLoadItems } from './loadSchedule';
 import type { LoadItem, Mission } from './mission';
-import { upsertById } from './upsertById';
 
 type LoadItemFields = Pick<LoadItem, 'id' | 'missionId' | 'kind' | 'name' | 'weightKg'> & Partial<LoadItem>;
 

@@ -36,12 +36,12 @@ function solveArrivalTime(
     if (early.endTimeMs >= requiredAtMs - ARRIVAL_TOLERANCE_MS) break;
 
     const speedKt = (lateSpeedKt + earlySpeedKt) / 2;
-    const trial = computeAtSpeed(speedKt);
-    if (trial.endTimeMs > requiredAtMs) {
+    const candidate = computeAtSpeed(speedKt);
+    if (candidate.endTimeMs > requiredAtMs) {
       lateSpeedKt = speedKt;
     } else {
       earlySpeedKt = speedKt;
-      early = trial;
+      early = candidate;
     }
   }
   return early;

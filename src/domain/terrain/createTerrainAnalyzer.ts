@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { appendToGroup } from '../collections/groupBy';
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { PlanningSettings, Waypoint } from '../mission/mission';
 import { listPathSegments } from '../route/routePath';
@@ -54,7 +55,7 @@ export function createTerrainAnalyzer(sources: TerrainSources): TerrainAnalyzer 
           scanCache.set(key, scan);
         }
         if (actionId === null) legClearanceByWaypointId.set(waypointId, computeTerrainClearance([scan], clearanceFt));
-        else scansByActionId.set(actionId, [...(scansByActionId.get(actionId) ?? []), scan]);
+        else appendToGroup(scansByActionId, actionId, scan);
       }
       return {
         groundElevationFtByWaypointId: await loadGroundElevations(waypoints),

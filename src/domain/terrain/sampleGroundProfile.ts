@@ -4,12 +4,12 @@ import type { LatLon } from '../geodesy/latLon';
 import { METRES_PER_FOOT } from '../units/conversionFactors';
 
 /** Returns the middle of each of `sectionCount` equal sections of a leg. */
-export function listSectionCentres(chords: readonly Chord[], sectionCount: number): LatLon[] {
-  const centres: LatLon[] = [];
+export function listSectionCenters(chords: readonly Chord[], sectionCount: number): LatLon[] {
+  const centers: LatLon[] = [];
   for (let index = 0; index < sectionCount; index++) {
-    centres.push(interpolateChords(chords, (index + 0.5) / sectionCount));
+    centers.push(interpolateChords(chords, (index + 0.5) / sectionCount));
   }
-  return centres;
+  return centers;
 }
 
 /** Returns the ground elevation in feet at each position; null where it is unknown. */

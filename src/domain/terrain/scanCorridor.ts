@@ -7,7 +7,7 @@ import type { Navdb } from '../navdb/navdb';
 import { METRES_PER_FOOT } from '../units/conversionFactors';
 import { computeCorridorBounds, createCorridorStrips, locateInStrip, type CorridorStrip } from './corridorStrip';
 import type { AirspaceCrossing, CorridorPoint, CorridorScan } from './routeTerrain';
-import { listSectionCentres, sampleGroundProfile } from './sampleGroundProfile';
+import { listSectionCenters, sampleGroundProfile } from './sampleGroundProfile';
 import { getSectionIndex, scanCorridorCells, type SectionPeak } from './scanCorridorCells';
 import { selectHigherPoint } from './terrainClearance';
 
@@ -77,7 +77,7 @@ export async function scanCorridor(
   const chords = splitIntoChords(leg);
   const strips = createCorridorStrips(chords, halfWidthNm);
   const peaks = await scanCorridorCells(elevationReader, strips, sectionCount);
-  const groundElevationsFt = await sampleGroundProfile(elevationReader, listSectionCentres(chords, sectionCount));
+  const groundElevationsFt = await sampleGroundProfile(elevationReader, listSectionCenters(chords, sectionCount));
   const obstacles = findHighestObstacles(navdb, strips, sectionCount);
   const highestPoints = peaks.map((peak, index) =>
     selectHigherPoint(createTerrainPoint(peak, (index + 0.5) / sectionCount), obstacles[index] ?? null),

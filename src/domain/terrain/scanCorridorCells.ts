@@ -21,7 +21,7 @@ interface CellRun {
   readonly rowStartFraction: number;
 }
 
-function getFirstCellCentre({ bounds, cellSizeDeg }: ElevationBlock): LatLon {
+function getFirstCellCenter({ bounds, cellSizeDeg }: ElevationBlock): LatLon {
   return { lat: bounds.north - cellSizeDeg / 2, lon: bounds.west + cellSizeDeg / 2 };
 }
 
@@ -30,7 +30,7 @@ function findCellRuns(strip: CorridorStrip, block: ElevationBlock): CellRun[] {
   const cellHeightNm = block.cellSizeDeg * MIN_NM_PER_DEGREE;
   // A cell that touches the strip has its centre within half a diagonal of it.
   const radiusNm = strip.halfWidthNm + Math.hypot(cellWidthNm, cellHeightNm) / 2;
-  const firstCell = getFirstCellCentre(block);
+  const firstCell = getFirstCellCenter(block);
   const firstX = normalizeSignedAngleDeg(firstCell.lon - strip.origin.lon) * strip.nmPerDegreeLon;
   const firstY = (firstCell.lat - strip.origin.lat) * MIN_NM_PER_DEGREE;
 
@@ -64,7 +64,7 @@ function updatePeaks(
   const rowStartSection = rowStartFraction * peaks.length;
   const firstPeak = peaks[0];
   const lastPeak = peaks[peaks.length - 1];
-  const firstCell = getFirstCellCentre(block);
+  const firstCell = getFirstCellCenter(block);
   const rowOffset = row * block.columnCount;
   for (let column = firstColumn; column <= lastColumn; column++) {
     const elevationM = samples[rowOffset + column] ?? VOID_SAMPLE;

@@ -45,7 +45,7 @@ function ChartScreen({ onAdd = jest.fn() }: { onAdd?: (point: RoutePoint) => voi
   );
 }
 
-async function pressAndSettle(role: string, name: string) {
+async function pressMapControl(role: string, name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
   await settleMap();
 }
@@ -64,7 +64,7 @@ describe('feature details', () => {
     await renderMap(<ChartScreen onAdd={onAdd} />, { packs: PACKS });
     await tapMap(CENTER);
 
-    await pressAndSettle('button', 'Add to route');
+    await pressMapControl('button', 'Add to route');
 
     expect(onAdd).toHaveBeenCalledWith({
       lat: 39,
@@ -81,7 +81,7 @@ describe('feature details', () => {
     await renderMap(<ChartScreen />, { packs: PACKS });
     await tapMap(CENTER);
 
-    await pressAndSettle('button', 'Springs');
+    await pressMapControl('button', 'Springs');
 
     expect(screen.getByRole('heading', { name: 'Springs' })).toBeOnTheScreen();
   });
@@ -103,9 +103,9 @@ describe('layer picker', () => {
   it('removes a layer that is switched off from the canvas', async () => {
     await renderMap(<ChartScreen />, { packs: PACKS });
     const [, , , alphaBefore] = captureMapPixels().getPixel(CENTER);
-    await pressAndSettle('button', 'Map layers');
+    await pressMapControl('button', 'Map layers');
 
-    await pressAndSettle('switch', 'Airports and heliports');
+    await pressMapControl('switch', 'Airports and heliports');
 
     const [, , , alphaAfter] = captureMapPixels().getPixel(CENTER);
     expect([alphaBefore, alphaAfter]).toEqual([255, 0]);
@@ -114,12 +114,12 @@ describe('layer picker', () => {
   it('keeps night mode after a restart', async () => {
     const services = createFakeServices();
     await renderMap(<ChartScreen />, { services });
-    await pressAndSettle('button', 'Map layers');
-    await pressAndSettle('switch', 'Night mode');
+    await pressMapControl('button', 'Map layers');
+    await pressMapControl('switch', 'Night mode');
     screen.unmount();
 
     await renderMap(<ChartScreen />, { services: createFakeServices(services.fileStore) });
-    await pressAndSettle('button', 'Map layers');
+    await pressMapControl('button', 'Map layers');
 
     expect(screen.getByRole('switch', { name: 'Night mode' })).toBeChecked();
   });
@@ -135,7 +135,7 @@ describe('chrome', () => {
   it('turns the map north-up from the compass', async () => {
     const map = await renderMap(<ChartScreen />, { camera: { headingDeg: 70 } });
 
-    await pressAndSettle('button', 'Turn the map north-up');
+    await pressMapControl('button', 'Turn the map north-up');
 
     expect(map.getCamera().headingDeg).toBeCloseTo(0);
   });
@@ -150,7 +150,7 @@ describe('chrome', () => {
     await renderMap(<ChartScreen />, { packs: { navdb: { ...PACKS.navdb, findAirspacesInBox } } });
     logError.mockRestore();
 
-    await pressAndSettle('button', 'Retry');
+    await pressMapControl('button', 'Retry');
 
     expect(captureMapPixels().getPixel(CENTER)[3]).toBe(255);
   });

@@ -86,7 +86,7 @@ export function FlightView(): ReactElement {
         <MapOverlay
           banners={<FlightBanners isCardOpen={tappedFeatures.length > 0} />}
           sidePanelInset={sidePanelInset}
-          onRecentre={isFollowing ? null : () => setIsFollowing(true)}
+          onRecenter={isFollowing ? null : () => setIsFollowing(true)}
         >
           {tappedFeatures.length > 0 && (
             <ChartFeatureCard

@@ -61,8 +61,8 @@ export function ActionLoadEditor({ actionId }: { readonly actionId: string }): R
     else saveItems(createItems(values, editor, createId));
   }
 
-  function setGoesOff(items: readonly LoadItem[], isGoingOff: boolean): void {
-    const offActionId = isGoingOff ? actionId : getLoadTiming(stops, onwardSpan).offActionId;
+  function setItemsUnloaded(items: readonly LoadItem[], isUnloaded: boolean): void {
+    const offActionId = isUnloaded ? actionId : getLoadTiming(stops, onwardSpan).offActionId;
     saveItems(items.map((item) => ({ ...item, offActionId })));
   }
 
@@ -88,7 +88,7 @@ export function ActionLoadEditor({ actionId }: { readonly actionId: string }): R
         </AppText>
       )}
       {!isReadOnly && stayingPassengers.length > 1 && (
-        <Button label={t('action.allOff')} onPress={() => setGoesOff(stayingPassengers, true)} />
+        <Button label={t('action.allOff')} onPress={() => setItemsUnloaded(stayingPassengers, true)} />
       )}
       {arrivingItems.map((item) => (
         <SwitchRow
@@ -98,7 +98,7 @@ export function ActionLoadEditor({ actionId }: { readonly actionId: string }): R
           hint={`${describePosition(item, model, formatters)} · ${formatters.formatQuantity('weight', item.weightKg, { rounding: 'up' })}`}
           value={item.offActionId === actionId}
           isDisabled={isReadOnly}
-          onChange={(isGoingOff) => setGoesOff([item], isGoingOff)}
+          onChange={(isUnloaded) => setItemsUnloaded([item], isUnloaded)}
         />
       ))}
       {editedValues && <LoadItemSheet initialValues={editedValues} onClose={() => setEditedValues(null)} />}

@@ -19,7 +19,7 @@ export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): Rea
   const { formatQuantityParts } = formatters;
   const { takeOffWeightKg, landingFuelKg, reserveFuelKg, extraTimeOnSceneMin } = plan.totals;
   const extraFuelKg = landingFuelKg === null ? null : Math.min(...plan.fuelBreakdowns.map(({ extraKg }) => extraKg));
-  const extra =
+  const surplusTileProps =
     extraTimeOnSceneMin === null
       ? { label: t('totals.extraFuel'), ...formatQuantityParts('fuel', extraFuelKg, { rounding: 'down' }) }
       : {
@@ -41,7 +41,7 @@ export function PerformanceTotals({ plan }: { readonly plan: MissionPlan }): Rea
         tone={getShortfallTone(landingFuelKg === null ? null : landingFuelKg - reserveFuelKg)}
         {...formatQuantityParts('fuel', landingFuelKg, { rounding: 'down' })}
       />
-      <ValueTile variant="card" tone={getShortfallTone(extraTimeOnSceneMin ?? extraFuelKg)} {...extra} />
+      <ValueTile variant="card" tone={getShortfallTone(extraTimeOnSceneMin ?? extraFuelKg)} {...surplusTileProps} />
       <ValueTile variant="card" label={t('totals.hoverMargin')} {...describeHoverMargin(plan.totals, formatters)} />
     </Columns>
   );

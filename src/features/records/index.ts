@@ -1,9 +1,9 @@
 export { createPersistedStore, type PersistedStore } from './createPersistedStore';
-export type { RecordStore } from './createRecordStore';
+export { listLiveRecords, type RecordStore } from './createRecordStore';
 export { openUserDirectory } from './openUserDirectory';
 export { RecordsGate } from './RecordsGate';
 export { getAircraftStore, getMissionStore, getTraceStore, getUserPointStore } from './recordStores';
-export { getStorageHealthStore, reportFileProblem, runReportedWrite } from './storageHealthStore';
+export { getStorageHealthStore, reportFileProblem } from './storageHealthStore';
 export { StorageNotice } from './StorageNotice';
 export { countRecords, subscribeToRecords, useRecordCount } from './useRecordCount';
 export { useRecord, useRecords } from './useRecords';

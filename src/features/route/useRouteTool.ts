@@ -23,8 +23,8 @@ export function useRouteTool(): RouteToolProps & { readonly tool: RouteTool | nu
   const isPlacing = tool?.kind === 'mapPlacement';
   const onOpenTool = useCallback(
     (nextTool: RouteTool | null) => {
-      const willPlace = nextTool?.kind === 'mapPlacement';
-      if (!isWide && willPlace !== isPlacing) setPanelSize(willPlace ? 'collapsed' : 'regular');
+      const isNextToolPlacement = nextTool?.kind === 'mapPlacement';
+      if (!isWide && isNextToolPlacement !== isPlacing) setPanelSize(isNextToolPlacement ? 'collapsed' : 'regular');
       setTool(nextTool);
     },
     [isPlacing, isWide, setPanelSize],

@@ -1,6 +1,7 @@
 import { createCirclePath, type LabelSide, type MapLabel, type MapMarker, type MapSymbol } from '../../components/map';
 import { colors, mapColors } from '../../config/theme';
 import type { Waypoint } from '../../domain/mission/mission';
+import { truncateText } from '../../domain/text/truncateText';
 import type { RouteTarget } from './routeTarget';
 
 /** Every marker is placed before any name, and every name before the chart's features. */
@@ -40,7 +41,7 @@ export function createWaypointSymbol(text: string, isSelected: boolean): MapSymb
 
 export function createNameLabel(name: string, markerPriority: number): MapLabel {
   return {
-    text: name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1).trimEnd()}…` : name,
+    text: truncateText(name, MAX_NAME_LENGTH),
     color: colors.textPrimary,
     pillColor: mapColors.markerPill,
     fontSize: 12,

@@ -1,6 +1,7 @@
 import type { Waypoint } from '../../domain/mission/mission';
 import { placeAxisLabels } from '../../domain/terrain/placeAxisLabels';
 import type { PlottedWaypoint } from '../../domain/terrain/profileGeometry';
+import { truncateText } from '../../domain/text/truncateText';
 import { estimateTextWidth } from './ProfileText';
 
 const MAX_NAME_LENGTH = 12;
@@ -12,10 +13,7 @@ interface WaypointLabels {
 }
 
 export function shortenWaypointName(name: string): string {
-  const characters = Array.from(name);
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  const prefix = characters.slice(0, MAX_NAME_LENGTH - 1).join('');
-  return `${prefix.trimEnd()}…`;
+  return truncateText(name, MAX_NAME_LENGTH);
 }
 
 /** Sorts a whole route: the selected waypoint first, then the two ends, then waypoints with actions. */

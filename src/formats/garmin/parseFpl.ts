@@ -1,3 +1,4 @@
+import { appendToGroup, groupBy } from '../../domain/collections/groupBy';
 import type { RoutePoint } from '../../domain/mission/mission';
 import { createPositionPoint } from '../../domain/route/positionPoint';
 import type { UserPointFields } from '../../domain/userPoints/userPoint';
@@ -18,12 +19,6 @@ import { findChildren, findDescendants, getChildText, type XmlElement } from '..
 /** A table row's key elements have no prefix; a route point's have the prefix `waypoint-`. */
 function formatWaypointKey(element: XmlElement, prefix: '' | 'waypoint-'): string {
   return ['identifier', 'type', 'country-code'].map((name) => getChildText(element, prefix + name)).join('|');
-}
-
-function appendToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
 }
 
 /**
@@ -71,9 +66,7 @@ export function parseFpl(root: XmlElement): RouteFile {
   });
 
   function resolveWaypoints(references: readonly XmlElement[]): RoutePoint[] {
-    const referencesByKey = new Map<string, XmlElement[]>();
-    for (const reference of references)
-      appendToGroup(referencesByKey, formatWaypointKey(reference, 'waypoint-'), reference);
+    const referencesByKey = groupBy(references, (reference) => formatWaypointKey(reference, 'waypoint-'));
 
     return references.flatMap((reference, index) => {
       const key = formatWaypointKey(reference, 'waypoint-');

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { getSectorSites } from '../../domain/ifr/sectorSites';
 import type { Alternate } from '../../domain/mission/legAction';
 import type { RoutePoint } from '../../domain/mission/mission';
+import { isLocationIndicator } from '../../domain/navdb/isLocationIndicator';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
 import { MS_PER_MINUTE } from '../../domain/units/conversionFactors';
 import type { FlightPlanMessage } from './flightPlanMessage';
@@ -12,7 +13,6 @@ import { type FlownSector, listFiledLegs, sumDelaysMin } from './listFiledLegs';
 import { type FiledLeg, serializeRouteText } from './serializeRouteText';
 
 const MAX_LIGHT_WAKE_WEIGHT_KG = 7000;
-const LOCATION_INDICATOR_PATTERN = /^[A-Z]{4}$/;
 
 export const FLIGHT_TYPES = ['G', 'N', 'S', 'M', 'X'] as const;
 export const SPECIAL_STATUSES = ['SAR', 'HOSP', 'MEDEVAC', 'FFR', 'HUM', 'STATE'] as const;
@@ -41,7 +41,7 @@ interface FiledSite {
 
 function describeSite(site: Alternate & Partial<RoutePoint>): FiledSite {
   const { navRef, kind, name, description } = site;
-  const hasIcaoCode = navRef !== null && LOCATION_INDICATOR_PATTERN.test(navRef) && kind !== 'navaid' && kind !== 'fix';
+  const hasIcaoCode = navRef !== null && isLocationIndicator(navRef) && kind !== 'navaid' && kind !== 'fix';
   if (hasIcaoCode) return { code: navRef, description: '' };
   const fullName = navRef === null ? name : (description ?? name);
   return { code: NO_CODE, description: `${sanitizeFreeText(fullName)} ${formatIcaoPosition(site)}`.trim() };

@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/collections/groupBy';
 import type { IfrRoute, IfrRouteQuery } from '../../domain/ifr/ifrRoute';
 import { findRouteFaults } from '../../domain/ifr/validation/findRouteFaults';
 import type { FlightPlanFault } from '../../domain/ifr/validation/flightPlanFault';
@@ -17,8 +18,7 @@ function serializeIfrRoute({ waypoints, arrivalAltFt }: IfrRoute, speedKt: numbe
 
 /** The validator reads a route as ATC would, from its item 15 and the published segments. It never sees the graph. */
 export function createIfrRouteValidator(segments: readonly AirwaySegment[], timeMs: number): IfrRouteValidator {
-  const segmentsByAirway = new Map(segments.map(({ airway }): [string, AirwaySegment[]] => [airway, []]));
-  for (const segment of segments) segmentsByAirway.get(segment.airway)?.push(segment);
+  const segmentsByAirway = groupBy(segments, ({ airway }) => airway);
 
   return (route, { departure, destination, cruiseSpeedKt, hasGnss }) => {
     const filedRoute = parseRouteText(serializeIfrRoute(route, cruiseSpeedKt));

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BoundingBox } from '../../../domain/geodesy/boundingBox';
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import { projectToWorld, unprojectFromWorld, type Point } from '../../../domain/geodesy/mercator';
-import { containsPoint, expandBox } from '../scene/boxGeometry';
+import { containsPoint, expandBox } from '../../../domain/math/boxGeometry';
 import {
   anchorCamera,
   clampZoom,

@@ -1,5 +1,5 @@
 import type { Box } from '../../../domain/geodesy/mercator';
-import { overlapsBox } from './boxGeometry';
+import { overlapsBox } from '../../../domain/math/boxGeometry';
 
 interface CollisionGrid {
   insertBox(box: Box): void;

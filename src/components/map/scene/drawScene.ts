@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { containsPoint, expandBox } from '../../../domain/math/boxGeometry';
 import { convertWorldToScreen, rotatePoint, type Camera } from '../camera/camera';
-import { containsPoint, expandBox } from './boxGeometry';
 import type { Scene } from './scene';
 
 /** Exceeds half the width of the longest label. */

@@ -1,9 +1,9 @@
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '../../../domain/geodesy/angles';
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import { computeWorldSizeDp, unprojectFromWorld } from '../../../domain/geodesy/mercator';
+import { containsPoint } from '../../../domain/math/boxGeometry';
 import { convertWorldToScreen } from '../camera/camera';
 import type { LabelSide } from '../mapLayer';
-import { containsPoint } from './boxGeometry';
 import type { MapView } from './mapView';
 import { getWorldPath } from './projectPath';
 import { computeSignedArea } from './ringGeometry';

@@ -8,8 +8,8 @@ import {
   type Box,
   type Point,
 } from '../../../domain/geodesy/mercator';
+import { computePointsBox, expandBox, listCorners } from '../../../domain/math/boxGeometry';
 import { convertScreenToWorld, convertWorldToScreen, type Camera } from '../camera/camera';
-import { computePointsBox, expandBox, listCorners } from './boxGeometry';
 
 /**
  * A snapshot of the camera that layers are built for. Its screen coordinates are the scene's local coordinates:

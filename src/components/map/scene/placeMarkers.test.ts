@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { createMapViewFixture } from '../../../../dev/testing/mapFixtures';
+import { overlapsBox } from '../../../domain/math/boxGeometry';
 import type { MapLabel, MapMarker } from '../mapLayer';
-import { overlapsBox } from './boxGeometry';
 import { findTargets, listHitAreas } from './hitTest';
 import { unprojectFromScreen } from './mapView';
 import { placeMarkers } from './placeMarkers';

@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import type { Box, Point } from '../../../domain/geodesy/mercator';
+import { containsPoint, createCenteredBox, expandBox, listCorners } from '../../../domain/math/boxGeometry';
 import type { LabelSide, MapLabel, MapMarker } from '../mapLayer';
-import { containsPoint, createCenteredBox, expandBox, listCorners } from './boxGeometry';
 import { createCollisionGrid } from './createCollisionGrid';
 import { createLineMask } from './createLineMask';
 import { projectToScreen, type MapView } from './mapView';

@@ -9,8 +9,8 @@ import {
   type Box,
   type Point,
 } from '../../../domain/geodesy/mercator';
+import { computePointsBox, listWorldCopies } from '../../../domain/math/boxGeometry';
 import { rotatePoint } from '../camera/camera';
-import { computePointsBox, listWorldCopies } from './boxGeometry';
 import type { MapView } from './mapView';
 
 interface WorldPath {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createMapViewFixture } from '../../../../dev/testing/mapFixtures';
 import type { LatLon } from '../../../domain/geodesy/latLon';
-import { computePointsBox } from './boxGeometry';
+import { computePointsBox } from '../../../domain/math/boxGeometry';
 import { listBoundaryAnchors } from './listBoundaryAnchors';
 import { unprojectFromScreen, type MapView } from './mapView';
 import { projectShapes } from './projectShapes';

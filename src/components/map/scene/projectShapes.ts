@@ -1,8 +1,8 @@
 import { clipPolygon, clipPolyline } from 'lineclip';
 
 import type { Box, Point } from '../../../domain/geodesy/mercator';
+import { containsPoint } from '../../../domain/math/boxGeometry';
 import type { MapLayerContent, MapLine, MapPolygon } from '../mapLayer';
-import { containsPoint } from './boxGeometry';
 import type { MapView } from './mapView';
 import { projectPath } from './projectPath';
 import { closeRing, computeSignedArea, insetRing, normalizeRing } from './ringGeometry';

@@ -7,7 +7,6 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading…',
-  more: 'More',
   needsConnection: 'Needs connection',
   noData: 'No data',
   retry: 'Retry',

@@ -6,7 +6,6 @@ export const weather = {
     action: 'Add waypoints',
   },
   forecast: {
-    title: 'Forecast',
     provider: 'Weather provider',
     defaultProvider: 'Default provider',
     withWindsAloft: 'Winds and temperatures aloft · {{count}} days ahead',

@@ -1,3 +1,4 @@
+import { groupBy } from '../../collections/groupBy';
 import { solveGeodesic } from '../../geodesy/geodesic';
 import { isSamePosition, type LatLon } from '../../geodesy/latLon';
 import type { AirwayFix, AirwaySegment } from '../../navdb/airway';
@@ -18,10 +19,7 @@ export function traceAirway(
   entryFix: AirwayFix,
   exitIdent: string,
 ): AirwayLeg[] | null {
-  const legsByIdent = new Map<string, AirwayLeg[]>();
-  for (const leg of listAirwayLegs(segments)) {
-    legsByIdent.set(leg.from.ident, [...(legsByIdent.get(leg.from.ident) ?? []), leg]);
-  }
+  const legsByIdent = groupBy(listAirwayLegs(segments), ({ from }) => from.ident);
 
   // Iterating a Map visits the entries that the loop adds, which makes this a breadth-first traversal.
   const tracesByFixKey = new Map([[formatFixKey(entryFix), { fix: entryFix, legs: [] as AirwayLeg[] }]]);

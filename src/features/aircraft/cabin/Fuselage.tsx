@@ -5,30 +5,30 @@ import { colors } from '../../../config/theme';
 import { CELL_HEIGHT, type CabinLayout } from './cabinLayout';
 
 const BOOM_HALF_WIDTH = 15;
-const STABILISER_SPAN = 124;
+const STABILIZER_SPAN = 124;
 const SPONSON_WIDTH = 30;
 const MIN_SPONSON_CABIN_LENGTH = 200;
 
 /** The airframe seen from above, with the nose up. It is decoration, and not to scale. */
 export function Fuselage({ layout: { width, height, walls } }: { readonly layout: CabinLayout }): ReactElement {
   const { left, right, top, bottom } = walls;
-  const centre = width / 2;
-  const shoulder = top + 26;
+  const center = width / 2;
+  const noseEndY = top + 26;
   const bulkhead = top + CELL_HEIGHT + 6.5;
   const cabinLength = bottom - bulkhead;
   const hullPath = [
-    `M${centre - BOOM_HALF_WIDTH},${height}`,
-    `C${centre - BOOM_HALF_WIDTH - 4},${bottom - 12} ${left},${bottom + 40} ${left},${bottom - 46}`,
-    `V${shoulder}`,
-    `C${left},22 ${centre - 62},1 ${centre},1`,
-    `C${centre + 62},1 ${right},22 ${right},${shoulder}`,
+    `M${center - BOOM_HALF_WIDTH},${height}`,
+    `C${center - BOOM_HALF_WIDTH - 4},${bottom - 12} ${left},${bottom + 40} ${left},${bottom - 46}`,
+    `V${noseEndY}`,
+    `C${left},22 ${center - 62},1 ${center},1`,
+    `C${center + 62},1 ${right},22 ${right},${noseEndY}`,
     `V${bottom - 46}`,
-    `C${right},${bottom + 40} ${centre + BOOM_HALF_WIDTH + 4},${bottom - 12} ${centre + BOOM_HALF_WIDTH},${height}`,
+    `C${right},${bottom + 40} ${center + BOOM_HALF_WIDTH + 4},${bottom - 12} ${center + BOOM_HALF_WIDTH},${height}`,
   ].join(' ');
   const createWindscreenPath = (side: number): string => {
-    const outerX = centre + side * (centre - left - 24);
-    const innerX = centre + side * 3;
-    return `M${innerX},11 C${centre + side * 48},11 ${outerX - side * 18},22 ${outerX},${top - 6} Q${centre + side * 50},${top - 15} ${innerX},${top - 15} Z`;
+    const outerX = center + side * (center - left - 24);
+    const innerX = center + side * 3;
+    return `M${innerX},11 C${center + side * 48},11 ${outerX - side * 18},22 ${outerX},${top - 6} Q${center + side * 50},${top - 15} ${innerX},${top - 15} Z`;
   };
 
   return (
@@ -48,9 +48,9 @@ export function Fuselage({ layout: { width, height, walls } }: { readonly layout
           />
         ))}
       <Rect
-        x={centre - STABILISER_SPAN / 2}
+        x={center - STABILIZER_SPAN / 2}
         y={height - 15}
-        width={STABILISER_SPAN}
+        width={STABILIZER_SPAN}
         height={11}
         rx={5}
         fill={colors.control}

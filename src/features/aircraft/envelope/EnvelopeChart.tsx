@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline, Text } from 'react-native-svg';
 
 import { AppText } from '../../../components/AppText';
+import { CHART_TEXT_PROPS } from '../../../components/chartTextProps';
 import { colors, fontFamilies } from '../../../config/theme';
 import type { Balance } from '../../../domain/loading/assessBalance';
 import {
@@ -16,7 +17,6 @@ import type { EnvelopeAxis, EnvelopeTrace } from '../../../domain/loading/envelo
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-const TEXT_PROPS = { fontFamily: fontFamilies.medium, fontSize: 11, fill: colors.textSecondary };
 const BASELINE_OFFSET = 4;
 
 interface EnvelopeChartProps extends Partial<EnvelopeTrace> {
@@ -35,16 +35,16 @@ function ChartAxes({ layout: { plot, xAxis, yAxis } }: { readonly layout: Envelo
       {yAxis.ticks.map(({ position, text }) => (
         <Fragment key={text}>
           <Line x1={plot.left} x2={plot.right} y1={position} y2={position} stroke={colors.outline} />
-          <Text {...TEXT_PROPS} x={plot.left - 7} y={position + BASELINE_OFFSET} textAnchor="end">
+          <Text {...CHART_TEXT_PROPS} x={plot.left - 7} y={position + BASELINE_OFFSET} textAnchor="end">
             {text}
           </Text>
         </Fragment>
       ))}
-      <Text {...TEXT_PROPS} x={0} y={plot.bottom + 18}>
+      <Text {...CHART_TEXT_PROPS} x={0} y={plot.bottom + 18}>
         {t(`units.${yAxis.unit.id}`)}
       </Text>
       {xAxis.ticks.map(({ position, text }) => (
-        <Text key={text} {...TEXT_PROPS} x={position} y={plot.bottom + 18} textAnchor="middle">
+        <Text key={text} {...CHART_TEXT_PROPS} x={position} y={plot.bottom + 18} textAnchor="middle">
           {`${text} ${t(`units.${xAxis.unit.id}`)}`}
         </Text>
       ))}
@@ -88,7 +88,7 @@ function ChartTrace({ layout }: { readonly layout: EnvelopeChartLayout }): React
       {layout.labels.map(({ role, x, y, anchor }) => (
         <Text
           key={role}
-          {...TEXT_PROPS}
+          {...CHART_TEXT_PROPS}
           fontFamily={fontFamilies.semiBold}
           fill={colors.textPrimary}
           x={x}

@@ -11,17 +11,12 @@ import {
   type SkRuntimeEffect,
 } from '@shopify/react-native-skia';
 
-import {
-  applyOpacity,
-  computeBoxCenter,
-  listWorldCopies,
-  type MapLayerBuilder,
-  type MapView,
-} from '../../../components/map';
+import { applyOpacity, computeBoxCenter, type MapLayerBuilder, type MapView } from '../../../components/map';
 import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
 import { colors, mapColors } from '../../../config/theme';
 import type { ElevationBlock, ElevationReader } from '../../../domain/elevation/elevationReader';
 import { CAUTION_CLEARANCE_FT, WARNING_CLEARANCE_FT } from '../../../domain/guidance/clearanceBands';
+import { listWorldCopies } from '../../../domain/math/boxGeometry';
 import { METRES_PER_FOOT } from '../../../domain/units/conversionFactors';
 import type { ImageCache } from '../tiles/createImageCache';
 import { createSkiaData } from '../tiles/createSkiaData';

@@ -1,13 +1,8 @@
 import { FilterMode, MipmapMode, Skia, type SkImage, type SkPaint, type SkRect } from '@shopify/react-native-skia';
 
-import {
-  containsBox,
-  intersectBoxes,
-  listWorldCopies,
-  type MapLayerBuilder,
-  type MapView,
-} from '../../../components/map';
+import type { MapLayerBuilder, MapView } from '../../../components/map';
 import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
+import { containsBox, intersectBoxes, listWorldCopies } from '../../../domain/math/boxGeometry';
 import { TILE_IMAGE_SIZE_PX, type TileSource } from '../../../domain/packs/tileSource';
 import type { ImageCache } from './createImageCache';
 import { createSkiaData } from './createSkiaData';

@@ -32,10 +32,10 @@ function listLegPositions({ from, to }: PlanLeg): LatLon[] {
   return [...splitIntoChords({ from, to, ...solveGeodesic(from, to) }), to];
 }
 
-function computeRange(values: readonly number[]): { centre: number; span: number } {
+function computeRange(values: readonly number[]): { center: number; span: number } {
   const min = values.reduce((least, value) => Math.min(least, value));
   const max = values.reduce((greatest, value) => Math.max(greatest, value));
-  return { centre: (min + max) / 2, span: Math.max(max - min, MIN_WORLD_SPAN) };
+  return { center: (min + max) / 2, span: Math.max(max - min, MIN_WORLD_SPAN) };
 }
 
 /** Fits `path` to the figure in the map's projection, across the antimeridian too. */
@@ -47,12 +47,12 @@ function createProjection(path: readonly LatLon[], { width, height }: FigureSize
   const plotHeight = height - PADDING.top - PADDING.bottom;
   const worldSize = Math.min((width - 2 * PADDING.x) / xRange.span, plotHeight / yRange.span);
   return {
-    unitsPerNm: computeDpPerNm(yRange.centre, Math.log2(worldSize / TILE_SIZE_DP)),
+    unitsPerNm: computeDpPerNm(yRange.center, Math.log2(worldSize / TILE_SIZE_DP)),
     projectPosition(position) {
       const { x, y } = projectToWorld(position);
       return {
-        x: width / 2 + (unwrapWorldX(x, referenceX) - xRange.centre) * worldSize,
-        y: PADDING.top + plotHeight / 2 + (y - yRange.centre) * worldSize,
+        x: width / 2 + (unwrapWorldX(x, referenceX) - xRange.center) * worldSize,
+        y: PADDING.top + plotHeight / 2 + (y - yRange.center) * worldSize,
       };
     },
   };

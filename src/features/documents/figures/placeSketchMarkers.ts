@@ -1,6 +1,7 @@
 import { clipPolyline } from 'lineclip';
 
 import type { Box, Point } from '../../../domain/geodesy/mercator';
+import { containsBox, createCenteredBox, overlapsBox } from '../../../domain/math/boxGeometry';
 import type { Waypoint } from '../../../domain/mission/mission';
 import { shortenWaypointName, sortByLabelPriority } from '../../terrain';
 import { estimateTextWidthPx, TEXT_STYLES } from '../layout/textMetrics';
@@ -17,21 +18,11 @@ interface SketchMarker extends Point {
   readonly isFlyOver: boolean;
 }
 
-function createBox({ x, y }: Point, width: number, height: number): Box {
-  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
-}
-
-function doBoxesOverlap(first: Box, second: Box): boolean {
-  return (
-    first.left < second.right && second.left < first.right && first.top < second.bottom && second.top < first.bottom
-  );
-}
-
 function isCrossedByTrack({ left, top, right, bottom }: Box, track: [number, number][]): boolean {
   return clipPolyline(track, [left, top, right, bottom]).length > 0;
 }
 
-function listLabelCentres({ x, y }: Point, labelWidth: number): Point[] {
+function listLabelCenters({ x, y }: Point, labelWidth: number): Point[] {
   return LABEL_DIRECTIONS.map(([xDirection, yDirection]) => ({
     x: x + xDirection * (labelWidth / 2 + (yDirection === 0 ? LABEL_OFFSET : MARKER_RADIUS)),
     y: y + yDirection * (LABEL_HEIGHT / 2 + LABEL_OFFSET),
@@ -47,25 +38,23 @@ export function placeSketchMarkers(
   const occupiedBoxes: Box[] = [];
 
   function reserveBox(box: Box): boolean {
-    const isInBounds =
-      box.left >= bounds.left && box.right <= bounds.right && box.top >= bounds.top && box.bottom <= bounds.bottom;
-    if (!isInBounds || occupiedBoxes.some((other) => doBoxesOverlap(box, other))) return false;
+    if (!containsBox(bounds, box) || occupiedBoxes.some((other) => overlapsBox(box, other))) return false;
     occupiedBoxes.push(box);
     return true;
   }
 
   const markers = sortByLabelPriority(route, null).filter((marker) =>
-    reserveBox(createBox(marker, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)),
+    reserveBox(createCenteredBox(marker, 2 * MARKER_RADIUS, 2 * MARKER_RADIUS)),
   );
   const track = trackPoints.map(({ x, y }): [number, number] => [x, y]);
   const labels = markers.flatMap((marker): Label[] => {
     const text = shortenWaypointName(marker.waypoint.name);
     const width = estimateTextWidthPx(text, TEXT_STYLES.body);
-    const centre = listLabelCentres(marker, width).find((point) => {
-      const box = createBox(point, width, LABEL_HEIGHT);
+    const center = listLabelCenters(marker, width).find((point) => {
+      const box = createCenteredBox(point, width, LABEL_HEIGHT);
       return !isCrossedByTrack(box, track) && reserveBox(box);
     });
-    return centre ? [{ ...centre, text, isName: true }] : [];
+    return center ? [{ ...center, text, isName: true }] : [];
   });
   return { markers, labels };
 }

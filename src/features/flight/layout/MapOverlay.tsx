@@ -15,7 +15,7 @@ const MIN_ZOOM_BUTTON_HEIGHT = { portrait: 480, landscape: 226 };
 
 interface MapOverlayProps {
   readonly sidePanelInset: number;
-  readonly onRecentre: (() => void) | null;
+  readonly onRecenter: (() => void) | null;
   /** Stacked from the top left corner. */
   readonly banners: ReactNode;
   /** Below the banners. It never covers the tools, because a stray touch on the map can open it. */
@@ -23,7 +23,7 @@ interface MapOverlayProps {
 }
 
 /** The controls between the two instrument bars. */
-export function MapOverlay({ sidePanelInset, onRecentre, banners, children }: MapOverlayProps): ReactElement {
+export function MapOverlay({ sidePanelInset, onRecenter, banners, children }: MapOverlayProps): ReactElement {
   const { isPortrait, isShort, sideInsets } = useFlightLayout();
   const { updateSettings } = useFlightSettings();
   const [height, setHeight] = useState(Infinity);
@@ -31,7 +31,7 @@ export function MapOverlay({ sidePanelInset, onRecentre, banners, children }: Ma
 
   function showNorthUp(): void {
     updateSettings({ orientation: 'northUp' });
-    onRecentre?.();
+    onRecenter?.();
   }
 
   return (
@@ -46,7 +46,7 @@ export function MapOverlay({ sidePanelInset, onRecentre, banners, children }: Ma
       <View style={styles.controlRow}>
         {!isPortrait && <FlightTools />}
         <MapChrome onCompassPress={showNorthUp} style={styles.chrome} />
-        <FlightMapToolbar hasZoomButtons={hasZoomButtons} onRecentre={onRecentre} />
+        <FlightMapToolbar hasZoomButtons={hasZoomButtons} onRecenter={onRecenter} />
       </View>
       {isPortrait && <FlightTools />}
       <View style={[styles.stack, isShort && styles.shortStack]}>

@@ -15,10 +15,10 @@ import { useFlightSettings } from '../state/flightSettingsStore';
 interface FlightMapToolbarProps {
   readonly hasZoomButtons: boolean;
   /** Set while the pilot has panned away from the aircraft. */
-  readonly onRecentre: (() => void) | null;
+  readonly onRecenter: (() => void) | null;
 }
 
-export function FlightMapToolbar({ hasZoomButtons, onRecentre }: FlightMapToolbarProps): ReactElement {
+export function FlightMapToolbar({ hasZoomButtons, onRecenter }: FlightMapToolbarProps): ReactElement {
   const { t } = useTranslation('flight');
   const { formatQuantity } = useFormatters();
   const { orientation, isTerrainShaded, isSideViewShown, updateSettings } = useFlightSettings();
@@ -27,8 +27,8 @@ export function FlightMapToolbar({ hasZoomButtons, onRecentre }: FlightMapToolba
   return (
     <MapToolbar isLarge>
       {hasZoomButtons && <MapZoomButtons />}
-      {onRecentre ? (
-        <MapToolbarButton icon={LocateFixed} label={t('tools.recentre')} isSelected onPress={onRecentre} />
+      {onRecenter ? (
+        <MapToolbarButton icon={LocateFixed} label={t('tools.recentre')} isSelected onPress={onRecenter} />
       ) : (
         <MapToolbarButton
           icon={orientation === 'trackUp' ? Navigation2 : Compass}

@@ -1,14 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Panel } from '../../../components/layout/Panel';
-import { useMapPadding } from '../../../components/map';
-import type { LatLon } from '../../../domain/geodesy/latLon';
 import type { Mission } from '../../../domain/mission/mission';
 import { useEditorFrame } from '../../missionEditor';
 import { useMissionPlan } from '../../plan';
-import { RouteCursorLayer } from '../../routeMap';
-import { VerticalProfile } from '../../terrain';
+import { MapProfilePanel } from '../../routeMap';
 
 const PROFILE_HEIGHT = 184;
 
@@ -16,25 +11,18 @@ const PROFILE_HEIGHT = 184;
 export function OptionProfile({ mission }: { readonly mission: Mission }): ReactElement | null {
   const { plan, isLoading } = useMissionPlan(mission);
   const [selectedWaypointId, setSelectedWaypointId] = useState<string | null>(null);
-  const [cursorPosition, setCursorPosition] = useState<LatLon | null>(null);
-  useMapPadding({ bottom: useEditorFrame().mapInsets.bottom + PROFILE_HEIGHT });
+  const { mapInsets } = useEditorFrame();
   if (!plan) return null;
 
   return (
-    <Panel style={styles.panel}>
-      <RouteCursorLayer position={cursorPosition} />
-      <VerticalProfile
-        plan={plan}
-        isLoading={isLoading}
-        selectedWaypointId={selectedWaypointId}
-        onSelectWaypoint={setSelectedWaypointId}
-        onCursorChange={setCursorPosition}
-        onEditMission={null}
-      />
-    </Panel>
+    <MapProfilePanel
+      height={PROFILE_HEIGHT}
+      bottomInset={mapInsets.bottom}
+      plan={plan}
+      isLoading={isLoading}
+      selectedWaypointId={selectedWaypointId}
+      onSelectWaypoint={setSelectedWaypointId}
+      onEditMission={null}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { height: PROFILE_HEIGHT },
-});

@@ -25,7 +25,7 @@ export function LimitsCard({
   const { assessment, state } = check;
   const { configuration } = state.load;
   const source = assessment?.source;
-  const governsPill = <StatusPill tone="info" label={t('details.governs')} />;
+  const governingLimitPill = <StatusPill tone="info" label={t('details.governs')} />;
 
   function formatLimit({ limitKg, status }: HoverAssessment): string {
     if (limitKg === null) return t('common:noData');
@@ -51,7 +51,7 @@ export function LimitsCard({
       <DetailLine
         label={t('details.mtow')}
         value={formatQuantity('weight', state.balance.maxWeightKg, { rounding: 'down' })}
-        accessory={assessment?.governingLimit === 'mtow' && governsPill}
+        accessory={assessment?.governingLimit === 'mtow' && governingLimitPill}
       />
       {assessAllLimits(model, check).map((limit) => (
         <DetailLine
@@ -60,7 +60,9 @@ export function LimitsCard({
           note={formatOutsideChart(limit)}
           value={formatLimit(limit)}
           tone={limit.limitKg === null ? 'neutral' : undefined}
-          accessory={limit.basis === assessment?.chartBasis && assessment.governingLimit !== 'mtow' && governsPill}
+          accessory={
+            limit.basis === assessment?.chartBasis && assessment.governingLimit !== 'mtow' && governingLimitPill
+          }
         />
       ))}
       {notes.length > 0 && <AppText variant="secondary">{notes.join('\n')}</AppText>}

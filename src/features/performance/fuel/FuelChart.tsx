@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 
+import { CHART_TEXT_PROPS } from '../../../components/chartTextProps';
 import { colors, fontFamilies } from '../../../config/theme';
 import { type FuelPoint, listFuelPoints } from '../../../domain/plan/fuelTrace';
 import type { MissionPlan } from '../../../domain/plan/missionPlan';
@@ -17,7 +18,6 @@ import { getShortfallTone } from './getShortfallTone';
 const PADDING = { top: 8, right: 20, bottom: 22, left: 40 };
 const MIN_TIME_TICK_SPACING = 80;
 const FUEL_TICK_COUNT = 3;
-const TEXT_PROPS = { fontFamily: fontFamilies.medium, fontSize: 11, fill: colors.textSecondary };
 
 interface FuelChartProps {
   readonly plan: MissionPlan;
@@ -54,13 +54,13 @@ function FuelPlot({
       {displayScale.ticks(FUEL_TICK_COUNT).map((tick) => (
         <Fragment key={tick}>
           <Line x1={left} x2={right} y1={displayScale(tick)} y2={displayScale(tick)} stroke={colors.outline} />
-          <Text {...TEXT_PROPS} x={left - 7} y={displayScale(tick) + 4} textAnchor="end">
+          <Text {...CHART_TEXT_PROPS} x={left - 7} y={displayScale(tick) + 4} textAnchor="end">
             {formatNumber(tick)}
           </Text>
         </Fragment>
       ))}
       {timeScale.ticks(Math.floor((right - left) / MIN_TIME_TICK_SPACING)).map((tick) => (
-        <Text key={tick.getTime()} {...TEXT_PROPS} x={timeScale(tick)} y={bottom + 18} textAnchor="middle">
+        <Text key={tick.getTime()} {...CHART_TEXT_PROPS} x={timeScale(tick)} y={bottom + 18} textAnchor="middle">
           {formatTime(tick.getTime())}
         </Text>
       ))}
@@ -74,7 +74,7 @@ function FuelPlot({
       />
       <Line x1={left} x2={right} y1={reserveY} y2={reserveY} stroke={colors.textPrimary} strokeDasharray="4 4" />
       <Text
-        {...TEXT_PROPS}
+        {...CHART_TEXT_PROPS}
         fontFamily={fontFamilies.semiBold}
         fill={colors.textPrimary}
         x={left + 8}

@@ -43,13 +43,15 @@ export function AlternateField({ row, landing }: AlternateFieldProps): ReactElem
 
   function saveAlternate(point: RoutePoint | null): void {
     const action = landing ?? createFinalLanding(createId(), row.waypoint);
-    const chosen = point && {
+    const selectedAlternate = point && {
       name: point.name || formatPosition(point),
       navRef: point.navRef,
       lat: point.lat,
       lon: point.lon,
     };
-    editMission((mission) => saveAction(mission, { ...action, params: { ...action.params, alternate: chosen } }));
+    editMission((mission) =>
+      saveAction(mission, { ...action, params: { ...action.params, alternate: selectedAlternate } }),
+    );
     setIsSearching(false);
   }
 

@@ -16,10 +16,10 @@ export function describeFuelShortfall(
     minimum: formatQuantity('fuel', minimumKg, { rounding: 'up' }),
     capacity: formatQuantity('fuel', plan.aircraft.maxFuelKg),
   };
-  const need = t(minimumKg > plan.aircraft.maxFuelKg ? 'fuel.neededAboveCapacity' : 'fuel.needed', values);
+  const requiredFuelText = t(minimumKg > plan.aircraft.maxFuelKg ? 'fuel.neededAboveCapacity' : 'fuel.needed', values);
   return {
     title: t(`fuel.${kind}.title`, values),
-    detail: `${t(`fuel.${kind}.detail`, values)} ${need}`,
+    detail: `${t(`fuel.${kind}.detail`, values)} ${requiredFuelText}`,
     label: t(`fuel.${kind}.label`),
   };
 }

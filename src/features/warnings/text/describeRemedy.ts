@@ -20,18 +20,21 @@ function formatFuelStop(
 
 function describeFuelRemedy({ changes, aboveReserveKg }: FuelRemedy, context: TextContext): RemedyText {
   const { t, formatQuantity } = context;
-  const spare = formatQuantity('fuel', aboveReserveKg, { rounding: 'down' });
+  const surplus = formatQuantity('fuel', aboveReserveKg, { rounding: 'down' });
   const [change] = changes;
   if (!change || changes.length > 1) {
     const stops = joinNames(changes.map((stop) => t('remedies.fuelAtStop', formatFuelStop(stop, context))));
-    return { label: t('remedies.lessFuelAtStops'), explanation: t('remedies.lessFuelAtStopsResult', { stops, spare }) };
+    return {
+      label: t('remedies.lessFuelAtStops'),
+      explanation: t('remedies.lessFuelAtStopsResult', { stops, surplus }),
+    };
   }
 
   const fuel = formatQuantity('fuel', Math.abs(change.changeKg), { rounding: 'up' });
   const startFuelLabel = t(change.changeKg < 0 ? 'remedies.lessFuel' : 'remedies.moreFuel', { fuel });
   return {
     label: change.refuelAction ? t('remedies.fillTo', formatFuelStop(change, context)) : startFuelLabel,
-    explanation: aboveReserveKg === null ? undefined : t('remedies.lessFuelResult', { fuel, spare }),
+    explanation: aboveReserveKg === null ? undefined : t('remedies.lessFuelResult', { fuel, surplus }),
   };
 }
 

@@ -5,7 +5,7 @@ import { createNorthboundMission, planOverTerrain } from '../../../../dev/testin
 import { createBoxRing, createSigmetFixture, createWeatherSetFixture } from '../../../../dev/testing/weatherFixtures';
 import { WeatherOverlay } from './WeatherOverlay';
 
-const CENTRE = { lat: 0, lon: 0 };
+const CENTER = { lat: 0, lon: 0 };
 const WEST_OF_AREA = { lat: 0, lon: -0.4 };
 const AREA = { west: -0.3, south: -0.3, east: 0.3, north: 0.3 };
 
@@ -15,12 +15,12 @@ async function renderOverlay(options: Parameters<typeof createWeatherSetFixture>
     undefined,
     createWeatherSetFixture({ bounds: AREA, ...options }),
   );
-  const { projectPosition } = await renderMap(<WeatherOverlay plan={plan} />, { camera: { center: CENTRE, zoom: 10 } });
+  const { projectPosition } = await renderMap(<WeatherOverlay plan={plan} />, { camera: { center: CENTER, zoom: 10 } });
 
   /** How much the overlay shifts the colour at the centre from green to red. */
   return function measureRedShift() {
     const { getPixel } = captureMapPixels();
-    const [inside, outside] = [CENTRE, WEST_OF_AREA].map((position) => getPixel(projectPosition(position)));
+    const [inside, outside] = [CENTER, WEST_OF_AREA].map((position) => getPixel(projectPosition(position)));
     return inside[0] - inside[1] - (outside[0] - outside[1]);
   };
 }

@@ -1,9 +1,10 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 
-import { listWorldCopies, type MapLayerBuilder } from '../../../components/map';
+import type { MapLayerBuilder } from '../../../components/map';
 import { flightCategoryColors } from '../../../config/theme';
 import { projectBounds, unprojectFromWorld, type Box } from '../../../domain/geodesy/mercator';
+import { listWorldCopies } from '../../../domain/math/boxGeometry';
 import { VISIBILITY_LIMITS_KM } from '../../../domain/weather/flightCategory';
 import { getForecastSampler } from '../../../domain/weather/forecastSampler';
 import { getGridBounds } from '../../../domain/weather/gridExtent';

@@ -10,7 +10,7 @@ import { spacing } from '../../../../config/theme';
 import type { Station } from '../../../../domain/aircraft/loadingData';
 import type { TypeModel } from '../../../../domain/aircraft/typeModel';
 import { identifyStations } from '../../../../domain/aircraft/identifyStations';
-import { upsertById } from '../../../../domain/mission/upsertById';
+import { upsertById } from '../../../../domain/collections/upsertById';
 import { parseStationTable } from '../../../../formats/spreadsheet/parseOperatorTables';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useServices } from '../../../../hooks/useServices';

@@ -1,4 +1,4 @@
-import type { Box, Point } from '../../../domain/geodesy/mercator';
+import type { Box, Point } from '../geodesy/mercator';
 
 export function createCenteredBox({ x, y }: Point, width: number, height: number): Box {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
