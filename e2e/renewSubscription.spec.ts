@@ -52,7 +52,7 @@ test('an expired account renews through the portal and creates a mission', async
     await adminPage.close();
   });
 
-  await test.step('the app picks up the approval and creates a mission', async () => {
+  await test.step('the app fetches the approved subscription and creates a mission', async () => {
     await pressButton(page, 'Continue');
     await pressButton(page, 'Create');
     await page.getByLabel('Mission name').fill('First after renewal');

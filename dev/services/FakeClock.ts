@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/clock/Clock';
 
-/** Stands still until `advanceTime` is called. */
+/** The time is constant until `advanceTime` is called. */
 export class FakeClock implements Clock {
   epochMs = Date.parse('2027-01-10T12:00:00Z');
   private monotonicMs = 0;

@@ -27,7 +27,7 @@ it('keeps the low-level altitudes of a leg that is listed at both levels', async
   ]);
 });
 
-it('takes a fix for a navaid only when one of its name is at its position', async () => {
+it('classifies a fix as a navaid only when one of its name is at its position', async () => {
   const navaidPositions = new Map([
     ['AAAAA', [{ lat: 50, lon: 20 }]],
     ['BBB', [{ lat: 10.5, lon: 20 }]],

@@ -40,7 +40,7 @@ function composeMessages(order: Order, { salesEmail, portalUrl }: ServerSettings
   ];
 }
 
-/** Tells the customer and sales the order's status. The order stands when this fails: it then resolves with false. */
+/** Mails the order's status to the customer and sales. On failure it resolves with false, and the order is kept. */
 export async function sendOrderMail({ mailer, settings }: ServerDependencies, order: Order): Promise<boolean> {
   const deliveries = await Promise.allSettled(
     composeMessages(order, settings).map((message) => mailer.sendMail(message)),

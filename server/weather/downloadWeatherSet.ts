@@ -43,7 +43,7 @@ export async function downloadWeatherSet(
     return addReports(forecast, feeds, download.sites);
   } finally {
     clearTimeout(timer);
-    // After a refusal, the requests that are still waiting for their turn must not be sent.
+    // After a refusal, the requests that the throttle has queued must not be sent.
     controller.abort();
   }
 }

@@ -149,7 +149,7 @@ describe('nearest landing sites', () => {
     expect(screen.getByLabelText('Distance: 2.0 NM')).toBeOnTheScreen();
   });
 
-  it('does not reorder under a finger', async () => {
+  it('does not reorder during a touch', async () => {
     const { emitFix, advanceTime } = await renderFlight({ mission: null, packKind: 'navdb' });
     await emitFix(computeDestination(TRAINING_SITES.hospital, 0, 0.1));
     await pressButton('Nearest landing site');
@@ -211,7 +211,7 @@ describe('terrain awareness', () => {
     expect(services.cockpit.alertCount).toBe(1);
   });
 
-  it('stays quiet when muted', async () => {
+  it('raises no alert when muted', async () => {
     const { services, emitFix } = await renderFlight({ mission: null, packKind: 'elevation' });
     await pressButton('Flight menu');
     await pressControl('switch', 'Hazard alerts');
@@ -220,5 +220,25 @@ describe('terrain awareness', () => {
 
     expect(screen.getByText('Alerts muted')).toBeOnTheScreen();
     expect(services.cockpit.alertCount).toBe(0);
+  });
+});
+
+describe('End flight', () => {
+  it('opens the mission list when no trace is running', async () => {
+    await renderFlight();
+
+    for (const label of ['Flight menu', 'End flight', 'Tap again']) await pressButton(label);
+
+    expect(screen.getByRole('button', { name: 'New mission' })).toBeOnTheScreen();
+  });
+
+  it('opens the replay of the trace that it saves', async () => {
+    const { flyNorth } = await renderFlight();
+    await pressButton('Start trace');
+    await flyNorth(1, 3);
+
+    for (const label of ['Flight menu', 'End flight', 'Tap again']) await pressButton(label);
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 });

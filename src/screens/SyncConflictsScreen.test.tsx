@@ -51,7 +51,7 @@ async function renderFuelConflict() {
 }
 
 describe('sync', () => {
-  it('pushes an edit without being asked', async () => {
+  it('pushes an edit automatically', async () => {
     const { planner, saveLocalEdit } = await renderSyncedApp();
 
     await saveLocalEdit({ ...mission, name: 'Edited' });

@@ -63,7 +63,7 @@ describe('subscription', () => {
     expect(await screen.findByRole('heading', { name: 'Your subscription has expired' })).toBeOnTheScreen();
   });
 
-  it('picks up a renewal when the app returns to the foreground', async () => {
+  it('fetches a renewal when the app returns to the foreground', async () => {
     const { services } = await renderAccount('expired');
     await pressButton('Renew');
 
@@ -112,7 +112,7 @@ describe('sign-in', () => {
     expect(await screen.findByRole('heading', { name: 'Subscribe to start planning' })).toBeOnTheScreen();
   });
 
-  it('shows a second account nothing of the first', async () => {
+  it('shows a second account no record of the first', async () => {
     const { services } = await renderSignIn();
 
     await signIn(services, 'second-user');
@@ -120,7 +120,7 @@ describe('sign-in', () => {
     expect(await screen.findByText('No missions yet', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it('finds unsynced work again after a sign-out', async () => {
+  it('retains unsynced records after a sign-out', async () => {
     const { services } = await renderSignIn();
 
     await signIn(services, TEST_USER_ID, '123 456');

@@ -26,7 +26,7 @@ describe('direct to C from 5 NM off leg A-B', () => {
     });
   });
 
-  it('goes on to D', () => {
+  it('sequences to the next waypoint of the route', () => {
     const { active } = applyOwnships(updateFlightFixture(context, { guidance }), [createOwnshipAt([10.1, 10.1])]);
 
     expect(active?.leg).toMatchObject({ name: 'D', from: getOffsetPosition([10, 10]) });

@@ -23,7 +23,7 @@ function describeLegs({ waypoints }: Mission): string[] {
 }
 
 describe('buildRoutePath', () => {
-  it('takes the short way across the antimeridian', () => {
+  it('takes the shorter arc across the antimeridian', () => {
     const points = [179.5, -179.5].map((lon) => createRoutePointFixture({ lat: -17, lon }));
 
     expect(buildRoutePath(createMissionFixture({ points }).waypoints)).toMatchObject([

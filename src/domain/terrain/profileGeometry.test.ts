@@ -42,7 +42,7 @@ describe('a route whose middle third has no elevation data, with one void cell a
     ]);
   });
 
-  it('does not take the gap for sea level', async () => {
+  it('does not treat the gap as sea level', async () => {
     expect(sampleProfile((await analyzeRoute(elevationReader)).profile, 15)?.groundElevationFt).toBeNull();
   });
 

@@ -21,7 +21,7 @@ describe('createTraceSampler', () => {
     ['a vertical climb of 20 ft', { gsKt: 0, altFt: 9020 }, 2],
     ['no speed and no displacement', { gsKt: null }, 1],
     ['no speed and 110 m of displacement', { gsKt: null, lat: 39.001 }, 2],
-  ])('treats %s as specified', (_, fields, expectedPointCount) => {
+  ])('decides whether to record %s', (_, fields, expectedPointCount) => {
     expect(sampleFixes([{}, { t: 2000, ...fields }])).toHaveLength(expectedPointCount);
   });
 

@@ -4,7 +4,7 @@ import type { FlownWaypoint } from '../route/flownRoute';
 import type { WaypointRole } from '../route/waypointRole';
 import type { Metar, Taf } from './aeroReport';
 
-/** A place on the route where the weather at the surface matters. */
+/** A position on the route at which the surface weather applies. */
 export interface RouteSite extends LatLon {
   readonly name: string;
   readonly navRef: string | null;

@@ -36,7 +36,7 @@ export function formatCeiling(ceiling: HoverCeiling, formatAltitude: (altFt: num
   return ceiling.status === 'chartEdge' ? t('row.atLeast', { value }) : value;
 }
 
-/** `87 / 96 %`. `isExceeded` tells that an uncharted requirement is known to be above the available power. */
+/** `87 / 96 %`. `isExceeded` means that an uncharted requirement is known to be above the available power. */
 export function formatPower(
   power: Power | null,
   isExceeded: boolean,

@@ -85,7 +85,7 @@ describe('reading', () => {
     expect(resolveText('ALPHA BRAVO '.repeat(501))).toEqual({ kind: 'tooManyWaypoints' });
   });
 
-  it.each(['KWST', 'memorial hospital', 'st mary'])('does not take %j for a route', (text) => {
+  it.each(['KWST', 'memorial hospital', 'st mary'])('does not parse %j as a route', (text) => {
     expect(resolveText(text)).toBeNull();
   });
 

@@ -164,7 +164,7 @@ describe('spatial queries', () => {
     expect(listNames(navdb.findPointsInBox(ANTIMERIDIAN_BOX, { minPriority }))).toEqual(expectedNames);
   });
 
-  it('does not take the name of a town for an identifier', () => {
+  it('does not match the name of a town as an identifier', () => {
     expect(navdb.findPointsByIdent('Village', null)).toEqual([]);
   });
 

@@ -26,7 +26,7 @@ describe('parseEnvelopeTable', () => {
   });
 });
 
-it('tells the lateral from the longitudinal arm by its heading', () => {
+it('distinguishes the lateral from the longitudinal arm by its heading', () => {
   expect(parseLateralEnvelopeTable('Longitudinal CG\tLateral CG\n2.4\t−0.08', 'arm', METRIC).vertices).toEqual([
     { lateralArmM: -0.08, armM: 2.4 },
   ]);
@@ -56,7 +56,7 @@ describe('parseStationTable', () => {
     expect(parseStationTable('1A\t2.6\t\t120', METRIC)).toMatchObject([{ lateralArmM: null, maxWeightKg: 120 }]);
   });
 
-  it('rejects a station whose kind it cannot tell', () => {
+  it('rejects a station whose kind cannot be inferred', () => {
     expect(() => parseStationTable('Stretcher\t3.1', METRIC)).toThrow('unknownStationKind in row 1: "Stretcher"');
   });
 });

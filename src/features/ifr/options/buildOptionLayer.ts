@@ -11,7 +11,7 @@ export const OPTION_TARGET_KIND = 'ifrOption';
 
 const BADGE_RADIUS_DP = 13;
 const BADGE_PATH = 'M-6-13H6a7 7 0 0 1 7 7V6a7 7 0 0 1-7 7H-6a7 7 0 0 1-7-7V-6a7 7 0 0 1 7-7Z';
-/** Above the markers of the fixes, which give way to a badge, and below those of the two sites. */
+/** Above the markers of the fixes, which a badge hides, and below those of the two sites. */
 const BADGE_PRIORITY = (ROUTE_PRIORITIES.waypoint + ROUTE_PRIORITIES.endpoint) / 2;
 
 export function listOptionPath({ sectorMission }: IfrOption): readonly LatLon[] {

@@ -41,7 +41,7 @@ describe('createItems', () => {
     expect(createItems(values, context, createIdSequence())).toMatchObject([{ kind: 'cargo', isExternal: true }]);
   });
 
-  it("takes a passenger's baggage along to their new stop", () => {
+  it("reschedules a passenger's baggage to their new stop", () => {
     const values = { ...getItemValues(passenger, context.stops), offIndex: 4 };
 
     expect(createItems(values, context, createIdSequence())).toContainEqual({ ...baggage, offActionId: null });

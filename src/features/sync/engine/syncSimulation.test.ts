@@ -165,7 +165,7 @@ describe.each([1, 2, 3])('three devices after 1,000 operations with seed %i', (s
     await simulation.runUntilIdle();
   });
 
-  it('have met every kind of fault at least ten times', () => {
+  it('have encountered every kind of fault at least ten times', () => {
     expect(Math.min(...Object.values(simulation.eventCounts))).toBeGreaterThanOrEqual(10);
   });
 

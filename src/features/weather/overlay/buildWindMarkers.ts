@@ -17,7 +17,7 @@ import { createWindBarbPaths } from './createWindBarbPaths';
 /** At a whole zoom level. The spacing doubles towards the next one. */
 const BARB_SPACINGS_DP = { phone: 68, tablet: 104 };
 const MIN_TABLET_SIDE_DP = 600;
-/** Barbs are always drawn, under heliports and airports. Their temperatures give way to those. */
+/** Barbs are always drawn, under heliports and airports. Their temperature labels have a lower priority than those. */
 const BARB_PRIORITY = 48;
 
 /** The lattice is fixed to the world for each whole zoom level, so barbs stay in place during a pan. */

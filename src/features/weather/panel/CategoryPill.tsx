@@ -10,7 +10,7 @@ import { getCategoryColor } from '../getCategoryColor';
 
 interface CategoryPillProps {
   readonly category: FlightCategory | null;
-  /** Named when the category is that of another place. */
+  /** Named when the category is that of another station. */
   readonly station?: string;
 }
 
