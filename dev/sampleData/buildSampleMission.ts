@@ -10,6 +10,7 @@ import { createMission } from '../../src/domain/mission/createMission';
 import { createLoadItem, saveLoadItem, setStartFuelKg } from '../../src/domain/mission/loadEdits';
 import { listLoadActions } from '../../src/domain/mission/loadSchedule';
 import { DEFAULT_PLANNING_SETTINGS, type Mission, type RoutePoint } from '../../src/domain/mission/mission';
+import { markMissionFlown, markMissionPlanned } from '../../src/domain/mission/missionStatus';
 import { insertWaypoint } from '../../src/domain/mission/waypointEdits';
 import { MS_PER_HOUR } from '../../src/domain/units/conversionFactors';
 
@@ -30,7 +31,11 @@ interface SamplePassenger {
 export interface SampleMission {
   readonly name: string;
   readonly createAircraft: (userId: string) => Aircraft;
+  readonly status: 'draft' | 'planned' | 'flown';
+  /** Negative for a departure in the past. */
   readonly leadTimeH: number;
+  /** Of every leg. By default each leg is flown at its safe altitude. */
+  readonly cruiseAltFt?: number;
   readonly fuelKg: number;
   readonly tempC: number;
   readonly points: readonly SamplePoint[];
@@ -45,6 +50,12 @@ export interface SampleContext {
 
 export function definePosition(name: string, lat: number, lon: number, action?: SamplePoint['action']): SamplePoint {
   return { name, lat, lon, action, kind: 'position', navRef: null, description: null, elevationFt: null };
+}
+
+function applyStatus(draft: Mission, status: SampleMission['status'], aircraft: Aircraft): Mission {
+  if (status === 'draft') return draft;
+  const planned = markMissionPlanned(draft, [], draft.updatedAt);
+  return status === 'planned' ? planned : markMissionFlown(planned, aircraft, draft.updatedAt);
 }
 
 export function buildSampleMission(sample: SampleMission, { userId, nowMs, createId }: SampleContext): Mission {
@@ -81,8 +92,10 @@ export function buildSampleMission(sample: SampleMission, { userId, nowMs, creat
       }),
     );
   }
-  return {
+  const draft = {
     ...setStartFuelKg(mission, sample.fuelKg),
+    waypoints: mission.waypoints.map((waypoint) => ({ ...waypoint, cruiseAltFt: sample.cruiseAltFt ?? null })),
     manualWeather: { wind: null, tempC: sample.tempC, qnhHpa: null },
   };
+  return applyStatus(draft, sample.status, aircraft);
 }

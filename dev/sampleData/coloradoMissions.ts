@@ -18,6 +18,7 @@ export const COLORADO_MISSIONS: readonly SampleMission[] = [
   {
     name: 'Cheesman Lake search',
     createAircraft: createSampleH225,
+    status: 'draft',
     leadTimeH: 2,
     fuelKg: 1780,
     tempC: 4,
@@ -38,6 +39,7 @@ export const COLORADO_MISSIONS: readonly SampleMission[] = [
   {
     name: 'Crew change, Pueblo',
     createAircraft: createSampleAw139,
+    status: 'planned',
     leadTimeH: 24,
     fuelKg: 800,
     tempC: 6,
@@ -53,6 +55,7 @@ export const COLORADO_MISSIONS: readonly SampleMission[] = [
   {
     name: 'Power line patrol',
     createAircraft: createSampleR66,
+    status: 'planned',
     leadTimeH: 50,
     fuelKg: 170,
     tempC: 3,
@@ -64,5 +67,22 @@ export const COLORADO_MISSIONS: readonly SampleMission[] = [
       CENTENNIAL,
     ],
     passengers: [{ name: 'Line inspector', weightKg: 84, seat: 'frontLeft' }],
+  },
+  {
+    name: 'Pipeline survey',
+    createAircraft: createSampleAw139,
+    status: 'flown',
+    leadTimeH: -44,
+    cruiseAltFt: 8500,
+    fuelKg: 800,
+    tempC: 5,
+    points: [
+      COLORADO_SPRINGS,
+      definePosition('ELLICOTT', 38.84, -104.39),
+      definePosition('CALHAN', 39.04, -104.3),
+      definePosition('KIOWA', 39.35, -104.46),
+      CENTENNIAL,
+    ],
+    passengers: [{ name: 'Surveyor', weightKg: 78, seat: '1A' }],
   },
 ];

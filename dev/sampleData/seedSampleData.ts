@@ -1,9 +1,12 @@
+import type { Mission } from '../../src/domain/mission/mission';
 import { createSyncedRecord, type StoredRecord } from '../../src/domain/sync/storedRecord';
 import { getPreferencesStore } from '../../src/features/preferences';
-import { getAircraftStore, getMissionStore } from '../../src/features/records';
+import { getAircraftStore, getMissionStore, getTraceStore, type RecordStore } from '../../src/features/records';
+import { getTracePointsPath, serializeTracePoints } from '../../src/formats/trace/tracePointsFile';
 import type { UserScope } from '../../src/services/UserScope';
 import { fetchSampleRegions, installSamplePacks } from '../packs/installSamplePacks';
 import { buildSampleMission } from './buildSampleMission';
+import { buildSampleTrace } from './buildSampleTrace';
 import { COLORADO_MISSIONS } from './coloradoMissions';
 import { createSampleAircraft } from './sampleAircraft';
 import { TRAINING_MISSIONS } from './trainingMissions';
@@ -13,7 +16,23 @@ function createSampleEntry<Item extends { readonly id: string }>(record: Item): 
   return [record.id, createSyncedRecord({ revision: 0, record })];
 }
 
-/** Installs the sample packs, aircraft and missions, unless this device already has them for the user. */
+async function putMissingRecords<Item extends { readonly id: string }>(
+  store: RecordStore<Item>,
+  records: readonly Item[],
+): Promise<void> {
+  await store.loadRecords();
+  const { storedRecords } = store.getState();
+  await store.putStoredRecords(records.filter(({ id }) => !storedRecords.has(id)).map(createSampleEntry));
+}
+
+async function seedTrace(scope: UserScope, mission: Mission): Promise<void> {
+  if (mission.status !== 'flown' || !mission.aircraftSnapshot) return;
+  const { trace, points } = buildSampleTrace(mission, mission.aircraftSnapshot);
+  await scope.services.fileStore.writeFile(getTracePointsPath(scope.directory, trace.id), serializeTracePoints(points));
+  await putMissingRecords(getTraceStore(scope), [trace]);
+}
+
+/** Installs the sample packs, aircraft, missions and trace, unless this device already has them for the user. */
 export async function seedSampleData(scope: UserScope): Promise<void> {
   const { userId, services } = scope;
   const markerPath = `${scope.directory}/sample-data-seeded`;
@@ -27,15 +46,8 @@ export async function seedSampleData(scope: UserScope): Promise<void> {
   const context = { userId, nowMs: services.clock.getEpochMs(), createId: () => `sample-${++idCount}` };
   const samples = regions.some(({ id }) => id === 'colorado') ? COLORADO_MISSIONS : TRAINING_MISSIONS;
   const missions = samples.map((sample) => buildSampleMission(sample, context));
-  const [aircraftStore, missionStore] = [getAircraftStore(scope), getMissionStore(scope)];
-  await Promise.all([aircraftStore.loadRecords(), missionStore.loadRecords()]);
-
-  const storedIds = new Set([
-    ...aircraftStore.getState().storedRecords.keys(),
-    ...missionStore.getState().storedRecords.keys(),
-  ]);
-  const isMissing = ({ id }: { readonly id: string }): boolean => !storedIds.has(id);
-  await aircraftStore.putStoredRecords(createSampleAircraft(userId).filter(isMissing).map(createSampleEntry));
-  await missionStore.putStoredRecords(missions.filter(isMissing).map(createSampleEntry));
+  await putMissingRecords(getAircraftStore(scope), createSampleAircraft(userId));
+  await putMissingRecords(getMissionStore(scope), missions);
+  for (const mission of missions) await seedTrace(scope, mission);
   await services.fileStore.writeFile(markerPath, '');
 }

@@ -2,7 +2,7 @@ import { convertNavPointToRoutePoint } from '../../src/domain/navdb/convertNavPo
 import { computeIslandPosition } from '../trainingArea/islandTerrain';
 import { TRAINING_SITES } from '../trainingArea/trainingPoints';
 import { definePosition, type SampleMission, type SamplePoint } from './buildSampleMission';
-import { createSampleAw139, createSampleH225 } from './sampleAircraft';
+import { createSampleAw139, createSampleH225, createSampleR66 } from './sampleAircraft';
 
 function defineSite(name: keyof typeof TRAINING_SITES, action?: SamplePoint['action']): SamplePoint {
   return { ...convertNavPointToRoutePoint(TRAINING_SITES[name]), action };
@@ -22,6 +22,7 @@ export const TRAINING_MISSIONS: readonly SampleMission[] = [
   {
     name: 'Larch Valley search',
     createAircraft: createSampleH225,
+    status: 'draft',
     leadTimeH: 2,
     fuelKg: 1600,
     tempC: 12,
@@ -37,6 +38,7 @@ export const TRAINING_MISSIONS: readonly SampleMission[] = [
   {
     name: 'Crew change, Petrel Alpha',
     createAircraft: createSampleAw139,
+    status: 'planned',
     leadTimeH: 24,
     fuelKg: 800,
     tempC: 12,
@@ -45,5 +47,22 @@ export const TRAINING_MISSIONS: readonly SampleMission[] = [
       { name: 'Maria Ortega', weightKg: 68, seat: '1A', transfer: 'leaves' },
       { name: 'Jonas Berg', weightKg: 88, seat: '1D', transfer: 'boards' },
     ],
+  },
+  {
+    name: 'Coastal patrol',
+    createAircraft: createSampleR66,
+    status: 'flown',
+    leadTimeH: -44,
+    cruiseAltFt: 2500,
+    fuelKg: 170,
+    tempC: 12,
+    points: [
+      defineSite('portAlder'),
+      defineIslandPoint('HARBOUR', 125, 1.08),
+      defineIslandPoint('REEF', 150, 1.1),
+      defineIslandPoint('LIGHT', 175, 1.08),
+      defineSite('clinic'),
+    ],
+    passengers: [{ name: 'Observer', weightKg: 78, seat: 'frontLeft' }],
   },
 ];
