@@ -1,10 +1,11 @@
+import { sumBy } from '../../src/domain/collections/sumBy';
 import { normalizeBearingDeg, normalizeSignedAngleDeg } from '../../src/domain/geodesy/angles';
 import { computeDestination, solveGeodesic } from '../../src/domain/geodesy/geodesic';
 import type { LatLon } from '../../src/domain/geodesy/latLon';
 import type { FlightContext } from '../../src/domain/guidance/flight';
 import { clamp } from '../../src/domain/math/clamp';
 import type { PositionFix } from '../../src/domain/position/positionFix';
-import { SECONDS_PER_HOUR } from '../../src/domain/units/conversionFactors';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../src/domain/units/conversionFactors';
 
 const DEFAULT_SPEED_KT = 120;
 const SEARCH_SPEED_KT = 70;
@@ -85,7 +86,7 @@ function selectTarget(
   const routeLeg = routeLegs[legIndex];
   const cruiseSpeedKt =
     plan?.legs[legIndex]?.flight?.groundSpeedKt ?? (active.leg.pattern ? SEARCH_SPEED_KT : DEFAULT_SPEED_KT);
-  const stopSeconds = (routeLeg?.stopActions ?? []).reduce((sum, { durationMin }) => sum + durationMin * 60, 0);
+  const stopSeconds = sumBy(routeLeg?.stopActions ?? [], ({ durationMin }) => durationMin * SECONDS_PER_MINUTE);
   const departingLeg = active.hasArrived && aircraft.stoppedSeconds >= stopSeconds ? active.nextLeg : null;
   const { distanceNm, courseTrueDeg } = solveGeodesic(aircraft, (departingLeg ?? active.leg).to);
   if (departingLeg || active.leg.stopKind === null)

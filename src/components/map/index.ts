@@ -16,6 +16,7 @@ export { MapProvider } from './MapProvider';
 export type { MapVehicle, TrackVectorSegment } from './scene/drawVehicle';
 export { listBoundaryAnchors } from './scene/listBoundaryAnchors';
 export { projectToScreen, unprojectFromScreen, type MapView } from './scene/mapView';
+export { createFillPaint } from './scene/paints';
 export { createCirclePath, createRegularPolygonPath } from './symbolPaths';
 export { useLiveCamera, useMapCamera, useMapView, useMapViewport } from './useMapCamera';
 export { useMapLayer } from './useMapLayer';

@@ -3,6 +3,7 @@ import { kinks } from '@turf/kinks';
 import { z } from 'zod';
 
 import { getEnvelopePolygon, getLateralPolygon, type PolygonPoint } from '../loading/envelopePolygon';
+import { computeSignedArea } from '../math/computeSignedArea';
 import type { HoverLimitTable } from './aircraft';
 import { reportFault } from './aircraftFault';
 import {
@@ -32,14 +33,6 @@ function createRowsSchema<Row extends z.ZodType>(rowSchema: Row): z.ZodArray<Row
   return z.array(rowSchema).max(MAX_TABLE_ROW_COUNT);
 }
 
-function computePolygonArea(points: readonly PolygonPoint[]): number {
-  const doubleArea = points.reduce((sum, point, index) => {
-    const next = points[(index + 1) % points.length] ?? point;
-    return sum + point.x * next.y - next.x * point.y;
-  }, 0);
-  return Math.abs(doubleArea) / 2;
-}
-
 function checkPolygon(points: readonly PolygonPoint[], context: z.RefinementCtx): void {
   // Spreadsheets repeat the first vertex to close their chart, and a repeated vertex is not a crossing.
   const ring = points
@@ -48,7 +41,7 @@ function checkPolygon(points: readonly PolygonPoint[], context: z.RefinementCtx)
   if (ring.length < MIN_VERTEX_COUNT) reportFault(context, [], 'tooFewVertices');
   else if (kinks(polygon([[...ring, ...ring.slice(0, 1)]])).features.length > 0) {
     reportFault(context, [], 'selfIntersecting');
-  } else if (computePolygonArea(points) < MIN_POLYGON_AREA) reportFault(context, [], 'zeroArea');
+  } else if (Math.abs(computeSignedArea(points)) < MIN_POLYGON_AREA) reportFault(context, [], 'zeroArea');
 }
 
 export function checkAscending(values: readonly number[], context: z.RefinementCtx, key?: string): void {

@@ -1,4 +1,5 @@
 import { upsertById } from '../collections/upsertById';
+import { sumWeightKg } from '../loading/stations';
 import { reconcileLoadItems } from './loadSchedule';
 import type { LoadItem, Mission } from './mission';
 
@@ -29,7 +30,7 @@ export function removeLoadItem(mission: Mission, itemId: string): Mission {
 
 /** Fuel on board at engine start. */
 export function getStartFuelKg(mission: Mission): number {
-  return mission.loadItems.reduce((sumKg, { kind, weightKg }) => (kind === 'fuel' ? sumKg + weightKg : sumKg), 0);
+  return sumWeightKg(mission.loadItems.filter(({ kind }) => kind === 'fuel'));
 }
 
 export function setStartFuelKg(mission: Mission, weightKg: number): Mission {

@@ -2,11 +2,11 @@ import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '../../../domain/geodesy
 import type { LatLon } from '../../../domain/geodesy/latLon';
 import { computeWorldSizeDp, unprojectFromWorld } from '../../../domain/geodesy/mercator';
 import { containsPoint } from '../../../domain/math/boxGeometry';
+import { computeSignedArea } from '../../../domain/math/computeSignedArea';
 import { convertWorldToScreen } from '../camera/camera';
 import type { LabelSide } from '../mapLayer';
 import type { MapView } from './mapView';
 import { getWorldPath } from './projectPath';
-import { computeSignedArea } from './ringGeometry';
 
 interface BoundaryAnchor {
   readonly position: LatLon;

@@ -2,10 +2,11 @@ import { clipPolygon, clipPolyline } from 'lineclip';
 
 import type { Box, Point } from '../../../domain/geodesy/mercator';
 import { containsPoint } from '../../../domain/math/boxGeometry';
+import { computeSignedArea } from '../../../domain/math/computeSignedArea';
 import type { MapLayerContent, MapLine, MapPolygon } from '../mapLayer';
 import type { MapView } from './mapView';
 import { projectPath } from './projectPath';
-import { closeRing, computeSignedArea, insetRing, normalizeRing } from './ringGeometry';
+import { closeRing, insetRing, normalizeRing } from './ringGeometry';
 
 export type Polyline = readonly Point[];
 

@@ -1,19 +1,12 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import type { Point } from '../../../domain/geodesy/mercator';
+import { computeSignedArea } from '../../../domain/math/computeSignedArea';
 
 const MIN_MITER_DIVISOR = 0.5;
 
 function getCyclicVertex(ring: readonly Point[], index: number): Point {
   return ring[(index + ring.length) % ring.length] ?? { x: 0, y: 0 };
-}
-
-/** Positive for a ring that is clockwise on the screen. */
-export function computeSignedArea(ring: readonly Point[]): number {
-  return ring.reduce((area, vertex, index) => {
-    const next = getCyclicVertex(ring, index + 1);
-    return area + (vertex.x * next.y - next.x * vertex.y) / 2;
-  }, 0);
 }
 
 /** Returns the ring clockwise and without a repeated closing vertex. */

@@ -11,7 +11,13 @@ import {
   type SkRuntimeEffect,
 } from '@shopify/react-native-skia';
 
-import { applyOpacity, computeBoxCenter, type MapLayerBuilder, type MapView } from '../../../components/map';
+import {
+  applyOpacity,
+  computeBoxCenter,
+  createFillPaint,
+  type MapLayerBuilder,
+  type MapView,
+} from '../../../components/map';
 import { projectBounds, type Box } from '../../../domain/geodesy/mercator';
 import { colors, mapColors } from '../../../config/theme';
 import type { ElevationBlock, ElevationReader } from '../../../domain/elevation/elevationReader';
@@ -89,8 +95,7 @@ function drawBlock(
 }
 
 function drawUnreadableBlock(canvas: SkCanvas, rect: SkRect): void {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(VOID_COLOR));
+  const paint = createFillPaint(VOID_COLOR);
   canvas.drawRect(rect, paint);
   paint.dispose();
 }
