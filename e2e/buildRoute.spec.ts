@@ -2,9 +2,9 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { computeIslandPosition } from '../dev/trainingArea/islandTerrain';
 import { TRAINING_SITES } from '../dev/trainingArea/trainingPoints';
-import { TRAINING_REGION } from '../dev/trainingArea/trainingRegion';
 import { addWaypoint } from './support/addWaypoint';
-import { launchApp, pressButton, signIn, VIEWPORTS } from './support/appDriver';
+import { pressButton, VIEWPORTS } from './support/appDriver';
+import { launchTrainingPilot } from './support/launchTrainingPilot';
 
 const MAX_TAP_COUNT = 20;
 const DATUM = computeIslandPosition(150, 0.6);
@@ -25,17 +25,7 @@ function startTapCounter(page: Page) {
   });
 }
 
-test.beforeEach(async ({ page }) => {
-  // The sample pilot installs the Training Area only when the catalogue lists no real region.
-  await page.route('**/us-central1/packs', async (route) => {
-    const response = await route.fetch();
-    const catalogue = await response.json();
-    const regions = catalogue.regions.filter(({ id }: { id: string }) => id === TRAINING_REGION.id);
-    await route.fulfill({ response, json: { ...catalogue, regions } });
-  });
-  await launchApp(page);
-  await signIn(page, 'Temporary pilot');
-});
+test.beforeEach(({ page }) => launchTrainingPilot(page));
 
 test('base, pasted datum, expanding square, hoist and hospital take at most 20 taps on a phone', async ({ page }) => {
   const message = `Last seen at ${DATUM.lat.toFixed(4)}, ${DATUM.lon.toFixed(4)}`;

@@ -34,7 +34,7 @@ export function DevPanel(): ReactElement {
   return (
     <>
       {isSignedIn && <FlightSimulator />}
-      <View style={[styles.loginArea, isWide ? styles.wideLoginArea : styles.narrowLoginArea]}>
+      <View testID="dev-control" style={[styles.loginArea, isWide ? styles.wideLoginArea : styles.narrowLoginArea]}>
         {errorMessage !== null && <Notice tone="danger" title="Test login failed" message={errorMessage} />}
         {progressMessage !== null && <Notice tone="info" title={progressMessage} />}
         {!isSignedIn && progressMessage === null && (
@@ -43,7 +43,13 @@ export function DevPanel(): ReactElement {
           </Card>
         )}
       </View>
-      <Pressable role="button" aria-label="Dev panel" onPress={() => setIsOpen(true)} style={styles.tab}>
+      <Pressable
+        testID="dev-control"
+        role="button"
+        aria-label="Dev panel"
+        onPress={() => setIsOpen(true)}
+        style={styles.tab}
+      >
         <AppText variant="label" tone="info" align="center" style={styles.tabLabel}>
           {'D\nE\nV'}
         </AppText>

@@ -1,0 +1,30 @@
+import { test } from '@playwright/test';
+
+import { pressButton } from '../support/appDriver';
+import { launchTrainingPilot } from '../support/launchTrainingPilot';
+import { BOUNDARY_VIEWPORTS, captureScreen, FLIGHT_VIEWPORTS } from './support/captureScreen';
+import { captureSheet, selectDevOption, waitForText } from './support/screenActions';
+
+const PANEL_VIEWPORTS = [...BOUNDARY_VIEWPORTS, 'landscapePhone'] as const;
+
+test('the moving map and its tools', async ({ page }) => {
+  await launchTrainingPilot(page);
+  await pressButton(page, 'Options for Larch Valley search');
+  await pressButton(page, 'Fly this mission');
+  await pressButton(page, 'Start trace');
+  await page.getByLabel(/^Ground speed: \d{2,} kt/).waitFor();
+  await selectDevOption(page, 'Speed-up', 'Freeze');
+
+  await captureScreen(page, 'flight', FLIGHT_VIEWPORTS);
+  await captureSheet(page, 'Nearest landing site', 'flight-nearest', FLIGHT_VIEWPORTS);
+  await pressButton(page, 'Mark position');
+  await captureSheet(page, 'Flight menu', 'flight-menu', PANEL_VIEWPORTS);
+  for (const panelName of ['Route', 'Fuel', 'Marks']) {
+    await pressButton(page, 'Flight menu');
+    await captureSheet(page, panelName, `flight-${panelName.toLowerCase()}`, PANEL_VIEWPORTS);
+  }
+
+  await selectDevOption(page, 'Position', 'Drop-out');
+  await waitForText(page, 'Position lost');
+  await captureScreen(page, 'flight-position-lost', FLIGHT_VIEWPORTS);
+});
