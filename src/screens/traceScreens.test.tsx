@@ -32,6 +32,17 @@ async function renderTraces(services = createFakeServices()) {
   return services;
 }
 
+it('reads no trace points at launch or for the list', async () => {
+  const services = createFakeServices();
+  const readSpies = ['readText', 'readBytes', 'readRange'].map((method) => jest.spyOn(services.fileStore, method));
+
+  await renderTraces(services);
+
+  const readPaths = readSpies.flatMap((spy) => spy.mock.calls.map(([path]) => path));
+  expect(readPaths).toContain(`users/${TEST_USER_ID}/traces/trace-1.1.json`);
+  expect(readPaths).not.toContain(POINTS_PATH);
+});
+
 describe('recording', () => {
   it('continues on another screen, which is no longer kept awake', async () => {
     const { services, flyNorth } = await renderFlight({ mission: null, device: 'phone' });

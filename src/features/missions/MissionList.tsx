@@ -24,6 +24,7 @@ import { MissionListMap } from './MissionListMap';
 import { MissionMenu } from './MissionMenu';
 import { type MissionSearch, MissionSearchBar } from './MissionSearchBar';
 import { type InitialRoute, NewMissionSheet } from './NewMissionSheet';
+import { useMissionsWhileFocused } from './useMissionsWhileFocused';
 
 const EMPTY_ROUTE: InitialRoute = { name: '', waypoints: [] };
 const EMPTY_SEARCH: MissionSearch = { searchText: '', statusFilter: 'all' };
@@ -35,7 +36,7 @@ export function MissionList(): ReactElement {
   const requireSubscription = useRequireSubscription();
   const refreshControl = useSyncRefreshControl();
   const routeImport = useRouteImport();
-  const missions = useRecords(getMissionStore);
+  const missions = useMissionsWhileFocused();
   const fleet = useRecords(getAircraftStore);
   const [search, setSearch] = useState(EMPTY_SEARCH);
   const [newMissionRoute, setNewMissionRoute] = useState<InitialRoute | null>(null);
