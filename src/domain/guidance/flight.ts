@@ -12,10 +12,12 @@ import { getActiveGuidance, type Guidance, INITIAL_GUIDANCE } from './guidance';
 import { buildRouteLegs, type RouteLeg } from './guidanceLeg';
 import { findTimeConstraint, getPlanPhase, type PlanPhase, type TimeConstraint } from './planPhase';
 import type { ActiveGuidance } from './sequencing';
+import { sumCarriedLoadKg } from './sumCarriedLoadKg';
 
 const PLANNING_INPUT_KEYS = [
   'id',
   'aircraftId',
+  'departureAt',
   'waypoints',
   'loadItems',
   'settings',
@@ -31,6 +33,8 @@ export interface Flight {
   /** Crew and load of a flight that has no mission. */
   readonly payloadKg: number | null;
   readonly guidance: Guidance;
+  /** The hovers and landings of the route at which the aircraft has arrived. */
+  readonly reachedActionIds: readonly string[];
   readonly fuel: FuelEstimate | null;
   /** The planned fuel after refuelling at the site where the aircraft has landed. It applies on leaving. */
   readonly pendingUplift: (LatLon & { readonly fuelKg: number }) | null;
@@ -43,6 +47,7 @@ export const NO_FLIGHT: Flight = {
   aircraft: null,
   payloadKg: null,
   guidance: INITIAL_GUIDANCE,
+  reachedActionIds: [],
   fuel: null,
   pendingUplift: null,
   departedFrom: null,
@@ -61,15 +66,24 @@ export interface FlightContext {
   readonly zeroFuelWeightKg: number | null;
 }
 
+/** A stop that is skipped, or flown out of order, can leave more on board than the plan has on the active leg. */
+function computeZeroFuelWeightKg(flight: Flight, phase: PlanPhase | null): number | null {
+  const { mission, aircraft, payloadKg, reachedActionIds } = flight;
+  if (!aircraft) return null;
+  if (!mission || !phase) return payloadKg === null ? null : aircraft.emptyWeightKg + payloadKg;
+
+  const carriedKg = sumCarriedLoadKg(mission, reachedActionIds) + phase.configurationWeightKg;
+  return Math.max(phase.zeroFuelWeightKg, aircraft.emptyWeightKg + carriedKg);
+}
+
 /** `plan` is the plan of `flight.mission`, or null while it is not available. */
 export function createFlightContext(flight: Flight, plan: MissionPlan | null): FlightContext {
-  const { mission, aircraft, payloadKg, guidance } = flight;
+  const { mission, aircraft, guidance } = flight;
   const model = aircraft && mergeOperatorData(aircraft, getTypeModel(aircraft.typeModelId));
   const routeLegs = buildRouteLegs(mission?.waypoints ?? []);
   const routeLeg = routeLegs[guidance.legIndex];
   const phase = plan && routeLeg ? getPlanPhase(plan, routeLeg, guidance.hasArrived) : null;
   const isEnRoute = !guidance.diversion && !guidance.hasArrived;
-  const enteredWeightKg = aircraft && payloadKg !== null ? aircraft.emptyWeightKg + payloadKg : null;
   return {
     flight,
     plan,
@@ -79,7 +93,7 @@ export function createFlightContext(flight: Flight, plan: MissionPlan | null): F
     active: getActiveGuidance(routeLegs, guidance),
     timeConstraint: plan && isEnRoute ? findTimeConstraint(plan, guidance.legIndex) : null,
     flightBurnKgPerH: phase?.flightBurnKgPerH ?? model?.fuelBurnKgPerH ?? null,
-    zeroFuelWeightKg: phase?.zeroFuelWeightKg ?? enteredWeightKg,
+    zeroFuelWeightKg: computeZeroFuelWeightKg(flight, phase),
   };
 }
 
@@ -94,7 +108,10 @@ export function computeReserveFuelKg({ flight, model }: FlightContext): number |
   return model && (model.fuelBurnKgPerH * reserveMin) / MINUTES_PER_HOUR;
 }
 
-/** True when the flight's copy has the same planning inputs as `mission`. Status and sync metadata are ignored. */
-export function isFlyingMission(flight: Flight, mission: Mission): boolean {
-  return PLANNING_INPUT_KEYS.every((key) => isEqual(flight.mission?.[key], mission[key]));
+/** True when the flight's copies equal `aircraft` and the planning inputs of `mission`. */
+export function isFlyingMission(flight: Flight, mission: Mission, aircraft: Aircraft | null): boolean {
+  return (
+    isEqual(flight.mission?.aircraftSnapshot, aircraft) &&
+    PLANNING_INPUT_KEYS.every((key) => isEqual(flight.mission?.[key], mission[key]))
+  );
 }

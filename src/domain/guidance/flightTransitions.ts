@@ -1,4 +1,5 @@
 import type { Aircraft } from '../aircraft/aircraft';
+import type { LatLon } from '../geodesy/latLon';
 import { getStartFuelKg } from '../mission/loadEdits';
 import type { Mission } from '../mission/mission';
 import type { Ownship } from '../position/ownship';
@@ -7,6 +8,14 @@ import { createFlightContext, type Flight, type FlightContext, isUnderway, NO_FL
 import { createFuelEstimate } from './fuelEstimate';
 import { applyLegEvent } from './guidance';
 import { detectLegEvent, FORWARD_FLIGHT_SPEED_KT, type LegEvent } from './sequencing';
+
+/** A landing action at the departure can refuel before the first take-off. */
+function computeTakeOffFuelKg(mission: Mission): number {
+  const fillLevelsKg = (mission.waypoints[0]?.actions ?? []).flatMap((action) =>
+    action.kind === 'landing' ? (action.params.fillToFuelKg ?? []) : [],
+  );
+  return Math.max(0, getStartFuelKg(mission) - mission.settings.taxiFuelKg, ...fillLevelsKg);
+}
 
 /** No guidance state survives. In the air, the same aircraft keeps its fuel estimate. */
 export function selectMission(
@@ -20,8 +29,7 @@ export function selectMission(
   if (isUnderway(context) && flight.fuel && flight.aircraft?.id === aircraft?.id) {
     return { ...selected, fuel: flight.fuel, departedFrom: flight.departedFrom };
   }
-  const takeOffFuelKg = Math.max(0, getStartFuelKg(mission) - mission.settings.taxiFuelKg);
-  return { ...selected, fuel: aircraft && createFuelEstimate(takeOffFuelKg, 0, nowMs) };
+  return { ...selected, fuel: aircraft && createFuelEstimate(computeTakeOffFuelKg(mission), 0, nowMs) };
 }
 
 /** In the air, the aircraft keeps its fuel estimate and its present load. */
@@ -37,19 +45,35 @@ export function clearMission(context: FlightContext): Flight {
 /** Returns `context.flight` itself when the fix changes nothing. */
 export function advanceFlight(context: FlightContext, ownship: Ownship, nowMs: number): Flight {
   const event = context.active && detectLegEvent(context.active, ownship);
-  const sequencedContext = event ? createFlightContext(applyFlightEvent(context, event), context.plan) : context;
+  const sequencedContext = event
+    ? createFlightContext(applyFlightEvent(context, event, ownship), context.plan)
+    : context;
   const { flight } = sequencedContext;
   if (flight.departedFrom) return advanceFuel(sequencedContext, ownship, nowMs);
   if ((ownship.gsKt ?? 0) < FORWARD_FLIGHT_SPEED_KT) return flight;
   return { ...advanceFuel(sequencedContext, ownship, nowMs), departedFrom: { lat: ownship.lat, lon: ownship.lon } };
 }
 
-export function applyFlightEvent({ flight, active, phase }: FlightContext, event: LegEvent): Flight {
+/** `position` is where the aircraft is, when that is known. */
+export function applyFlightEvent(
+  { flight, active, phase, routeLegs }: FlightContext,
+  event: LegEvent,
+  position?: LatLon,
+): Flight {
   if (!active) return flight;
 
   const guidance = applyLegEvent(flight.guidance, active, event);
-  const fuelKg = event === 'arrived' && !guidance.diversion ? (phase?.fillToFuelKg ?? null) : null;
-  return { ...flight, guidance, pendingUplift: fuelKg === null ? flight.pendingUplift : { ...active.leg.to, fuelKg } };
+  if (event !== 'arrived' || guidance.diversion) return { ...flight, guidance };
+
+  const { lat, lon } = position ?? active.leg.to;
+  const fuelKg = phase?.fillToFuelKg ?? null;
+  const stopActionIds = routeLegs[guidance.legIndex]?.stopActions.map(({ id }) => id) ?? [];
+  return {
+    ...flight,
+    guidance,
+    reachedActionIds: [...new Set([...flight.reachedActionIds, ...stopActionIds])],
+    pendingUplift: fuelKg === null ? flight.pendingUplift : { lat, lon, fuelKg },
+  };
 }
 
 /** A gauge reading at a refuelling stop replaces the planned uplift. */

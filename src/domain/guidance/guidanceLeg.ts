@@ -25,6 +25,8 @@ interface TargetDescription {
 export interface GuidanceTarget extends LatLon, TargetDescription {}
 
 export interface GuidanceLeg extends GeodesicLeg, TargetDescription {
+  /** The leg ends at an airport of the route, where the landing can be far from the reference point. */
+  readonly isToAirport: boolean;
   /** Set on the legs of a SAR pattern. `legNumber` counts from 1. */
   readonly pattern: { readonly legNumber: number; readonly legCount: number } | null;
 }
@@ -49,6 +51,7 @@ export function buildRouteLegs(waypoints: readonly Waypoint[]): RouteLeg[] {
         ...leg,
         name: waypoint.name,
         description: waypoint.description,
+        isToAirport: waypoint.kind === 'airport',
         pattern: leg.kind === 'pattern' ? { legNumber: indexInGroup + 1, legCount } : null,
         stopKind: stopActions[0]?.kind ?? (isFinalLeg ? 'landing' : null),
         stopActions,
@@ -65,6 +68,7 @@ export function buildDiversionLegs(from: LatLon, target: GuidanceTarget, pattern
     ...createGeodesicLeg(ends[legIndex - 1] ?? from, to),
     name: target.name,
     description: target.description,
+    isToAirport: false,
     stopKind: pattern ? null : target.stopKind,
     pattern: legIndex > 0 ? { legNumber: legIndex, legCount: turnPoints.length } : null,
   }));

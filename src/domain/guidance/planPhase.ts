@@ -7,6 +7,8 @@ import type { RouteLeg } from './guidanceLeg';
 export interface PlanPhase {
   /** The heaviest of the phase. */
   readonly zeroFuelWeightKg: number;
+  /** The part of `zeroFuelWeightKg` that the configuration adds. */
+  readonly configurationWeightKg: number;
   readonly hoverPenaltyKg: number;
   readonly flightBurnKgPerH: number;
   /** While stationary at the end of the leg: 0 with rotors stopped and after the final landing. */
@@ -36,6 +38,7 @@ export function getPlanPhase(plan: MissionPlan, leg: RouteLeg, hasArrived: boole
   const leaveStep = phaseSteps.findLast(({ timeOnScene }) => timeOnScene !== null) ?? legStep;
   return {
     zeroFuelWeightKg: Math.max(...loads.map(({ zeroFuelLoad }) => zeroFuelLoad.weightKg)),
+    configurationWeightKg: Math.max(...loads.map(({ configuration }) => configuration?.weightChange?.weightKg ?? 0)),
     hoverPenaltyKg: Math.max(...loads.map(({ configuration }) => configuration?.hoverWeightPenaltyKg ?? 0)),
     flightBurnKgPerH: legStep.fuelBurnKgPerH,
     stationaryBurnKgPerH: Math.max(0, ...stopSteps.map(getStationaryBurnKgPerH)),

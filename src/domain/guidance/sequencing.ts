@@ -11,6 +11,8 @@ export const FORWARD_FLIGHT_SPEED_KT = 15;
 export const MIN_TRANSIT_SPEED_KT = 40;
 const ARRIVAL_RADIUS_NM = 0.25;
 export const DEPARTURE_RADIUS_NM = 0.5;
+/** Added to both radii for a landing at an airport. */
+const AIRPORT_RADIUS_NM = 1.25;
 const RIGHT_ANGLE_DEG = 90;
 const EARLY_TURN_RADIUS_NM = 1;
 
@@ -33,8 +35,11 @@ export function detectLegEvent({ leg, nextLeg, hasArrived }: ActiveGuidance, own
   }
 
   const { distanceNm } = solveGeodesic(ownship, leg.to);
-  if (ownship.gsKt < FORWARD_FLIGHT_SPEED_KT && distanceNm <= ARRIVAL_RADIUS_NM) return hasArrived ? null : 'arrived';
-  const departureRadiusNm = Math.min(DEPARTURE_RADIUS_NM, (nextLeg?.distanceNm ?? Infinity) / 2);
+  const isAirportLanding = leg.isToAirport && leg.stopKind === 'landing';
+  const siteRadiusNm = isAirportLanding ? Math.min(AIRPORT_RADIUS_NM, leg.distanceNm / 4) : 0;
+  const isAtSite = ownship.gsKt < FORWARD_FLIGHT_SPEED_KT && distanceNm <= siteRadiusNm + ARRIVAL_RADIUS_NM;
+  if (isAtSite) return hasArrived ? null : 'arrived';
+  const departureRadiusNm = Math.min(siteRadiusNm + DEPARTURE_RADIUS_NM, (nextLeg?.distanceNm ?? Infinity) / 2);
   return hasArrived && distanceNm > departureRadiusNm ? 'left' : null;
 }
 

@@ -3,19 +3,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isFlyingMission } from '../../../domain/guidance/flight';
-import { getMissionStore, useRecord } from '../../records';
+import { getAircraftStore, getMissionStore, useRecord } from '../../records';
 import { useFlightActions } from '../state/flightActions';
 import { useFlight } from '../state/flightStore';
 import { Banner } from './Banner';
 
-/** Offers the saved mission after an edit or a sync has made it differ from the flight's copy. */
+/** Offers the saved mission after an edit or a sync has made it, or its aircraft, differ from the flight's copy. */
 export function MissionChangedBanner(): ReactElement | null {
   const { t } = useTranslation('flight');
   const { loadMission } = useFlightActions();
   const flight = useFlight((context) => context.flight);
   const savedMission = useRecord(getMissionStore, flight.mission?.id);
+  const savedAircraft = useRecord(getAircraftStore, savedMission?.aircraftId);
+  const aircraft = savedMission?.aircraftSnapshot ?? savedAircraft;
   const [dismissedUpdatedAt, setDismissedUpdatedAt] = useState<string | null>(null);
-  if (!savedMission || savedMission.updatedAt === dismissedUpdatedAt || isFlyingMission(flight, savedMission))
+  if (!savedMission || savedMission.updatedAt === dismissedUpdatedAt || isFlyingMission(flight, savedMission, aircraft))
     return null;
 
   return (

@@ -53,7 +53,7 @@ export const getFlightActions = memoizeByScope((scope): FlightActions => {
       const aircraft = mission.aircraftSnapshot ?? getAircraftStore(scope).getRecord(mission.aircraftId);
       splitTraceBefore(missionId);
       updateFlight(scope, (context, nowMs) =>
-        isUnderway(context) && isFlyingMission(context.flight, mission)
+        isUnderway(context) && isFlyingMission(context.flight, mission, aircraft)
           ? context.flight
           : selectMission(context, mission, aircraft, nowMs),
       );

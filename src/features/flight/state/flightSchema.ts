@@ -30,6 +30,7 @@ export const flightSchema = z.object({
     direct: z.object({ from: positionSchema, resumeLegIndex: z.int().nonnegative() }).nullable(),
     diversion: diversionSchema.nullable(),
   }),
+  reachedActionIds: z.array(z.string()).default([]),
   fuel: z
     .object({ enteredFuelKg: z.number(), burnedKg: z.number(), burnKgPerH: z.number(), updatedAtMs: z.number() })
     .nullable(),
