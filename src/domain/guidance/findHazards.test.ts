@@ -94,6 +94,7 @@ describe('isAdvisoryInhibited', () => {
   it.each<[string, number, OffsetNm, boolean]>([
     ['near a fly-over waypoint', 0, [0, 9.5], false],
     ['in a SAR pattern', 1, [0, 10], true],
+    ['3 NM from an abandoned SAR pattern', 1, [0, 7], false],
     ['5 NM from the landing', 11, [0, 15], false],
     ['2 NM from the landing', 11, [0, 18], true],
   ])('%s', (_, legIndex, offset, expected) => {

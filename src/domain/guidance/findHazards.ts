@@ -22,6 +22,8 @@ const OBSTACLE_HALF_WIDTH_NM = 0.1;
 const MIN_CLOSURE_FT = 20;
 const MIN_APPROACH_DISTANCE_NM = 1.5;
 const APPROACH_MARGIN_NM = 0.25;
+/** An aircraft whose position lengthens the active leg by more than this has left the search. */
+const MAX_PATTERN_DETOUR_NM = 2;
 
 export type Hazard = { readonly id: string; readonly distanceNm: number } & (
   | { readonly kind: 'terrain'; readonly elevationFt: number }
@@ -48,10 +50,14 @@ export function projectPath(ownship: Ownship): ProjectedPath | null {
   return { ...leg, startAltFt: altFt, climbFtPerNm: (verticalSpeedFtPerMin ?? 0) / speedNmPerMin };
 }
 
-/** True on the legs of a SAR pattern, and from just before the path reaches the active hover or landing point. */
+/** True near the active leg of a SAR pattern, and from just before the path reaches the active hover or landing point. */
 export function isAdvisoryInhibited(active: ActiveGuidance | null, path: ProjectedPath): boolean {
   if (!active) return false;
-  if (active.leg.pattern) return true;
+  if (active.leg.pattern) {
+    const { from, to, distanceNm } = active.leg;
+    const detourNm = solveGeodesic(from, path.from).distanceNm + solveGeodesic(path.from, to).distanceNm - distanceNm;
+    return detourNm <= MAX_PATTERN_DETOUR_NM;
+  }
   const approachDistanceNm = Math.max(MIN_APPROACH_DISTANCE_NM, path.distanceNm + APPROACH_MARGIN_NM);
   return active.leg.stopKind !== null && solveGeodesic(path.from, active.leg.to).distanceNm <= approachDistanceNm;
 }
