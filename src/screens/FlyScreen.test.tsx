@@ -149,6 +149,17 @@ describe('nearest landing sites', () => {
     expect(screen.getByLabelText('Distance: 2.0 NM')).toBeOnTheScreen();
   });
 
+  it('gives the time to a site in whole minutes, rounded up', async () => {
+    const { emitFix } = await renderFlight({ packKind: 'navdb' });
+    await emitFix({ ...computeDestination(TRAINING_SITES.hospital, 180, 3), gsKt: 120 });
+
+    await pressButton('Nearest landing site');
+
+    // 3 NM at 120 kt takes 1.5 min.
+    const { accessibilityHint } = screen.getByLabelText('Direct to Port Alder General Hospital').props;
+    expect(accessibilityHint).toMatch(/· 2\smin,/);
+  });
+
   it('does not reorder during a touch', async () => {
     const { emitFix, advanceTime } = await renderFlight({ mission: null, packKind: 'navdb' });
     await emitFix(computeDestination(TRAINING_SITES.hospital, 0, 0.1));
@@ -175,7 +186,7 @@ describe('guidance', () => {
     await pressButton('Set fuel');
 
     // 10 NM at 100 kt and 712 kg/h burn 71 kg.
-    expect(screen.getByLabelText('Est. fuel there: 829 kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Est. fuel there: 828 kg')).toBeOnTheScreen();
   });
 
   it('shows the delay at a time constraint by the corrected system clock', async () => {

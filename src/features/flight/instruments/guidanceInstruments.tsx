@@ -97,7 +97,7 @@ export function FuelInstrument({ isInline, style }: LiveInstrumentProps): ReactE
     <Instrument
       label={t(`instruments.${labelKey}`)}
       inlineLabel={isInline ? t(`instruments.${labelKey}Short`) : undefined}
-      {...useFormatters().formatQuantityParts('fuel', fuelKg)}
+      {...useFormatters().formatQuantityParts('fuel', fuelKg, { rounding: 'down' })}
       tone={isBelowReserve ? 'danger' : fixTone}
       style={style}
     />

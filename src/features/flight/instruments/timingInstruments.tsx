@@ -64,7 +64,7 @@ export function SceneCountdown(): ReactElement | null {
       <Instrument
         label={t('guidance.leaveIn')}
         value={formatStopwatch(Math.floor(remainingMs / 1000))}
-        unit={t('guidance.leaveAt', { fuel: formatQuantity('fuel', leaveFuelKg) })}
+        unit={t('guidance.leaveAt', { fuel: formatQuantity('fuel', leaveFuelKg, { rounding: 'up' }) })}
         tone={remainingMs <= LEAVE_SOON_MS ? 'caution' : 'info'}
         maxFontSize={COUNTDOWN_FONT_SIZE}
       />

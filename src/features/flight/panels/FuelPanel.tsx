@@ -34,7 +34,11 @@ function FuelSummary(): ReactElement | null {
   const timeToReserveMin = Math.max(0, ((fuelKg - reserveFuelKg) / burnKgPerH) * MINUTES_PER_HOUR);
   return (
     <Columns gap={spacing.sm}>
-      <ValueTile variant="card" label={t('fuel.estimate')} {...formatQuantityParts('fuel', fuelKg)} />
+      <ValueTile
+        variant="card"
+        label={t('fuel.estimate')}
+        {...formatQuantityParts('fuel', fuelKg, { rounding: 'down' })}
+      />
       <ValueTile
         variant="card"
         label={t('fuel.toReserve')}
