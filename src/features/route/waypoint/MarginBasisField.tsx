@@ -6,7 +6,7 @@ import { setMarginBasis } from '../../../domain/mission/actionEdits';
 import type { LandingAction, MarginBasis } from '../../../domain/mission/legAction';
 import type { Waypoint } from '../../../domain/mission/mission';
 import { hasCategoryACharts } from '../../../domain/performance/hoverLimit';
-import { getDefaultMarginBasis } from '../../../domain/route/waypointRole';
+import { getMarginBasis } from '../../../domain/route/waypointRole';
 import { useMissionEditor } from '../../missionEditor';
 
 interface MarginBasisFieldProps {
@@ -19,7 +19,7 @@ interface MarginBasisFieldProps {
 export function MarginBasisField({ phase, waypoint, landing }: MarginBasisFieldProps): ReactElement {
   const { t } = useTranslation('route');
   const { plan, isReadOnly, editMission } = useMissionEditor();
-  const selectedBasis = (landing ? landing.params.basis : waypoint.marginBasis) ?? getDefaultMarginBasis(waypoint.kind);
+  const selectedBasis = getMarginBasis(waypoint, landing ?? null);
   const bases: MarginBasis[] = ['ige', 'oge'];
   if (hasCategoryACharts(plan.model) || selectedBasis === 'categoryA') bases.push('categoryA');
 

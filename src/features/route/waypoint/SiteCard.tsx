@@ -44,7 +44,7 @@ export function SiteCard({ row, fieldState }: WaypointFieldsProps): ReactElement
   const { waypoint, role, estimate } = row;
   const { changeWaypoint } = useWaypointEdits(waypoint.id);
   const air = estimate?.governingHover.air ?? undefined;
-  const landing = role === 'landing' ? waypoint.actions.findLast((action) => action.kind === 'landing') : undefined;
+  const landing = waypoint.actions.findLast((action) => action.kind === 'landing');
 
   return (
     <Card title={t('site.title')}>
