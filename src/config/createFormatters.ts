@@ -29,7 +29,7 @@ export type Formatters = typeof timeFormatters & {
   formatPosition(position: LatLon): string;
 };
 
-const UNKNOWN_PARTS: ValueParts = { value: NO_VALUE, unit: '' };
+export const UNKNOWN_PARTS: ValueParts = { value: NO_VALUE, unit: '' };
 
 function formatBearingParts(bearingDeg: number | null, reference: 'T' | 'M'): ValueParts {
   if (bearingDeg === null || !Number.isFinite(bearingDeg)) return UNKNOWN_PARTS;

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import { splitSearchWords } from '../navdb/searchWords';
 import type { UserPoint } from '../userPoints/userPoint';
 
@@ -8,13 +9,7 @@ export interface UserPointMatch {
 }
 
 /** Records are immutable, so the words of each name are computed once and not on every keystroke. */
-const nameWordsByUserPoint = new WeakMap<UserPoint, string[]>();
-
-function getNameWords(userPoint: UserPoint): string[] {
-  const words = nameWordsByUserPoint.get(userPoint) ?? splitSearchWords(userPoint.name);
-  nameWordsByUserPoint.set(userPoint, words);
-  return words;
-}
+const getNameWords = memoizeByIdentity(({ name }: UserPoint) => splitSearchWords(name));
 
 function computeNameMatchRank(nameWords: readonly string[], queryWords: readonly string[]): number {
   if (!queryWords.every((word) => nameWords.includes(word))) return 2;

@@ -1,6 +1,4 @@
-import type { ElevationReader } from '../elevation/elevationReader';
 import { solveGeodesic } from '../geodesy/geodesic';
-import { METRES_PER_FOOT } from '../units/conversionFactors';
 import type { TracePoint } from './trace';
 
 const TARGET_SAMPLE_COUNT = 400;
@@ -21,16 +19,4 @@ export function buildTraceProfile(points: readonly TracePoint[]): TraceProfilePo
     if (index % stride === 0 || point.isAfterGap || isSegmentEnd) profile.push({ ...point, distanceNm });
   });
   return profile;
-}
-
-/** Returns the ground elevation under each point, or null where it is unknown. */
-export async function loadGroundElevationsFt(
-  profile: readonly TraceProfilePoint[],
-  elevationReader: ElevationReader,
-): Promise<(number | null)[]> {
-  const sampler = await elevationReader.loadSampler(profile);
-  return profile.map((point) => {
-    const elevationM = sampler.getElevationM(point);
-    return elevationM === null ? null : elevationM / METRES_PER_FOOT;
-  });
 }

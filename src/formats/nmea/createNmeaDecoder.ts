@@ -1,9 +1,8 @@
 import type { PositionDecoder, PositionFix } from '../../domain/position/positionFix';
-import { MS_PER_HOUR } from '../../domain/units/conversionFactors';
+import { MS_PER_DAY } from '../../domain/units/conversionFactors';
 import { createNmeaSentenceReader } from './nmeaFraming';
 import { type GgaSentence, parseNmeaSentence, type RmcSentence } from './parseNmeaSentence';
 
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 /** Some receivers send one sentence type less often than the other. Its values are reused up to this age. */
 const MAX_SENTENCE_AGE_MS = 2000;
 

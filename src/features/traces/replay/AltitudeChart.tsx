@@ -6,8 +6,9 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react
 
 import { colors, fontFamilies } from '../../../config/theme';
 import type { MissionPlan } from '../../../domain/plan/missionPlan';
+import { sampleGroundProfile } from '../../../domain/terrain/sampleGroundProfile';
 import type { TracePoint } from '../../../domain/traces/trace';
-import { buildTraceProfile, loadGroundElevationsFt } from '../../../domain/traces/traceProfile';
+import { buildTraceProfile } from '../../../domain/traces/traceProfile';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useElevationReader } from '../../packs';
@@ -34,7 +35,7 @@ export function AltitudeChart({ traceId, points, plan, cursorTimeMs, cursorAltFt
   const flown = useMemo(() => buildTraceProfile(points), [points]);
   const { data: groundElevationsFt } = useQuery({
     queryKey: ['traceGround', traceId, elevationReader.coverage],
-    queryFn: () => loadGroundElevationsFt(flown, elevationReader),
+    queryFn: () => sampleGroundProfile(elevationReader, flown),
   });
 
   const chart = useMemo(

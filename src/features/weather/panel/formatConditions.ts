@@ -1,11 +1,9 @@
-import type { Formatters, ValueParts } from '../../../config/createFormatters';
+import { type Formatters, UNKNOWN_PARTS, type ValueParts } from '../../../config/createFormatters';
 import { i18n } from '../../../config/i18n/i18n';
-import { NO_VALUE } from '../../../config/timeFormatters';
 import { formatNumber, roundNumber } from '../../../domain/units/formatNumber';
 import type { ReportedConditions } from '../../../domain/weather/aeroReport';
 import { convertStatuteMilesToKm } from '../../../domain/weather/flightCategory';
 
-const UNKNOWN_PARTS: ValueParts = { value: NO_VALUE, unit: '' };
 /** Reports give a lower visibility in metres, in steps of at least 50 m. */
 const MIN_KILOMETRE_VISIBILITY_M = 5000;
 const VISIBILITY_STEP_M = 50;
