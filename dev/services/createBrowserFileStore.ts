@@ -7,14 +7,25 @@ import { listChildNames } from './listChildNames';
 /** Pack parts are 4 MiB each. */
 const MAX_CACHED_FILE_COUNT = 32;
 
-/** Keeps each file as a Blob in IndexedDB. */
+/** The browser stores each Blob in a file of its own, which is slow for thousands of records, so text stays a string. */
+type StoredFile = Blob | string;
+
+function encodeFile(content: string | Uint8Array): StoredFile {
+  return typeof content === 'string' ? content : new Blob([content as BlobPart]);
+}
+
+/** Keeps the files in IndexedDB. */
 export function createBrowserFileStore(): FileStore {
   const database = createStore('hoverline', 'files');
 
+  async function getFile(path: string): Promise<StoredFile> {
+    const file = await get<StoredFile>(path, database);
+    if (file === undefined) throw new Error(`File does not exist: ${path}`);
+    return file;
+  }
+
   async function getBlob(path: string): Promise<Blob> {
-    const blob = await get<Blob>(path, database);
-    if (!blob) throw new Error(`File does not exist: ${path}`);
-    return blob;
+    return new Blob([await getFile(path)]);
   }
 
   // Each IndexedDB request and Blob read waits for a task, whereas a device reads a range synchronously.
@@ -32,16 +43,22 @@ export function createBrowserFileStore(): FileStore {
   }
 
   return {
-    readText: async (path) => (await getBlob(path)).text(),
+    async readText(path) {
+      const file = await getFile(path);
+      return typeof file === 'string' ? file : file.text();
+    },
     readBytes: async (path) => new Uint8Array(await (await getBlob(path)).arrayBuffer()),
     readRange,
-    writeFile: (path, content) => invalidateCache([path], set(path, new Blob([content as BlobPart]), database)),
+    writeFile: (path, content) => invalidateCache([path], set(path, encodeFile(content), database)),
     appendFile: (path, content) =>
       invalidateCache(
         [path],
-        update<Blob>(path, (blob) => new Blob([blob ?? '', content as BlobPart]), database),
+        update<StoredFile>(path, (file) => new Blob([file ?? '', content as BlobPart]), database),
       ),
-    getFileSize: async (path) => (await get<Blob>(path, database))?.size ?? null,
+    async getFileSize(path) {
+      const file = await get<StoredFile>(path, database);
+      return file === undefined ? null : new Blob([file]).size;
+    },
     listDirectory: async (path) => listChildNames(await keys<string>(database), path),
     deleteFile: (path) => invalidateCache([path], del(path, database)),
     async deleteDirectory(path) {
