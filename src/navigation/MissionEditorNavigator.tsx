@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { MissionEditorRoutes, MissionsRoutes } from '../config/routes';
 import { EditorFrame, MissionEditorProvider } from '../features/missionEditor';
-import { EditorMenuButton } from '../features/missions';
+import { EditorMenuButton, ReadOnlyBar } from '../features/missions';
 import { MissionStatusActions } from '../features/warnings';
 import { DocumentsScreen } from '../screens/missionEditor/DocumentsScreen';
 import { FmsExportScreen } from '../screens/missionEditor/FmsExportScreen';
@@ -36,15 +36,21 @@ export function MissionEditorNavigator({
         {...TAB_DEFAULTS}
         tabBar={() => null}
         screenLayout={({ children }) => <ActiveTabContent>{children}</ActiveTabContent>}
-        layout={({ state, children }) => (
-          <EditorFrame
-            activeTab={state.routes[state.index]?.name ?? 'Route'}
-            menuButton={<EditorMenuButton />}
-            renderStatusActions={(isStretched) => <MissionStatusActions isStretched={isStretched} />}
-          >
-            {children}
-          </EditorFrame>
-        )}
+        layout={({ state, children }) => {
+          const activeTab = state.routes[state.index]?.name ?? 'Route';
+          return (
+            <EditorFrame
+              activeTab={activeTab}
+              menuButton={<EditorMenuButton />}
+              readOnlyBar={<ReadOnlyBar />}
+              renderStatusActions={(isStretched) => (
+                <MissionStatusActions isStretched={isStretched} isPrimary={activeTab !== 'Weather'} />
+              )}
+            >
+              {children}
+            </EditorFrame>
+          );
+        }}
       >
         <EditorTabs.Screen name="Route" component={RouteScreen} />
         <EditorTabs.Screen name="Loading" component={LoadingScreen} />

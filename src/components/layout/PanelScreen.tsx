@@ -33,7 +33,7 @@ export function PanelScreen({
     hasBottomInset && { paddingBottom: safeArea.bottom },
   ];
   return (
-    <View style={[styles.screen, variant === 'wide' && styles.scrim, isHidden && styles.hidden]}>
+    <View aria-hidden={isHidden} style={[styles.screen, variant === 'wide' && styles.scrim, isHidden && styles.hidden]}>
       <Panel style={[styles.panel, isWide ? floatingStyle : fullScreenStyle, isTransparent && styles.transparent]}>
         {children}
       </Panel>
@@ -44,7 +44,8 @@ export function PanelScreen({
 const styles = StyleSheet.create({
   screen: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   scrim: { backgroundColor: colors.scrim },
-  hidden: { display: 'none' },
+  // Unlike `display: 'none'`, this keeps the content's measured size.
+  hidden: { transform: [{ translateY: '-100%' }], opacity: 0 },
   transparent: {
     pointerEvents: 'box-none',
     backgroundColor: colors.transparent,

@@ -20,6 +20,12 @@ import type { EditorTab } from './useMissionEditor';
 const MAP_TABS: readonly EditorTab[] = ['Route', 'Weather', 'IfrOptions'];
 /** These tabs perform one task, with figures and a primary action of their own. */
 const TASK_TABS: readonly EditorTab[] = ['IfrOptions', 'FmsExport'];
+/** A lower sheet has no room for a pinned footer. */
+const MIN_FOOTER_SHEET_HEIGHT = 480;
+
+function hasRoomForFooter(layout: Layout, panelSize: PanelSize): boolean {
+  return layout.isWide || panelSize === 'expanded' || computeSheetHeight(layout, panelSize) >= MIN_FOOTER_SHEET_HEIGHT;
+}
 
 function computeMapInsets(layout: Layout, isCollapsed: boolean): EdgeInsets {
   const { isWide, contentInsets, workPanelWidth } = layout;
@@ -35,37 +41,42 @@ function computeMapInsets(layout: Layout, isCollapsed: boolean): EdgeInsets {
 interface EditorFrameProps {
   readonly activeTab: EditorTab;
   readonly menuButton: ReactNode;
+  readonly readOnlyBar: ReactNode;
   readonly renderStatusActions: (isStretched: boolean) => ReactNode;
   readonly children: ReactNode;
 }
 
 /** The editor's panel or sheet, with its header, totals and tab bar around the active tab. */
-export function EditorFrame({ activeTab, menuButton, renderStatusActions, children }: EditorFrameProps): ReactElement {
+export function EditorFrame(props: EditorFrameProps): ReactElement {
+  const { activeTab, menuButton, readOnlyBar, renderStatusActions, children } = props;
   const layout = useLayout();
   const { isWide } = layout;
   const isMapTab = MAP_TABS.includes(activeTab);
-  const defaultSize = isMapTab ? 'regular' : 'expanded';
-  const [panelSize, setPanelSize] = useState<PanelSize>(defaultSize);
+  const [panelSize, setPanelSize] = useState<PanelSize>('regular');
   const [sizedTab, setSizedTab] = useState(activeTab);
   if (sizedTab !== activeTab) {
     setSizedTab(activeTab);
-    setPanelSize(defaultSize);
+    setPanelSize('regular');
   }
 
+  const isTaskTab = TASK_TABS.includes(activeTab);
+  const hasFooterActions = !isTaskTab && (isMapTab ? hasRoomForFooter(layout, panelSize) : !isWide);
   const isCollapsed = panelSize === 'collapsed';
   const mapInsets = useMemo(() => computeMapInsets(layout, isCollapsed), [layout, isCollapsed]);
-  const frameState = useMemo(() => ({ mapInsets, panelSize, setPanelSize }), [mapInsets, panelSize]);
+  const frameState = useMemo(
+    () => ({ mapInsets, panelSize, hasFooterActions, setPanelSize }),
+    [mapInsets, panelSize, hasFooterActions],
+  );
   useMapPadding(mapInsets);
 
-  const isTaskTab = TASK_TABS.includes(activeTab);
-  const hasFooterActions = !isTaskTab && (isWide ? isMapTab : panelSize === 'expanded');
   const content = (
     <>
       <EditorHeader isMapTab={isMapTab}>
-        {isWide && !isMapTab && renderStatusActions(false)}
+        {isWide && !isMapTab && !isTaskTab && renderStatusActions(false)}
         {menuButton}
       </EditorHeader>
       {isMapTab && !isTaskTab && <EditorTotals />}
+      {!isTaskTab && readOnlyBar}
       <View style={styles.tabContent}>{children}</View>
       {hasFooterActions && <View style={styles.footer}>{renderStatusActions(true)}</View>}
     </>

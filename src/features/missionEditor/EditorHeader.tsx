@@ -26,13 +26,18 @@ export function EditorHeader({ isMapTab, children }: EditorHeaderProps): ReactEl
   const { panelSize, setPanelSize } = useEditorFrame();
 
   const aircraftName = isWide && !isMapTab ? formatAircraftName(plan.aircraft) : plan.aircraft.registration;
-  const subtitle = [t(`status.${storedMission.status}`), aircraftName, formatDateTime(storedMission.departureAt)].join(
+  const subtitle = [t(`status.${storedMission.status}`), formatDateTime(storedMission.departureAt), aircraftName].join(
     ' · ',
   );
   const canExpand = isWide ? panelSize === 'collapsed' : panelSize !== 'expanded';
   const reducedSize = isWide ? 'collapsed' : 'regular';
   return (
-    <ScreenHeader title={storedMission.name} subtitle={subtitle} onBack={openMissionList} isInSheet={!isWide}>
+    <ScreenHeader
+      title={storedMission.name}
+      subtitle={subtitle}
+      onBack={openMissionList}
+      isInSheet={!isWide && isMapTab}
+    >
       {isMapTab && (
         <IconButton
           icon={canExpand ? Maximize2 : Minimize2}

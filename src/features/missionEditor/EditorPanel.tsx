@@ -12,7 +12,16 @@ const SNAP_SIZES: readonly PanelSize[] = ['collapsed', 'regular', 'expanded'];
 /** The handle, header and totals. */
 const COLLAPSED_SHEET_HEIGHT = 124;
 const REGULAR_HEIGHT_FRACTION = 0.5;
-const FIXED_SHEET_PROPS = { handleComponent: null, backgroundComponent: null, onChange: undefined };
+/**
+ * Every snap point of a fixed sheet is at the top, so that a rotation or a tab change keeps the index. The library
+ * reports an index change asynchronously, and a late report would overwrite a newer `panelSize`.
+ */
+const FIXED_SHEET_PROPS = {
+  snapPoints: ['99.97%', '99.98%', FULL_HEIGHT_SNAP_POINT],
+  handleComponent: null,
+  backgroundComponent: null,
+  onChange: undefined,
+};
 
 /** Returns the sheet's height above the tab bar. */
 export function computeSheetHeight({ height, safeArea }: Layout, size: PanelSize): number {
@@ -28,8 +37,8 @@ interface EditorPanelProps {
 }
 
 /**
- * A bottom sheet above a fixed tab bar. In the wide layout the sheet is fixed open inside a floating panel: both
- * layouts render one component tree, so that rotating a tablet keeps the state of an open form.
+ * A bottom sheet above a fixed tab bar. In the wide layout, and on a tab without the map, the sheet is fixed open
+ * inside a panel. Every case renders one component tree, so that rotating a tablet keeps the state of an open form.
  */
 export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): ReactElement {
   const layout = useLayout();
@@ -39,16 +48,16 @@ export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): R
   const [containerHeight, setContainerHeight] = useState(fullHeight);
   // The container is shorter than fullHeight while the keyboard is open. Snap points must remain distinct.
   const regularHeight = Math.min(computeSheetHeight(layout, 'regular'), containerHeight - 1);
-  const sheetSize = isWide ? 'expanded' : panelSize;
+  const isFixed = isWide || !isMapTab;
   const sheetHeight = { collapsed: COLLAPSED_SHEET_HEIGHT, regular: regularHeight, expanded: containerHeight }[
-    sheetSize
+    panelSize
   ];
-  const contentHeight = sheetHeight - (isWide ? 0 : SHEET_HANDLE_HEIGHT);
+  const contentHeight = isFixed ? containerHeight : sheetHeight - SHEET_HANDLE_HEIGHT;
 
   return (
     <PanelScreen
-      variant={isMapTab || !isWide ? 'work' : 'wide'}
-      isTransparent={!isWide}
+      variant={isMapTab ? 'work' : 'wide'}
+      isTransparent={!isFixed}
       isHidden={isWide && panelSize === 'collapsed'}
     >
       <View
@@ -59,9 +68,9 @@ export function EditorPanel({ isMapTab, tabBar, children }: EditorPanelProps): R
           {...SHEET_PROPS}
           animateOnMount={false}
           snapPoints={[COLLAPSED_SHEET_HEIGHT, regularHeight, FULL_HEIGHT_SNAP_POINT]}
-          index={SNAP_SIZES.indexOf(sheetSize)}
+          index={SNAP_SIZES.indexOf(panelSize)}
           onChange={(index) => setPanelSize(SNAP_SIZES[index] ?? panelSize)}
-          {...(isWide && FIXED_SHEET_PROPS)}
+          {...(isFixed && FIXED_SHEET_PROPS)}
         >
           <View style={{ height: contentHeight }}>{children}</View>
         </BottomSheet>

@@ -10,6 +10,8 @@ export interface EditorFrameState {
   /** Distance from each window edge to the map area that no panel covers, including the panel inset. */
   readonly mapInsets: EdgeInsets;
   readonly panelSize: PanelSize;
+  /** True when the frame shows the status actions below the tab's content. */
+  readonly hasFooterActions: boolean;
   setPanelSize(size: PanelSize): void;
 }
 

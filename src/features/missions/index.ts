@@ -1,2 +1,3 @@
 export { EditorMenuButton } from './EditorMenuButton';
 export { MissionList } from './MissionList';
+export { ReadOnlyBar } from './ReadOnlyBar';

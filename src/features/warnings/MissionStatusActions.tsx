@@ -32,8 +32,17 @@ function useSummaryButtonProps(): Omit<ButtonProps, 'onPress'> {
   };
 }
 
+interface MissionStatusActionsProps {
+  readonly isStretched?: boolean;
+  /** False beside content that has a primary action of its own. */
+  readonly isPrimary?: boolean;
+}
+
 /** The warning count, and "Mark planned" for a draft or "Fly" for a planned mission. */
-export function MissionStatusActions({ isStretched = false }: { readonly isStretched?: boolean }): ReactElement {
+export function MissionStatusActions({
+  isStretched = false,
+  isPrimary = true,
+}: MissionStatusActionsProps): ReactElement {
   const { t } = useTranslation('warnings');
   const { storedMission, plan, isReadOnly } = useMissionEditor();
   const { openFlight } = useAppNavigation();
@@ -42,6 +51,7 @@ export function MissionStatusActions({ isStretched = false }: { readonly isStret
   const [openSheet, setOpenSheet] = useState<'warnings' | 'acknowledgement' | null>(null);
   const canMarkPlanned = storedMission.status === 'draft' && !isReadOnly;
   const isPlanned = storedMission.status === 'planned';
+  const actionVariant = isPrimary ? 'primary' : 'secondary';
   const stretchedStyle = isStretched && styles.stretched;
 
   function handleSummaryPress(): void {
@@ -63,7 +73,7 @@ export function MissionStatusActions({ isStretched = false }: { readonly isStret
       />
       {canMarkPlanned && (
         <Button
-          variant="primary"
+          variant={actionVariant}
           label={t('status.markPlanned')}
           onPress={handleMarkPlannedPress}
           style={stretchedStyle}
@@ -71,7 +81,7 @@ export function MissionStatusActions({ isStretched = false }: { readonly isStret
       )}
       {isPlanned && (
         <Button
-          variant="primary"
+          variant={actionVariant}
           icon={Navigation}
           label={t('status.fly')}
           onPress={() => openFlight(storedMission.id)}

@@ -27,7 +27,7 @@ export const missions = {
     aircraft: 'Add your aircraft',
     aircraftHint: 'Its type, empty weight and fuel',
     packs: 'Download your region',
-    packsHint: 'Map, terrain and landing sites for offline use',
+    packsHint: 'Map, terrain and sites for offline use',
     mission: 'Plan your first mission',
     missionHint: 'Route, loading and performance',
     done: 'Done',
@@ -63,6 +63,12 @@ export const missions = {
   editor: {
     expandPanel: 'Expand panel',
     collapsePanel: 'Collapse panel',
+    readOnly: {
+      flown: 'Flown missions are read-only',
+      archived: 'Archived missions are read-only',
+      subscription: 'Read-only without a subscription',
+    },
+    duplicateToEdit: 'Duplicate to edit',
     loadRescheduled_one: '{{count}} load now boards or leaves elsewhere. Check Loading.',
     loadRescheduled_other: '{{count}} loads now board or leave elsewhere. Check Loading.',
     noAircraftTitle: 'This mission’s aircraft is not on this device',

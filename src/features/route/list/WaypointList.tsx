@@ -49,7 +49,7 @@ function EmptyRoute({ onAddWaypoint }: { readonly onAddWaypoint: () => void }): 
 
 export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
   const { isWide } = useLayout();
-  const { panelSize } = useEditorFrame();
+  const { hasFooterActions } = useEditorFrame();
   const { plan, storedMission, isReadOnly, selectedWaypointId, selectWaypoint, editMission } = useMissionEditor();
   const { rows } = plan;
   const scrollProps = useScrollToSelection<PlanRow>(
@@ -88,8 +88,7 @@ export function WaypointList({ onOpenTool }: RouteToolProps): ReactElement {
         <View style={styles.footer}>
           {!isWide && routeButtons}
           {!isReadOnly && <MissingRegionOffer positions={storedMission.waypoints} />}
-          {/* The frame shows these itself, except in the half-height sheet. */}
-          {!isWide && panelSize === 'regular' && <MissionStatusActions isStretched />}
+          {!hasFooterActions && <MissionStatusActions isStretched />}
         </View>
       }
       cellAnimations={DRAGGED_ROW_STYLE}

@@ -16,9 +16,6 @@ import { QuickActionBar } from './QuickActionBar';
 import { ReorderHandle } from './ReorderHandle';
 import { WaypointTitle } from './WaypointTitle';
 
-/** Extends a chip to the 44 dp touch target. */
-const CHIP_HIT_SLOP = { top: 10, bottom: 10 };
-
 interface WaypointRowProps extends RouteToolProps {
   readonly row: PlanRow;
   readonly plan: MissionPlan;
@@ -87,7 +84,6 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
             <Touchable
               key={chipIndex}
               accessibilityLabel={pillProps.label}
-              hitSlop={CHIP_HIT_SLOP}
               onPress={() => openDetails(actionId)}
               style={styles.chip}
             >
@@ -140,5 +136,6 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   notes: { marginTop: -6, paddingLeft: 48, paddingRight: spacing.xs, paddingBottom: 6, pointerEvents: 'none' },
-  chip: { maxWidth: '100%' },
+  // The touch target extends 10 dp above and below the pill without taking space.
+  chip: { maxWidth: '100%', marginVertical: -10, paddingVertical: 10 },
 });
