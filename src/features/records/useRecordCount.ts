@@ -15,10 +15,14 @@ export function subscribeToRecords(scope: UserScope, listener: () => void): () =
 
 /** Counts the matching records of every kind, tombstones included. */
 export function countRecords(scope: UserScope, isMatch: RecordPredicate): number {
-  return listRecordStores(scope).reduce(
-    (count, store) => count + [...store.getState().storedRecords.values()].filter(isMatch).length,
-    0,
-  );
+  let matchCount = 0;
+  for (const store of listRecordStores(scope)) {
+    // This runs several times per edit, and spreading a Map's iterator is slow on Hermes.
+    store.getState().storedRecords.forEach((stored) => {
+      if (isMatch(stored)) matchCount += 1;
+    });
+  }
+  return matchCount;
 }
 
 export function useRecordCount(isMatch: RecordPredicate): number {
