@@ -1,5 +1,5 @@
 import { ifrRoutesEndpoint } from '../../src/contract/ifrRoutesEndpoint';
-import { memoizeByIdentity } from '../../src/domain/aircraft/memoizeByIdentity';
+import { memoizeByIdentity } from '../../src/domain/collections/memoizeByIdentity';
 import type { IfrRouteQuery, IfrRoutesResponse } from '../../src/domain/ifr/ifrRoute';
 import type { UserHandler } from '../http/EndpointHandler';
 import { createIfrRouter } from './createIfrRouter';

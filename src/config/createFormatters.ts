@@ -1,5 +1,6 @@
 import { normalizeBearingDeg } from '../domain/geodesy/angles';
 import type { LatLon } from '../domain/geodesy/latLon';
+import { padDigits } from '../domain/text/padDigits';
 import { convertToDisplay, type DisplayUnit, getDisplayUnit, type QuantityKind } from '../domain/units/displayUnit';
 import { formatCoordinates } from '../domain/units/formatCoordinates';
 import { formatNumber, type NumberFormat } from '../domain/units/formatNumber';
@@ -34,7 +35,7 @@ export const UNKNOWN_PARTS: ValueParts = { value: NO_VALUE, unit: '' };
 function formatBearingParts(bearingDeg: number | null, reference: 'T' | 'M'): ValueParts {
   if (bearingDeg === null || !Number.isFinite(bearingDeg)) return UNKNOWN_PARTS;
   const wholeDegrees = normalizeBearingDeg(Math.round(bearingDeg)) || 360;
-  return { value: String(wholeDegrees).padStart(3, '0'), unit: `°${reference}` };
+  return { value: padDigits(wholeDegrees, 3), unit: `°${reference}` };
 }
 
 export function createFormatters(units: UnitPreferences, fuelDensityKgPerL: number | null): Formatters {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createAircraftFixture } from '../../dev/testing/aircraftFixtures';
 import { fillField, openMission, pressButton, renderApp } from '../../dev/testing/jest/renderApp';
-import { settleMap } from '../../dev/testing/jest/renderMap';
+import { waitForMapIdle } from '../../dev/testing/jest/renderMap';
 import { createShuttleFixture } from '../../dev/testing/loadingFixtures';
 import * as mapLayerModule from '../components/map/useMapLayer';
 import * as missionPlanModule from '../domain/plan/computeMissionPlan';
@@ -21,7 +21,7 @@ afterEach(() => {
 async function openLoadingTab() {
   const { scope } = await renderApp({ aircraft: [aircraft], missions: [mission] });
   await openMission(mission, 'Loading');
-  await settleMap();
+  await waitForMapIdle();
   return getMissionStore(scope);
 }
 
@@ -29,7 +29,7 @@ async function countCallsWhileTyping(spy: jest.SpyInstance, label: string, text:
   expect(spy).toHaveBeenCalled();
   spy.mockClear();
   await fillField(label, text);
-  await settleMap();
+  await waitForMapIdle();
   return spy.mock.calls.length;
 }
 
@@ -62,7 +62,7 @@ it('re-renders no map layer while typing in a form over the route map', async ()
   await openMission(mission);
   await pressButton('Mission options');
   await pressButton('Mission details');
-  await settleMap();
+  await waitForMapIdle();
 
   expect(await countCallsWhileTyping(layerSpy, 'Mission name', 'Evening shuttle')).toBe(0);
 });

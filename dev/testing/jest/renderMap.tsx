@@ -41,7 +41,7 @@ function EngineProbe({ onEngine }: { onEngine: (engine: MapEngine) => void }) {
 }
 
 /** Needs fake timers. The second pass builds the layers that the first pass's renders registered. */
-export async function settleMap() {
+export async function waitForMapIdle() {
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
 }
@@ -78,7 +78,7 @@ export async function renderMap(
     ),
   );
   setCamera(cameraState, createCameraFixture(camera));
-  await settleMap();
+  await waitForMapIdle();
 
   return {
     onRender,
@@ -133,7 +133,7 @@ function createPointerEvent({ x, y }: Point) {
 
 export async function fireMapGesture(testId: string, events: object[]) {
   fireGestureHandler(getByGestureTestId(testId), events);
-  await settleMap();
+  await waitForMapIdle();
 }
 
 export function tapMap(point: Point, testId = 'map-tap') {

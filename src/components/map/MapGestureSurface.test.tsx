@@ -7,8 +7,8 @@ import {
   getMapPicture,
   matchPoint,
   renderMap,
-  settleMap,
   tapMap,
+  waitForMapIdle,
 } from '../../../dev/testing/jest/renderMap';
 import { MapGestureSurface, useMapVehicle, type FollowMode } from '.';
 
@@ -93,10 +93,10 @@ describe('camera commands', () => {
   it('keeps bounds fitted when a panel opens', async () => {
     const map = await renderMap(null);
     map.cameraController.fitBounds(BOUNDS);
-    await settleMap();
+    await waitForMapIdle();
 
     act(() => void map.cameraController.addPadding(PANEL_PADDING));
-    await settleMap();
+    await waitForMapIdle();
 
     expect(map.projectPosition({ lat: 0, lon: 10 })).toEqual(matchPoint({ x: 200, y: 300 }));
   });
@@ -104,11 +104,11 @@ describe('camera commands', () => {
   it('does not fit the bounds again after the user panned', async () => {
     const map = await renderMap(<MapGestureSurface />);
     map.cameraController.fitBounds(BOUNDS);
-    await settleMap();
+    await waitForMapIdle();
     await dragOnMap({ x: 100, y: 100 }, { x: 150, y: 100 });
 
     act(() => void map.cameraController.addPadding(PANEL_PADDING));
-    await settleMap();
+    await waitForMapIdle();
 
     expect(map.projectPosition({ lat: 0, lon: 10 })).toEqual(matchPoint({ x: 450, y: 300 }));
   });
@@ -119,7 +119,7 @@ describe('camera commands', () => {
     map.cameraController.zoomBy(1);
     await act(() => jest.advanceTimersByTimeAsync(100));
     map.cameraController.zoomBy(1);
-    await settleMap();
+    await waitForMapIdle();
 
     expect(map.getCamera().zoom).toBeCloseTo(12);
   });
@@ -128,7 +128,7 @@ describe('camera commands', () => {
     await renderMap(<Vehicle followMode="trackUp" />);
     const picture = getMapPicture();
 
-    await settleMap();
+    await waitForMapIdle();
 
     expect(getMapPicture() === picture).toBe(true);
   });
@@ -151,7 +151,7 @@ describe('following the vehicle', () => {
     const map = await renderMap(<Vehicle followMode="northUp" />);
 
     act(() => void map.cameraController.addPadding(PANEL_PADDING));
-    await settleMap();
+    await waitForMapIdle();
 
     expect(map.projectPosition(VEHICLE)).toEqual(matchPoint({ x: 200, y: 300 }));
   });

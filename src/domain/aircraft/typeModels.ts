@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { assessHover } from '../performance/assessHover';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import type { TypeModel } from './typeModel';
 import aw139 from './typeModelData/aw139.json';
 import ec135T2Plus from './typeModelData/ec135T2Plus.json';

@@ -1,6 +1,6 @@
 import type { EnvelopeVertex, FuelArm, LateralEnvelope } from '../aircraft/loadingData';
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { TypeModel } from '../aircraft/typeModel';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { interpolateAxis } from '../performance/lookupTable';
 import { getEnvelopePolygon, getLateralPolygon, locateInPolygon, type PolygonPosition } from './envelopePolygon';
 import type { ItemArms } from './stations';

@@ -1,5 +1,5 @@
 import type { EnvelopeVertex, LateralEnvelope } from '../aircraft/loadingData';
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { clamp } from '../math/clamp';
 
 /** A point within this distance of an edge, in the unit of either axis, is on the edge. */

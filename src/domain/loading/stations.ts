@@ -1,6 +1,6 @@
 import type { Station } from '../aircraft/loadingData';
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { TypeModel } from '../aircraft/typeModel';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { sumBy } from '../collections/sumBy';
 import type { LoadItem } from '../mission/mission';
 

@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { PerfTableRow, PowerCharts, TypeModel } from '../aircraft/typeModel';
 import type { AirConditions } from '../atmosphere/atmosphere';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { createLookupTable, interpolateTable } from './lookupTable';
 
 const SPEED_STEP_KT = 5;

@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { CeilingChart } from '../aircraft/typeModel';
 import { computeIsaTempC, type AirConditions } from '../atmosphere/atmosphere';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import {
   createChartReading,
   HIGHER_THAN_CHART,

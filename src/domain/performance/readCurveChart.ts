@@ -1,6 +1,6 @@
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import type { CurveChart, HoverCurve } from '../aircraft/typeModel';
 import { computeDensityAltFt, type AirConditions } from '../atmosphere/atmosphere';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import {
   createChartReading,
   HIGHER_THAN_CHART,

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { splitSearchWords } from '../navdb/searchWords';
 import type { UserPoint } from '../userPoints/userPoint';
 

@@ -1,5 +1,5 @@
-import { memoizeByIdentity } from '../aircraft/memoizeByIdentity';
 import { LAPSE_RATE_C_PER_FT } from '../atmosphere/atmosphere';
+import { memoizeByIdentity } from '../collections/memoizeByIdentity';
 import { normalizeBearingDeg, RADIANS_PER_DEGREE } from '../geodesy/angles';
 import { computeLongitudeSpanDeg } from '../geodesy/boundingBox';
 import type { Wind } from '../route/windTriangle';

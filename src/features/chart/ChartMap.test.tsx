@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { makeMutable } from 'react-native-reanimated';
 
-import { captureMapPixels, dragOnMap, renderMap, settleMap } from '../../../dev/testing/jest/renderMap';
+import { captureMapPixels, dragOnMap, renderMap, waitForMapIdle } from '../../../dev/testing/jest/renderMap';
 import { createElevationFixture, createNavdbFixture, createSiteFixture } from '../../../dev/testing/packFixtures';
 import { createCirclePath, MapGestureSurface, useMapLayer, type MapLayerContent } from '../../components/map';
 import { WORLD_BOUNDS } from '../../domain/geodesy/boxIntersection';
@@ -221,7 +221,7 @@ describe('terrain awareness', () => {
     const altFt = await renderTerrain(() => 1000, 10_000);
 
     altFt.set(3300);
-    await settleMap();
+    await waitForMapIdle();
 
     expect(getCenterShade()).toBe('red');
   });

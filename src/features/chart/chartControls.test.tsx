@@ -4,7 +4,7 @@ import { UIManager } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
-import { captureMapPixels, dragOnMap, renderMap, settleMap, tapMap } from '../../../dev/testing/jest/renderMap';
+import { captureMapPixels, dragOnMap, renderMap, tapMap, waitForMapIdle } from '../../../dev/testing/jest/renderMap';
 import {
   createAirspaceFixture,
   createNavdbFixture,
@@ -47,7 +47,7 @@ function ChartScreen({ onAdd = jest.fn() }: { onAdd?: (point: RoutePoint) => voi
 
 async function pressMapControl(role: string, name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settleMap();
+  await waitForMapIdle();
 }
 
 describe('feature details', () => {
@@ -200,7 +200,7 @@ describe("Google's view", () => {
     const { cameraController } = await renderGoogleMap();
 
     act(() => void cameraController.addPadding({ top: 0, right: 512, bottom: 0, left: 0 }));
-    await settleMap();
+    await waitForMapIdle();
 
     expect(setGoogleCamera.mock.lastCall?.[0].center?.longitude).toBeCloseTo(22.5);
   });

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { memoizeByIdentity } from '../../aircraft/memoizeByIdentity';
+import { memoizeByIdentity } from '../../collections/memoizeByIdentity';
 import type { AirwayGraph, GraphEdge } from './airwayGraph';
 import type { GraphPath, PathSearch } from './pathSearch';
 

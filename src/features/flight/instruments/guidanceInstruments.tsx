@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { computeReserveFuelKg } from '../../../domain/guidance/flight';
 import { computeMagneticBearingDeg } from '../../../domain/position/magneticBearing';
+import { MS_PER_SECOND } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePosition } from '../position/positionStore';
 import { useFlight } from '../state/flightStore';
@@ -40,7 +41,7 @@ export function TimeToGoInstrument({ isInline, style }: LiveInstrumentProps): Re
     <Instrument
       label={t('instruments.timeToGo')}
       inlineLabel={isInline ? t('instruments.timeToGoShort') : undefined}
-      value={useFormatters().formatStopwatch(timeToGoMs === null ? null : timeToGoMs / 1000)}
+      value={useFormatters().formatStopwatch(timeToGoMs === null ? null : timeToGoMs / MS_PER_SECOND)}
       tone={useFixTone()}
       style={style}
     />

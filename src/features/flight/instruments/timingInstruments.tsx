@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Panel } from '../../../components/layout/Panel';
 import { sizes, spacing, tones } from '../../../config/theme';
 import { computeSceneCountdown } from '../../../domain/guidance/timeOnScene';
-import { MS_PER_MINUTE } from '../../../domain/units/conversionFactors';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { MapPill } from '../banners/MapPill';
 import { usePosition } from '../position/positionStore';
@@ -32,7 +32,7 @@ export function SchedulePill(): ReactElement | null {
   const isLate = delayMs > 0;
   const label = t(isLate ? 'guidance.late' : 'guidance.early', {
     name,
-    time: formatStopwatch(Math.abs(delayMs) / 1000),
+    time: formatStopwatch(Math.abs(delayMs) / MS_PER_SECOND),
   });
   return <MapPill icon={Clock} tone={isLate ? 'caution' : 'info'} label={label} />;
 }
@@ -63,7 +63,7 @@ export function SceneCountdown(): ReactElement | null {
     <Panel style={styles.countdown}>
       <Instrument
         label={t('guidance.leaveIn')}
-        value={formatStopwatch(Math.floor(remainingMs / 1000))}
+        value={formatStopwatch(Math.floor(remainingMs / MS_PER_SECOND))}
         unit={t('guidance.leaveAt', { fuel: formatQuantity('fuel', leaveFuelKg, { rounding: 'up' }) })}
         tone={remainingMs <= LEAVE_SOON_MS ? 'caution' : 'info'}
         maxFontSize={COUNTDOWN_FONT_SIZE}

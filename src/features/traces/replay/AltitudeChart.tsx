@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
 
-import { colors, fontFamilies } from '../../../config/theme';
+import { CHART_TEXT_PROPS } from '../../../components/chartTextProps';
+import { colors } from '../../../config/theme';
 import type { MissionPlan } from '../../../domain/plan/missionPlan';
 import { sampleGroundProfile } from '../../../domain/terrain/sampleGroundProfile';
 import type { TracePoint } from '../../../domain/traces/trace';
@@ -16,7 +17,6 @@ import { getRouteAnalysis } from '../../terrain';
 import { CHART_HEIGHT, computeAltitudeChart, PLOT } from './computeAltitudeChart';
 
 const GROUND_FILL_ID = 'traceGroundFill';
-const TICK_TEXT = { fill: colors.textSecondary, fontFamily: fontFamilies.medium, fontSize: 11 };
 
 interface AltitudeChartProps {
   readonly traceId: string;
@@ -70,13 +70,13 @@ export function AltitudeChart({ traceId, points, plan, cursorTimeMs, cursorAltFt
         {chart.altitudeTicks.map(({ altFt, y }) => (
           <Fragment key={altFt}>
             <Line x1={PLOT.left} y1={y} x2={width} y2={y} stroke={colors.outline} />
-            <Text {...TICK_TEXT} x={PLOT.left - 6} y={y + 4} textAnchor="end">
+            <Text {...CHART_TEXT_PROPS} x={PLOT.left - 6} y={y + 4} textAnchor="end">
               {formatQuantityParts('altitude', altFt).value}
             </Text>
           </Fragment>
         ))}
         {chart.distanceTicks.map(({ value, x }) => (
-          <Text key={value} {...TICK_TEXT} x={x} y={CHART_HEIGHT - 4} textAnchor="middle">
+          <Text key={value} {...CHART_TEXT_PROPS} x={x} y={CHART_HEIGHT - 4} textAnchor="middle">
             {value === 0 ? `0 ${getUnitLabel('distance')}` : value}
           </Text>
         ))}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { captureMapPixels, renderMap, settleMap } from '../../../../dev/testing/jest/renderMap';
+import { captureMapPixels, renderMap, waitForMapIdle } from '../../../../dev/testing/jest/renderMap';
 import { createNorthboundMission, planOverTerrain } from '../../../../dev/testing/terrainFixtures';
 import { createBoxRing, createSigmetFixture, createWeatherSetFixture } from '../../../../dev/testing/weatherFixtures';
 import { WeatherOverlay } from './WeatherOverlay';
@@ -63,7 +63,7 @@ describe('WeatherOverlay', () => {
     await act(async () => fireEvent.press(screen.getByText('No forecast at 16:00Z')));
 
     fireEvent(screen.getByLabelText('Time'), 'valueChange', 3);
-    await settleMap();
+    await waitForMapIdle();
 
     expect(screen.getByText('GFS · 500 ft · 19:30Z')).toBeOnTheScreen();
     expect(measureRedShift()).toBeGreaterThan(10);

@@ -1,5 +1,7 @@
 import { type Formatters, UNKNOWN_PARTS, type ValueParts } from '../../../config/createFormatters';
 import { i18n } from '../../../config/i18n/i18n';
+import { joinPhrases } from '../../../domain/text/joinPhrases';
+import { METRES_PER_KM } from '../../../domain/units/conversionFactors';
 import { formatNumber, roundNumber } from '../../../domain/units/formatNumber';
 import type { ReportedConditions } from '../../../domain/weather/aeroReport';
 import { convertStatuteMilesToKm } from '../../../domain/weather/flightCategory';
@@ -35,7 +37,7 @@ export function formatVisibilityParts({ visibility }: ReportedConditions, raw: s
       unit: i18n.t('units.sm'),
     };
   }
-  const metres = Math.round((visibility.visKm * 1000) / VISIBILITY_STEP_M) * VISIBILITY_STEP_M;
+  const metres = Math.round((visibility.visKm * METRES_PER_KM) / VISIBILITY_STEP_M) * VISIBILITY_STEP_M;
   if (metres < MIN_KILOMETRE_VISIBILITY_M) return { value: formatNumber(metres) + suffix, unit: i18n.t('units.m') };
   return { value: formatNumber(visibility.visKm) + suffix, unit: i18n.t('units.km') };
 }
@@ -59,5 +61,5 @@ export function describeConditions(conditions: ReportedConditions, raw: string, 
     conditions.weatherCodes,
     conditions.ceilingFt !== null && describeCeiling(conditions.ceilingFt, formatters),
   ];
-  return texts.filter(Boolean).join(' · ');
+  return joinPhrases(texts);
 }
