@@ -51,6 +51,21 @@ describe('Performance tab', () => {
     expect(getStoredMission()?.status).toBe('draft');
   });
 
+  it('shows the excess over MTOW at each row’s own weight', async () => {
+    await openPerformanceTab(OVERWEIGHT_MISSION);
+
+    // 11,325 kg - 2 × 100 kg - 11,000 kg
+    expect(await findRow('C', '125 kg over')).toBeOnTheScreen();
+  });
+
+  it('offers an editable copy of a flown mission', async () => {
+    await openPerformanceTab({ ...MISSION, status: 'flown' });
+
+    await pressButton('Duplicate to edit');
+
+    expect(await screen.findByRole('heading', { name: `${MISSION.name} (copy)` })).toBeOnTheScreen();
+  });
+
   it('acceptance 4: a hover of 10 min lowers the fuel at the next waypoint by burn × 10 min', async () => {
     await openPerformanceTab(MISSION);
     expect(await findRow('C', 'Fuel 1,300 kg')).toBeOnTheScreen();

@@ -44,7 +44,7 @@ export const performance = {
     worstCase: 'Worst {{margin}}',
     worstCaseUnknown: 'Worst: no data',
     oneEngine: 'OEI {{margin}}',
-    noCeiling: 'None',
+    noCeiling: 'No hover',
     refuelled: 'Fill {{fuel}}',
     ogePower: 'in an OGE hover',
     powerBeyondChart: '> {{available}}',

@@ -128,12 +128,19 @@ function createCells(
   };
 }
 
+/** An `overMtow` warning has the balance of its heaviest waypoint, whereas a row shows its own excess. */
+function applyRowBalance(warning: PlanWarning, { estimate }: PlanRow): PlanWarning {
+  return warning.kind === 'overMtow' && estimate ? { ...warning, balance: estimate.heaviest.balance } : warning;
+}
+
 export function summarizeRow(row: PlanRow, plan: MissionPlan, formatters: Formatters): RowSummary {
   const warnings = listRowWarnings(plan.warnings, row.waypoint.id);
   const fault = warnings.find(({ kind }) => !CELL_WARNING_KINDS.includes(kind));
   return {
     subtitle: formatRowRole(row),
-    fault: fault ? { label: describeWarning(fault, plan, formatters).label, tone: getWarningTone(fault) } : null,
+    fault: fault
+      ? { label: describeWarning(applyRowBalance(fault, row), plan, formatters).label, tone: getWarningTone(fault) }
+      : null,
     cells: row.estimate ? createCells(row, row.estimate, warnings, plan, formatters) : UNREACHED_CELLS,
   };
 }
