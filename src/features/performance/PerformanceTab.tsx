@@ -22,7 +22,7 @@ export function PerformanceTab(): ReactElement | null {
         icon={Gauge}
         title={t('empty.title')}
         message={t('empty.message')}
-        action={{ label: t('empty.action'), variant: 'secondary', onPress: () => openTab('Route') }}
+        action={{ label: t('empty.action'), onPress: () => openTab('Route') }}
       />
     );
   }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { spacing } from '../../config/theme';
+import { MIN_WAYPOINT_COUNT } from '../../domain/mission/missionLimits';
 import { hasUnacknowledgedWarning } from '../../domain/plan/planReadiness';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMissionEditor } from '../missionEditor';
@@ -19,10 +20,9 @@ function useSummaryButtonProps(): Omit<ButtonProps, 'onPress'> {
   const { t } = useTranslation('warnings');
   const { plan, isPlanLoading } = useMissionEditor();
   const severity = plan.warnings[0]?.severity;
-  if (!severity)
-    return isPlanLoading
-      ? { label: t('status.checking') }
-      : { label: t('status.allClear'), icon: Check, variant: 'success' };
+  // Before the first terrain result the count would omit the terrain and hover warnings.
+  if (isPlanLoading && (!severity || plan.terrain === null)) return { label: t('status.checking') };
+  if (!severity) return { label: t('status.allClear'), icon: Check, variant: 'success' };
 
   const count = plan.warnings.filter((warning) => warning.severity === severity).length;
   return {
@@ -38,17 +38,19 @@ interface MissionStatusActionsProps {
   readonly isPrimary?: boolean;
 }
 
-/** The warning count, and "Mark planned" for a draft or "Fly" for a planned mission. */
+/** The warning count, and "Mark planned" for a draft or "Fly" for a planned mission. Hidden without a route. */
 export function MissionStatusActions({
   isStretched = false,
   isPrimary = true,
-}: MissionStatusActionsProps): ReactElement {
+}: MissionStatusActionsProps): ReactElement | null {
   const { t } = useTranslation('warnings');
   const { storedMission, plan, isReadOnly } = useMissionEditor();
   const { openFlight } = useAppNavigation();
   const { readiness, markPlanned } = useMarkPlanned();
   const summaryButtonProps = useSummaryButtonProps();
   const [openSheet, setOpenSheet] = useState<'warnings' | 'acknowledgement' | null>(null);
+  if (plan.rows.length < MIN_WAYPOINT_COUNT) return null;
+
   const canMarkPlanned = storedMission.status === 'draft' && !isReadOnly;
   const isPlanned = storedMission.status === 'planned';
   const actionVariant = isPrimary ? 'primary' : 'secondary';

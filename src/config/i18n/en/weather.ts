@@ -3,7 +3,7 @@ export const weather = {
   noRoute: {
     title: 'No route yet',
     message: 'The forecast is downloaded for the area of the route.',
-    action: 'Add waypoints',
+    action: 'Open the route',
   },
   forecast: {
     provider: 'Weather provider',

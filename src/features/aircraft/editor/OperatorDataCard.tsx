@@ -81,7 +81,7 @@ export function OperatorDataCard<Table>(props: OperatorDataCardProps<Table>): Re
           />
           {table !== null && (
             <Button
-              variant="plain"
+              variant="danger"
               label={t(typeSource ? 'operatorData.revert' : 'operatorData.clear')}
               accessibilityLabel={t('operatorData.clearLabel', { name })}
               onPress={() => replaceTable(null)}
