@@ -3,8 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing, type Tone, tones } from '../config/theme';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+
+/** In a lower window the regular spacing would push the action out of a half-height panel. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   readonly icon: LucideIcon;
@@ -26,9 +30,10 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useLayout().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, style]}>
-      <View style={[styles.iconCircle, { backgroundColor: tones[tone].container }]}>
+    <View style={[styles.container, isCompact && styles.compactContainer, style]}>
+      <View style={!isCompact && [styles.iconCircle, { backgroundColor: tones[tone].container }]}>
         <Icon size={28} color={tones[tone].foreground} />
       </View>
       <AppText variant="heading" role="heading" align="center">
@@ -47,6 +52,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  compactContainer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   iconCircle: {
     width: 64,
     height: 64,

@@ -8,13 +8,17 @@ import { ScrollContent } from '../components/layout/ScrollContent';
 import { AccountCard, SubscriptionCard, SupportCard } from '../features/account';
 import { PositionSourceCard, useEndFlight } from '../features/flight';
 import { AboutCard, PlanningDefaultsCard, UnitsCard } from '../features/settings';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useLayout } from '../hooks/useLayout';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const { isWide } = useLayout();
+  const { goBack } = useAppNavigation();
   const endFlight = useEndFlight();
   return (
     <PanelScreen variant="wide">
-      <ScreenHeader title={t('title')} />
+      <ScreenHeader title={t('title')} onBack={isWide ? undefined : goBack} />
       <ScrollContent>
         <Columns minColumnWidth={330}>
           <>

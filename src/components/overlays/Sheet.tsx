@@ -66,7 +66,8 @@ function SheetSurface(props: SheetProps): ReactElement {
   useBackHandler(onClose);
 
   const isSidePanel = isWide || width > height;
-  const sideMargin = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
+  // Without a backdrop, a narrower sheet would cut the controls beside it in half.
+  const sideMargin = isModal ? Math.max(0, (width - MAX_SHEET_WIDTH) / 2) : 0;
   const containerStyle = isSidePanel
     ? { ...contentInsets, left: undefined, width: Math.max(workPanelWidth, sizes.minSheetWidth) }
     : { top: contentInsets.top, bottom: 0, left: sideMargin, right: sideMargin };

@@ -49,7 +49,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
               contentStyle: styles.action,
             }
           }
-          wrapperStyle={[styles.wrapper, { bottom: isWide ? spacing.md : sizes.tabBarHeight }]}
+          wrapperStyle={[styles.wrapper, { bottom: sizes.tabBarHeight + (isWide ? sizes.panelInset : 0) }]}
           style={[styles.snackbar, { width }]}
         >
           <View>

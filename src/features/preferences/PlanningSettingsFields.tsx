@@ -30,7 +30,7 @@ export function PlanningSettingsFields({
 }: PlanningSettingsFieldsProps): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <Columns minColumnWidth={104}>
+    <Columns>
       {FIELDS.map(({ name, kind }) => (
         <QuantityField
           key={name}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 
@@ -15,10 +15,12 @@ const LABEL_PADDING = 4;
 interface ProfileAirspaceProps {
   readonly geometry: ProfileGeometry;
   readonly passages: readonly AirspacePassage[];
+  /** Drawn above the volumes and below their labels. */
+  readonly children: ReactNode;
 }
 
 /** Volumes that the path enters are drawn stronger than those that it passes over or under. */
-export function ProfileAirspace({ geometry, passages }: ProfileAirspaceProps): ReactElement {
+export function ProfileAirspace({ geometry, passages, children }: ProfileAirspaceProps): ReactElement {
   const { t } = useTranslation('terrain');
   const { plot, altitudeScale } = geometry;
   const scaleWithinPlot = altitudeScale.copy().clamp(true);
@@ -54,8 +56,17 @@ export function ProfileAirspace({ geometry, passages }: ProfileAirspaceProps): R
           strokeOpacity={isEntered ? 0.5 : 0.2}
         />
       ))}
+      {children}
       {placeAxisLabels(labels, plot.left, plot.right).map(({ key, rect, color, text }) => (
-        <ProfileText key={key} text={text} x={rect.x + LABEL_PADDING} y={rect.y + 13} anchor="start" color={color} />
+        <ProfileText
+          key={key}
+          hasHalo
+          text={text}
+          x={rect.x + LABEL_PADDING}
+          y={rect.y + 13}
+          anchor="start"
+          color={color}
+        />
       ))}
     </G>
   );

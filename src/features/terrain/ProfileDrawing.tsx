@@ -67,16 +67,17 @@ export const ProfileDrawing = memo(function ProfileDrawing(props: ProfileDrawing
           fillOpacity={0.05}
         />
       ))}
-      <ProfileAirspace geometry={geometry} passages={getRouteAnalysis(plan).airspacePassages} />
-      <Path
-        d={createFreezingLevelPath(geometry, freezingLevel)}
-        fill="none"
-        stroke={colors.info}
-        strokeWidth={1.25}
-        strokeDasharray="1 4"
-        strokeLinecap="round"
-      />
-      <TerrainArea geometry={geometry} hasHatching={!isLoading} />
+      <ProfileAirspace geometry={geometry} passages={getRouteAnalysis(plan).airspacePassages}>
+        <Path
+          d={createFreezingLevelPath(geometry, freezingLevel)}
+          fill="none"
+          stroke={colors.info}
+          strokeWidth={1.25}
+          strokeDasharray="1 4"
+          strokeLinecap="round"
+        />
+        <TerrainArea geometry={geometry} hasHatching={!isLoading} />
+      </ProfileAirspace>
       <ProfileHazards geometry={geometry} selectedWaypointId={selectedWaypointId} />
       <FlightPathLine geometry={geometry} strokeWidth={2.5} />
       {geometry.searchSpans

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { PanelScreen } from '../../components/layout/PanelScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { MapGestureSurface } from '../../components/map';
+import { MapGestureSurface, useMapPadding } from '../../components/map';
 import { sizes, spacing } from '../../config/theme';
 import { sumBy } from '../../domain/collections/sumBy';
 import { computeTraceDurationMs } from '../../domain/traces/trace';
@@ -33,19 +33,15 @@ export function TraceList(): ReactElement {
     [records],
   );
 
+  const mapInsets = { ...contentInsets, right: contentInsets.right + (isWide ? workPanelWidth + sizes.panelInset : 0) };
+  useMapPadding(mapInsets);
+
   const mapTrace = isWide ? traces[0] : undefined;
   const totalDurationMs = sumBy(traces, computeTraceDurationMs);
   const totals = t('totals', { count: traces.length, duration: formatDuration(totalDurationMs / MS_PER_MINUTE) });
   return (
     <>
-      {mapTrace ? (
-        <TraceMap
-          trace={mapTrace}
-          insets={{ ...contentInsets, right: contentInsets.right + workPanelWidth + sizes.panelInset }}
-        />
-      ) : (
-        <MapGestureSurface />
-      )}
+      {mapTrace ? <TraceMap trace={mapTrace} insets={mapInsets} /> : <MapGestureSurface />}
       <PanelScreen variant="work">
         <ScreenHeader title={t('title')} subtitle={traces.length > 0 && totals} />
         <FlatList

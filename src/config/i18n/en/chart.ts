@@ -23,7 +23,7 @@ export const chart = {
     towns: 'Towns',
   },
   coverage: {
-    noMap: 'No map downloaded for this area',
+    noMap: 'No map downloaded here',
     noAirspace: 'No airspace data here',
     noObstacles: 'No obstacle data here',
     noAirspaceOrObstacles: 'No airspace or obstacle data here',

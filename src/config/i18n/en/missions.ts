@@ -64,8 +64,8 @@ export const missions = {
     expandPanel: 'Expand panel',
     collapsePanel: 'Collapse panel',
     readOnly: {
-      flown: 'Flown missions are read-only',
-      archived: 'Archived missions are read-only',
+      flown: 'Read-only once flown',
+      archived: 'Read-only once archived',
       subscription: 'Read-only without a subscription',
     },
     duplicateToEdit: 'Duplicate to edit',

@@ -15,6 +15,8 @@ import { useElementSize } from '../../../hooks/useElementSize';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getShortfallTone } from './getShortfallTone';
 
+/** The label goes below the reserve line where it fits, because the fuel line stays above it. */
+const RESERVE_LABEL_HEIGHT = 16;
 const PADDING = { top: 8, right: 20, bottom: 22, left: 40 };
 const MIN_TIME_TICK_SPACING = 80;
 const FUEL_TICK_COUNT = 3;
@@ -78,7 +80,7 @@ function FuelPlot({
         fontFamily={fontFamilies.semiBold}
         fill={colors.textPrimary}
         x={left + 8}
-        y={Math.max(reserveY - 6, 12)}
+        y={bottom - reserveY >= RESERVE_LABEL_HEIGHT ? reserveY + 13 : Math.max(reserveY - 6, 12)}
       >
         {t('fuel.reserveLine', {
           duration: formatQuantity('duration', plan.mission.settings.reserveMin),

@@ -48,8 +48,8 @@ export function WeatherPanel(): ReactElement {
 
   const header = (
     <View style={styles.stack}>
-      <ForecastCard weather={weather} nowMs={nowMs} />
       {!isReadOnly && <DownloadNotice missionId={mission.id} />}
+      <ForecastCard weather={weather} nowMs={nowMs} />
       {coverageText && <Notice tone="caution" title={coverageText.title} message={coverageText.detail} />}
       {weatherSet && <RouteSigmets plan={plan} weatherSet={weatherSet} sigmets={routeSigmets} />}
       <ManualWeatherRow />
