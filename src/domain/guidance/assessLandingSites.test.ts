@@ -54,6 +54,10 @@ describe('assessLandingSites', () => {
     });
   });
 
+  it('deducts only the 178 kg burned at cruise speed from the weight when searching at 70 kt', () => {
+    expect(assessSite(defaultContext, {}, 70).hover?.assessment.marginKg).toBe(11_000 - (6700 + 85 + 1500 - 178));
+  });
+
   it.each([
     [0, 'passed'],
     [7000, 'marginal'],

@@ -42,6 +42,8 @@ export function assessLandingSites(
   const variationDeg = computeMagneticVariationDeg(ownship, nowMs);
   // From a hover the aircraft would accelerate to divert, so its cruise speed gives the time.
   const speedKt = gsKt !== null && gsKt >= MIN_TRANSIT_SPEED_KT ? gsKt : flight.aircraft?.cruiseSpeedKt;
+  // A slow search speed overstates the burn to a site, which is conservative for fuel but not for weight.
+  const fastestSpeedKt = Math.max(speedKt ?? 0, flight.aircraft?.cruiseSpeedKt ?? 0);
   const reserveFuelKg = computeReserveFuelKg(context) ?? 0;
   const resolveWeather = createWeatherResolver(
     flight.mission?.manualWeather ?? NO_MANUAL_WEATHER,
@@ -50,8 +52,9 @@ export function assessLandingSites(
   );
 
   return nearbySites.map((nearbySite) => {
-    const timeToGoMs = speedKt ? (nearbySite.distanceNm / speedKt) * MS_PER_HOUR : null;
+    const timeToGoMs = computeTimeToSiteMs(nearbySite, speedKt);
     const arrivalFuelKg = computeFuelAfterKg(context, nowMs, timeToGoMs);
+    const maxArrivalFuelKg = computeFuelAfterKg(context, nowMs, computeTimeToSiteMs(nearbySite, fastestSpeedKt));
     const { air } = resolveWeather(nearbySite.site, nearbySite.site.elevationFt, nowMs + (timeToGoMs ?? 0));
     return {
       ...nearbySite,
@@ -60,9 +63,15 @@ export function assessLandingSites(
       arrivalFuelKg,
       isBelowReserve: arrivalFuelKg !== null && arrivalFuelKg < reserveFuelKg,
       hover:
-        air && arrivalFuelKg !== null ? checkHover(context, nearbySite.site, air, Math.max(0, arrivalFuelKg)) : null,
+        air && maxArrivalFuelKg !== null
+          ? checkHover(context, nearbySite.site, air, Math.max(0, maxArrivalFuelKg))
+          : null,
     };
   });
+}
+
+function computeTimeToSiteMs({ distanceNm }: NearbySite, speedKt: number | undefined): number | null {
+  return speedKt ? (distanceNm / speedKt) * MS_PER_HOUR : null;
 }
 
 function checkHover(context: FlightContext, site: LandingSite, air: PlanAir, fuelKg: number): SiteHoverCheck | null {

@@ -7,7 +7,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../config/theme';
 import type { SiteAssessment } from '../../../domain/guidance/assessLandingSites';
-import { MS_PER_SECOND } from '../../../domain/units/conversionFactors';
+import { MS_PER_MINUTE } from '../../../domain/units/conversionFactors';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { describeArrivalFuel, describeHoverCheck, formatSiteDetails } from './describeSite';
 
@@ -22,7 +22,8 @@ export function NearestRow({ assessment, isTarget, onPress }: NearestRowProps): 
   const formatters = useFormatters();
   const { site, distanceNm, bearingMagneticDeg, timeToGoMs } = assessment;
   const distance = formatters.formatQuantityParts('distance', distanceNm);
-  const course = `${formatters.formatBearing(bearingMagneticDeg, 'M')} · ${formatters.formatStopwatch(timeToGoMs === null ? null : timeToGoMs / MS_PER_SECOND)}`;
+  const timeToGoMin = timeToGoMs === null ? null : Math.ceil(timeToGoMs / MS_PER_MINUTE);
+  const course = `${formatters.formatBearing(bearingMagneticDeg, 'M')} · ${formatters.formatQuantity('duration', timeToGoMin)}`;
   const hoverPill = describeHoverCheck(assessment.hover, formatters);
   const fuelPill = describeArrivalFuel(assessment, formatters);
 
