@@ -18,20 +18,20 @@ import { spacing } from '../../../config/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFlightSettings } from '../state/flightSettingsStore';
 import { useFlight } from '../state/flightStore';
-import { useEndFlight } from '../state/useFlightLifecycle';
 import { useSecondTap } from '../layout/useSecondTap';
 import { FlightSheet } from './FlightSheet';
 import { usePanelActions } from './panelStore';
 import { panelStyles } from './panelStyles';
+import { useEndFlightAndExit } from './useEndFlightAndExit';
 
 export function MenuPanel(): ReactElement {
   const { t } = useTranslation('flight');
   const { openSection } = useAppNavigation();
-  const { openPanel, closePanel } = usePanelActions();
+  const { openPanel } = usePanelActions();
   const { isMuted, updateSettings } = useFlightSettings();
   const mission = useFlight(({ flight }) => flight.mission);
-  const endFlight = useEndFlight();
-  const { isArmed, handleTap } = useSecondTap(() => void endFlight().then(closePanel));
+  const endFlightAndExit = useEndFlightAndExit();
+  const { isArmed, handleTap } = useSecondTap(() => void endFlightAndExit());
 
   const footer = (
     <Columns gap={spacing.sm}>
