@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMissionFixture } from '../../../dev/testing/missionFixtures';
+import { createMissionFixture, createRoutePointFixture } from '../../../dev/testing/missionFixtures';
 import type { Mission } from '../mission/mission';
 import { placePoint, type Placement } from './pointPlacement';
 import { createPositionPoint } from './positionPoint';
@@ -19,6 +19,20 @@ describe('placePoint', () => {
     [{ kind: 'insert', index: 1 }, ['A', 'WP1', 'B', 'C']],
   ] as const)('applies the placement %j', (placement, expectedNames) => {
     expect(listNamesAfter(createMissionFixture(), placement)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['airport', ['landing']],
+    ['heliport', ['landing']],
+    ['userSite', ['landing']],
+    ['position', []],
+  ] as const)('gives a destination of kind %s the actions %j when the route returns from it', (kind, expectedKinds) => {
+    const base = createRoutePointFixture();
+    const mission = createMissionFixture({ points: [base, createRoutePointFixture({ kind, lat: 45 })] });
+
+    const { waypoints } = placePoint(mission, base, { kind: 'return', landingActionId: 'landing' }, 'new');
+
+    expect(waypoints[1].actions.map((action) => action.kind)).toEqual(expectedKinds);
   });
 
   it('gives a new position the first unused name', () => {

@@ -1,12 +1,19 @@
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { LatLon } from '../geodesy/latLon';
-import type { Mission, RoutePoint } from '../mission/mission';
+import { createLandingAction, saveAction } from '../mission/actionEdits';
+import type { Mission, RoutePoint, WaypointKind } from '../mission/mission';
 import { insertWaypoint, relocateWaypoint } from '../mission/waypointEdits';
 import { assignPointName } from './positionPoint';
 
-/** Where a point goes in the route. `enRoute` splits the leg that gives the shortest detour. */
+const SITE_KINDS: readonly WaypointKind[] = ['airport', 'heliport', 'userSite'];
+
+/**
+ * Where a point goes in the route. `enRoute` splits the leg that gives the shortest detour. `return` appends, and keeps
+ * the landing at a destination that is a site.
+ */
 export type Placement =
   | { readonly kind: 'append' | 'enRoute' }
+  | { readonly kind: 'return'; readonly landingActionId: string }
   | { readonly kind: 'insert'; readonly index: number }
   | { readonly kind: 'replace'; readonly waypointId: string };
 
@@ -27,6 +34,13 @@ function replacePoint(mission: Mission, waypointId: string, point: RoutePoint): 
   return relocateWaypoint(mission, waypointId, assignPointName({ ...point, name }, mission.waypoints));
 }
 
+/** The last waypoint is a landing only by its index, so without an action it becomes a fly-over when another follows. */
+function keepDestinationLanding(mission: Mission, landingActionId: string): Mission {
+  const destination = mission.waypoints.slice(1).at(-1);
+  if (!destination || destination.actions.length > 0 || !SITE_KINDS.includes(destination.kind)) return mission;
+  return saveAction(mission, createLandingAction(landingActionId, destination.id));
+}
+
 /** `newWaypointId` is unused when the placement replaces a waypoint. */
 export function placePoint(mission: Mission, point: RoutePoint, placement: Placement, newWaypointId: string): Mission {
   const { waypoints } = mission;
@@ -35,6 +49,8 @@ export function placePoint(mission: Mission, point: RoutePoint, placement: Place
   switch (placement.kind) {
     case 'append':
       return insertAt(waypoints.length);
+    case 'return':
+      return insertWaypoint(keepDestinationLanding(mission, placement.landingActionId), newWaypointId, point);
     case 'enRoute':
       return insertAt(findShortestDetourIndex(waypoints, point));
     case 'insert':

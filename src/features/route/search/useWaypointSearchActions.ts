@@ -7,6 +7,7 @@ import type { ButtonProps } from '../../../components/Button';
 import type { Mission, RoutePoint, Waypoint } from '../../../domain/mission/mission';
 import { MIN_WAYPOINT_COUNT } from '../../../domain/mission/missionLimits';
 import type { Placement } from '../../../domain/route/pointPlacement';
+import { useServices } from '../../../hooks/useServices';
 import { useMissionEditor } from '../../missionEditor';
 import { getMissionStore, useRecords } from '../../records';
 import type { RouteToolProps } from '../routeTool';
@@ -26,6 +27,7 @@ export function useWaypointSearchActions(
   onOpenTool: RouteToolProps['onOpenTool'],
 ): SearchActionProps {
   const { t } = useTranslation('route');
+  const { createId } = useServices();
   const { waypoints } = useMissionEditor().storedMission;
   const missions = useRecords(getMissionStore);
   const latestDeparture = useMemo(() => findLatestDeparture(missions), [missions]);
@@ -47,13 +49,15 @@ export function useWaypointSearchActions(
     return { shortcuts, onSelect: (point) => selectPoint(point, { kind: 'replace', waypointId }) };
 
   const appendPoint = (point: RoutePoint): void => selectPoint(point, { kind: 'append' });
+  const returnToPoint = (point: RoutePoint): void =>
+    selectPoint(point, { kind: 'return', landingActionId: createId() });
   const isEmpty = waypoints.length === 0;
   const departure = isEmpty ? latestDeparture : waypoints[0];
   const destination = waypoints.at(-1);
   if (departure && (departure.lat !== destination?.lat || departure.lon !== destination.lon)) {
     const base = { ...departure, elevationFt: departure.altFt ?? departure.elevationFt };
     const label = t(isEmpty ? 'search.startAt' : 'search.returnTo', { name: base.name });
-    shortcuts.push({ icon: House, label, onPress: () => appendPoint(base) });
+    shortcuts.push({ icon: House, label, onPress: () => (isEmpty ? appendPoint(base) : returnToPoint(base)) });
   }
   return {
     shortcuts,
