@@ -168,6 +168,14 @@ describe('actions', () => {
     expect(screen.getByText('15 min at 712 kg/h: 178 kg')).toBeOnTheScreen();
   });
 
+  it('says that the time on scene at the last waypoint includes no return flight', async () => {
+    await openRouteTab();
+
+    await pressQuickAction('Waypoint 3: C', 'Add hover');
+
+    expect(screen.getByText(/no fuel is counted for the flight back/)).toBeOnTheScreen();
+  });
+
   it('shows the length, time and fuel of a sector search', async () => {
     await openRouteTab();
 
@@ -188,6 +196,16 @@ describe('actions', () => {
 
     expect(screen.getByText('Enter the arm')).toBeOnTheScreen();
     expect(screen.getByLabelText('Done')).toBeDisabled();
+  });
+
+  it('omits the duration of a landing without ground time', async () => {
+    await openRouteTab();
+
+    await pressQuickAction('Waypoint 2: B', 'Add landing');
+    await fillField('Ground time', '0');
+    await pressButton('Done');
+
+    expect(screen.getByLabelText('Land')).toBeOnTheScreen();
   });
 
   it('adds an alternate to the destination without ground time', async () => {

@@ -91,7 +91,7 @@ export const route = {
     bases: { ige: 'IGE', oge: 'OGE', categoryA: 'Category A' },
     temperature: 'Temperature',
     qnh: 'QNH',
-    sources: { waypoint: 'Your entry', manual: 'Mission weather', forecast: 'Forecast', standard: 'ISA assumed' },
+    sources: { waypoint: 'Your entry', manual: 'Manual weather', forecast: 'Forecast', standard: 'ISA assumed' },
     sunrise: 'Sunrise {{time}}',
     sunset: 'Sunset {{time}}',
     polarDay: 'The sun does not set',
@@ -178,6 +178,7 @@ export const route = {
     rate: 'Fuel burn',
     useCharted: 'Use charted {{rate}}',
     extraTime: '{{duration}} more available. Leave by {{time}} with {{fuel}}.',
+    noOnwardLeg: 'The route ends here, so no fuel is counted for the flight back.',
     overTime: '{{duration}} too long for minimum fuel. Leave by {{time}} with {{fuel}}.',
   },
 } as const;

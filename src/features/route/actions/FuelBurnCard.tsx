@@ -45,15 +45,21 @@ function TimeOnSceneText({ extraTimeMin, leaveAtMs, leaveFuelKg }: TimeOnScene):
 export function FuelBurnCard({ action, row, fieldState }: ActionFieldsProps<LegAction>): ReactElement {
   const { t } = useTranslation('route');
   const { formatQuantity } = useFormatters();
-  const { model } = useMissionEditor().plan;
+  const { model, rows } = useMissionEditor().plan;
   const { changeParams } = useActionEdits(action);
   const step = findActionStep(row, action);
+  const isDestination = row.waypoint.id === rows.at(-1)?.waypoint.id;
   const chartedFlowKgPerH = step && computeChartedFlowKgPerH(step, row, model);
   const chartedRateKgPerH = chartedFlowKgPerH && Math.ceil(chartedFlowKgPerH);
 
   return (
     <Card title={t('burn.title')}>
       {step?.timeOnScene && <TimeOnSceneText {...step.timeOnScene} />}
+      {step?.timeOnScene && isDestination && (
+        <AppText variant="secondary" tone="caution">
+          {t('burn.noOnwardLeg')}
+        </AppText>
+      )}
       <QuantityField
         kind="fuelFlow"
         label={t('burn.rate')}

@@ -34,8 +34,9 @@ export function describeAction(action: LegAction, row: PlanRow, formatters: Form
     const duration = formatters.formatQuantity('duration', step?.durationMin ?? null);
     return `${t(`pattern.types.${action.params.pattern.type}`)} · ${duration}`;
   }
+  const title = t(`action.shortTitles.${action.kind}`);
   return [
-    `${t(`action.shortTitles.${action.kind}`)} ${formatters.formatQuantity('duration', action.durationMin)}`,
+    action.durationMin === 0 ? title : `${title} ${formatters.formatQuantity('duration', action.durationMin)}`,
     ...describeLoadChange(step?.itemsOn ?? [], 'On', formatters),
     ...describeLoadChange(step?.itemsOff ?? [], 'Off', formatters),
     ...(step && step.upliftKg > 0 ? [t('action.refuel')] : []),
