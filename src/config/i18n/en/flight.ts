@@ -137,7 +137,7 @@ export const flight = {
     active: 'Active',
     changeMission: 'Mission…',
     changeMissionLabel: 'Change mission',
-    roles: { takeOff: 'Take-off', landing: 'Landing', hover: 'Hover', search: 'Search', flyOver: 'Fly over' },
+    roles: { takeOff: 'Take-off', landing: 'Landing', hover: 'Hover', search: 'Search', flyOver: 'Fly-over' },
   },
   missions: {
     title: 'Choose mission',
