@@ -185,7 +185,7 @@ describe('guidance', () => {
     await fillField('Fuel on the gauge', '900');
     await pressButton('Set fuel');
 
-    // 10 NM at 100 kt and 712 kg/h burn 71 kg.
+    // 10 NM at 100 kt and 712 kg/h burn 71.2 kg, and fuel is rounded down.
     expect(screen.getByLabelText('Est. fuel there: 828 kg')).toBeOnTheScreen();
   });
 

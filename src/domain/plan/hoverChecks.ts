@@ -1,4 +1,4 @@
-import type { HoverAction, LandingAction, MarginBasis } from '../mission/legAction';
+import type { HoverAction, LandingAction } from '../mission/legAction';
 import { assessHover, type HoverAssessment } from '../performance/assessHover';
 import { selectHoverBasis } from '../performance/hoverLimit';
 import { getMarginBasis } from '../route/waypointRole';
