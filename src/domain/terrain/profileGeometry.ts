@@ -1,9 +1,17 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { scaleLinear } from 'd3-scale';
 
+import type { Box } from '../geodesy/mercator';
 import { clamp } from '../math/clamp';
 import type { Waypoint } from '../mission/mission';
 import { findColumnRanges, isBelowSafeAltitude, listProfileColumns, type ProfileColumn } from './profileColumns';
+import {
+  createAreaPath,
+  createLinePath,
+  createPlotSpan,
+  createProfileScales,
+  type PlotSpan,
+  type ProfileScales,
+} from './profileScales';
 import {
   convertFractionToDistanceNm,
   type DistanceRange,
@@ -14,25 +22,10 @@ import {
 import type { CorridorPoint } from './routeTerrain';
 
 const COLUMN_WIDTH = 1.5;
-const MIN_ALTITUDE_SPAN_FT = 1000;
-const BOTTOM_MARGIN_FRACTION = 0.14;
-const TOP_MARGIN_FRACTION = 0.08;
 const MIN_TICK_SPACING = 32;
 /** Lower obstacles are drawn only when they are the highest point of a leg. */
 const MIN_DRAWN_OBSTACLE_HEIGHT_FT = 200;
 const MIN_OBSTACLE_SYMBOL_HEIGHT = 6;
-
-export interface PlotArea {
-  readonly left: number;
-  readonly top: number;
-  readonly right: number;
-  readonly bottom: number;
-}
-
-export interface PlotSpan {
-  readonly x: number;
-  readonly width: number;
-}
 
 export interface PlottedPoint {
   readonly x: number;
@@ -49,14 +42,9 @@ export interface PlottedWaypoint {
   readonly y: number | null;
 }
 
-export interface ProfileScales {
-  readonly distanceScale: ScaleLinear<number, number>;
-  readonly altitudeScale: ScaleLinear<number, number>;
-}
-
 /** The vertical profile in drawing coordinates, with no colour or text. Each `...Path` is SVG path data. */
 export interface ProfileGeometry extends ProfileScales {
-  readonly plot: PlotArea;
+  readonly plot: Box;
   readonly altitudeTicks: readonly { readonly altFt: number; readonly y: number }[];
   /** Area under the centre line's terrain. */
   readonly groundPath: string;
@@ -74,36 +62,6 @@ export interface ProfileGeometry extends ProfileScales {
   readonly waypoints: readonly PlottedWaypoint[];
 }
 
-function createScales(profile: RouteProfile, columns: readonly ProfileColumn[], plot: PlotArea): ProfileScales {
-  const altitudesFt = [
-    ...columns.flatMap((column) => [column.groundElevationFt, column.maxElevationFt]),
-    ...profile.legs.flatMap(({ path, clearance }) => [...path.map(({ altFt }) => altFt), clearance?.safeAltFt ?? null]),
-    ...profile.waypoints.map(({ altFt }) => altFt),
-  ].filter((altFt) => altFt !== null);
-  const lowestFt = altitudesFt.reduce((lowest, altFt) => Math.min(lowest, altFt), altitudesFt[0] ?? 0);
-  const spanFt = altitudesFt.reduce((span, altFt) => Math.max(span, altFt - lowestFt), MIN_ALTITUDE_SPAN_FT);
-  return {
-    distanceScale: scaleLinear([0, profile.distanceNm], [plot.left, plot.right]).clamp(true),
-    altitudeScale: scaleLinear(
-      [lowestFt - BOTTOM_MARGIN_FRACTION * spanFt, lowestFt + (1 + TOP_MARGIN_FRACTION) * spanFt],
-      [plot.bottom, plot.top],
-    ),
-  };
-}
-
-export function createLinePath(
-  { distanceScale, altitudeScale }: ProfileScales,
-  points: readonly ProfilePoint[],
-): string {
-  return (
-    line().digits(1)(points.map(({ distanceNm, altFt }) => [distanceScale(distanceNm), altitudeScale(altFt)])) ?? ''
-  );
-}
-
-export function createPlotSpan({ distanceScale }: ProfileScales, { startNm, endNm }: DistanceRange): PlotSpan {
-  return { x: distanceScale(startNm), width: distanceScale(endNm) - distanceScale(startNm) };
-}
-
 export function createObstaclePath({ obstacles, altitudeScale, plot }: ProfileGeometry): string {
   return obstacles
     .map(({ x, y, point }) => {
@@ -112,25 +70,6 @@ export function createObstaclePath({ obstacles, altitudeScale, plot }: ProfileGe
       return `M${x - 2.5},${y + height}l2.5,${-height}l2.5,${height}`;
     })
     .join('');
-}
-
-function createAreaPath(
-  { distanceScale, altitudeScale }: ProfileScales,
-  columns: readonly ProfileColumn[],
-  elevationKey: 'groundElevationFt' | 'maxElevationFt',
-  bottom: number,
-): string {
-  function getDistanceNm({ startNm, endNm }: ProfileColumn, index: number): number {
-    if (index === 0) return startNm;
-    return index === columns.length - 1 ? endNm : (startNm + endNm) / 2;
-  }
-  const createPath = area<ProfileColumn>()
-    .digits(1)
-    .defined((column) => column[elevationKey] !== null)
-    .x((column, index) => distanceScale(getDistanceNm(column, index)))
-    .y0(bottom)
-    .y1((column) => altitudeScale(Number(column[elevationKey])));
-  return createPath(columns) ?? '';
 }
 
 function listSafeAltitudePoints({ leg, clearance, heightAboveGroundFt }: ProfileLeg): ProfilePoint[] {
@@ -161,9 +100,9 @@ function listDrawnObstacles({ scan }: ProfileLeg): readonly CorridorPoint[] {
 }
 
 /** `unitsPerFoot` is the scale of the displayed altitude unit, in which the ticks are round numbers. */
-export function computeProfileGeometry(profile: RouteProfile, plot: PlotArea, unitsPerFoot = 1): ProfileGeometry {
+export function computeProfileGeometry(profile: RouteProfile, plot: Box, unitsPerFoot = 1): ProfileGeometry {
   const columns = listProfileColumns(profile, (profile.distanceNm * COLUMN_WIDTH) / (plot.right - plot.left));
-  const scales = createScales(profile, columns, plot);
+  const scales = createProfileScales(profile, columns, plot);
   const { distanceScale, altitudeScale } = scales;
   const hasConflict = (profileLeg: ProfileLeg): boolean =>
     isBelowSafeAltitude(profileLeg, profileLeg.clearance?.knownSafeAltFt ?? null);

@@ -6,7 +6,8 @@ import { colors, mapColors } from '../../config/theme';
 import type { AirspacePassage } from '../../domain/airspace/findAirspacePassages';
 import { isControlledAirspace } from '../../domain/navdb/airspace';
 import { placeAxisLabels } from '../../domain/terrain/placeAxisLabels';
-import { createPlotSpan, type ProfileGeometry } from '../../domain/terrain/profileGeometry';
+import type { ProfileGeometry } from '../../domain/terrain/profileGeometry';
+import { createPlotSpan } from '../../domain/terrain/profileScales';
 import { estimateTextWidth, ProfileText } from './ProfileText';
 
 const MIN_LABELLED_HEIGHT = 18;

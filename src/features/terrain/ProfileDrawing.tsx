@@ -4,7 +4,8 @@ import { G, Line, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../config/theme';
 import type { MissionPlan } from '../../domain/plan/missionPlan';
-import { createLinePath, type ProfileGeometry } from '../../domain/terrain/profileGeometry';
+import type { ProfileGeometry } from '../../domain/terrain/profileGeometry';
+import { createLinePath } from '../../domain/terrain/profileScales';
 import type { FreezingLevelPoint } from '../../domain/weather/freezingLevel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { FlightPathLine } from './FlightPathLine';

@@ -10,7 +10,7 @@ export interface Camera extends Point {
   readonly height: number;
 }
 
-export const MAX_ZOOM = 18;
+const MAX_ZOOM = 18;
 
 /** Rotates clockwise on the screen, whose y axis points down. */
 export function rotatePoint({ x, y }: Point, angleDeg: number): Point {

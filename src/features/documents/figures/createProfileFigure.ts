@@ -1,9 +1,6 @@
-import {
-  computeProfileGeometry,
-  createObstaclePath,
-  type PlotArea,
-  type PlotSpan,
-} from '../../../domain/terrain/profileGeometry';
+import type { Box } from '../../../domain/geodesy/mercator';
+import { computeProfileGeometry, createObstaclePath } from '../../../domain/terrain/profileGeometry';
+import type { PlotSpan } from '../../../domain/terrain/profileScales';
 import { renderMarkup, type Markup } from '../../../formats/xml/renderMarkup';
 import { getRouteAnalysis, placeWaypointLabels } from '../../terrain';
 import { type DocumentContext, t } from '../documentContext';
@@ -15,7 +12,7 @@ const MARGIN = { left: 48, top: 10, right: 14, bottom: 24 };
 const HATCH_SPACING = 8;
 
 /** Diagonal lines as a path, because print engines rasterize an SVG pattern. */
-function renderHatching({ x, width }: PlotSpan, { top, bottom }: PlotArea): Markup {
+function renderHatching({ x, width }: PlotSpan, { top, bottom }: Box): Markup {
   const height = bottom - top;
   const lines = Array.from({ length: Math.ceil((width + height) / HATCH_SPACING) }, (_, index) => {
     const offset = index * HATCH_SPACING;
