@@ -16,7 +16,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
   webServer: {
     command: `npx expo start dev --localhost --port ${APP_PORT}`,

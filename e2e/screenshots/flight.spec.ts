@@ -1,18 +1,21 @@
 import { test } from '@playwright/test';
 
-import { pressButton } from '../support/appDriver';
+import { pressButton, VIEWPORTS } from '../support/appDriver';
 import { launchTrainingPilot } from '../support/launchTrainingPilot';
-import { BOUNDARY_VIEWPORTS, captureScreen, FLIGHT_VIEWPORTS } from './support/captureScreen';
+import { captureScreen, FLIGHT_VIEWPORTS } from './support/captureScreen';
 import { captureSheet, selectDevOption, waitForText } from './support/screenActions';
 
-const PANEL_VIEWPORTS = [...BOUNDARY_VIEWPORTS, 'landscapePhone'] as const;
+const PANEL_VIEWPORTS = ['smallPhone', 'landscapePhone'] as const;
+
+// The map redraws continuously in flight, which is slow in a large window without a GPU.
+test.use({ viewport: VIEWPORTS.smallPhone });
 
 test('the moving map and its tools', async ({ page }) => {
   await launchTrainingPilot(page);
   await pressButton(page, 'Options for Larch Valley search');
   await pressButton(page, 'Fly this mission');
   await pressButton(page, 'Start trace');
-  await page.getByLabel(/^Ground speed: \d{2,} kt/).waitFor();
+  await page.getByLabel(/^Speed: \d{2,} kt/).waitFor();
   await selectDevOption(page, 'Speed-up', 'Freeze');
 
   await captureScreen(page, 'flight', FLIGHT_VIEWPORTS);

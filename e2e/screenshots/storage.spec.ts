@@ -5,20 +5,25 @@ import { launchTrainingPilot } from '../support/launchTrainingPilot';
 import { BOUNDARY_VIEWPORTS, captureScreen } from './support/captureScreen';
 import { selectOption, waitForText } from './support/screenActions';
 
-/** The browser's file store keeps each file as a Blob in IndexedDB, so these functions run in the page. */
+/** The browser's file store keeps its files in IndexedDB, so these functions run in the page. */
 function rejectFileWrites() {
   IDBObjectStore.prototype.put = () => {
     throw new DOMException('The test rejects every write', 'QuotaExceededError');
   };
 }
 
-function corruptTraceReads() {
-  const readText = Blob.prototype.text;
-  Blob.prototype.text = async function readCorruptText() {
-    const text = await readText.call(this);
-    const isTracePointsFile = /^\d{13},/.test(text);
-    return isTracePointsFile ? 'corrupt' : text;
-  };
+/** Removes the points of every trace and keeps their records. */
+function deleteTracePoints() {
+  return new Promise((resolve) => {
+    const database = indexedDB.open('hoverline');
+    database.onsuccess = () => {
+      const files = database.result.transaction('files', 'readwrite').objectStore('files');
+      const paths = files.getAllKeys();
+      paths.onsuccess = () =>
+        paths.result.filter((path) => String(path).includes('/tracePoints/')).forEach((path) => files.delete(path));
+      files.transaction.oncomplete = () => resolve(undefined);
+    };
+  });
 }
 
 function suspendPackReads() {
@@ -40,7 +45,7 @@ test('slow, damaged and full storage', async ({ page }) => {
   });
 
   await test.step('damaged file', async () => {
-    await page.evaluate(corruptTraceReads);
+    await page.evaluate(deleteTracePoints);
     await openTab(page, 'Traces');
     await waitForText(page, 'A saved file is damaged');
     await pressButton(page, /^Coastal patrol, /);

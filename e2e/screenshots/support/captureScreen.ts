@@ -13,7 +13,7 @@ type ViewportName = keyof typeof VIEWPORTS;
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** A resize takes several layout passes, and the map then decodes its tiles. Neither signals its end. */
-const LAYOUT_FRAME_COUNT = 12;
+const LAYOUT_DELAY = { minFrameCount: 4, minDurationMs: 400 };
 
 const SCREEN_VIEWPORTS: readonly ViewportName[] = ['tablet', 'portraitTablet', 'phone', 'smallPhone'];
 /** The widest and the narrowest window, for a sheet or a notice on a screen that is captured at every size. */
@@ -21,9 +21,11 @@ export const BOUNDARY_VIEWPORTS: readonly ViewportName[] = ['tablet', 'smallPhon
 export const FLIGHT_VIEWPORTS: readonly ViewportName[] = [...SCREEN_VIEWPORTS, 'landscapePhone'];
 
 function waitForLayout(page: Page) {
-  return page.evaluate(async (frameCount) => {
-    for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) await new Promise(requestAnimationFrame);
-  }, LAYOUT_FRAME_COUNT);
+  return page.evaluate(async ({ minFrameCount, minDurationMs }) => {
+    const delay = new Promise((resolve) => setTimeout(resolve, minDurationMs));
+    for (let frameIndex = 0; frameIndex < minFrameCount; frameIndex++) await new Promise(requestAnimationFrame);
+    await delay;
+  }, LAYOUT_DELAY);
 }
 
 /** Saves and checks the current state at each viewport, then restores the viewport. A failed check is soft. */

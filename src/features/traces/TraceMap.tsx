@@ -42,9 +42,9 @@ export function TraceMap({ trace, insets }: { readonly trace: Trace; readonly in
       <MapGestureSurface />
       <View style={[styles.mapArea, insets]}>
         <MapToolbar style={styles.toolbar}>
+          <MapLayersButton />
           {isWide && <MapZoomButtons />}
           <MapToolbarButton icon={Maximize} label={t('replay.fit')} onPress={fitTrace} />
-          <MapLayersButton />
         </MapToolbar>
         <MapChrome />
       </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '../../../components/layout/Panel';
-import { PanelScreen } from '../../../components/layout/PanelScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useMapPadding } from '../../../components/map';
 import { sizes } from '../../../config/theme';
@@ -72,19 +71,23 @@ export function DataPackManager({ selectedRegionId, onSelectRegion, mapChrome }:
       >
         {mapChrome}
       </View>
-      {isWide ? (
-        <PanelScreen variant="work">{content}</PanelScreen>
-      ) : (
-        <Panel style={[styles.dockedPanel, { top: panelTop, left: safeArea.left, right: safeArea.right }]}>
-          {content}
-        </Panel>
-      )}
+      {/* One panel for both layouts, so that a rotation keeps an open sheet. */}
+      <Panel
+        style={
+          isWide
+            ? [styles.floatingPanel, { ...contentInsets, left: undefined, width: workPanelWidth }]
+            : [styles.dockedPanel, { top: panelTop, left: safeArea.left, right: safeArea.right }]
+        }
+      >
+        {content}
+      </Panel>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   mapArea: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  floatingPanel: { position: 'absolute' },
   dockedPanel: {
     position: 'absolute',
     bottom: 0,

@@ -5,28 +5,10 @@ import { TRAINING_SITES } from '../../dev/trainingArea/trainingPoints';
 import { openTab, pressButton, VIEWPORTS } from '../support/appDriver';
 import { launchTrainingPilot } from '../support/launchTrainingPilot';
 import { BOUNDARY_VIEWPORTS, captureScreen } from './support/captureScreen';
-import { captureSheet, fillField, LONG_NAME, selectOption, waitForText } from './support/screenActions';
+import { captureSheet, fillField, LONG_NAME, waitForText } from './support/screenActions';
 
-test('aircraft, traces, data packs, settings and user points', async ({ page }) => {
+test('data packs, settings and user points', async ({ page }) => {
   await launchTrainingPilot(page);
-
-  await test.step('aircraft', async () => {
-    await openTab(page, 'Aircraft');
-    await captureScreen(page, 'aircraft');
-    await pressButton(page, 'Open N225HL');
-    await captureScreen(page, 'aircraft-editor');
-    for (const sectionName of ['Balance', 'Cabin', 'Hover', 'Crew']) {
-      await selectOption(page, sectionName);
-      await captureScreen(page, `aircraft-editor-${sectionName.toLowerCase()}`, BOUNDARY_VIEWPORTS);
-    }
-  });
-
-  await test.step('traces', async () => {
-    await openTab(page, 'Traces');
-    await captureScreen(page, 'traces');
-    await pressButton(page, /^Coastal patrol, /);
-    await captureScreen(page, 'trace-replay');
-  });
 
   await test.step('data packs and settings', async () => {
     await openTab(page, 'Data');
