@@ -29,6 +29,9 @@ export const timeFormatters = {
   formatUtc,
   /** `16:00Z` */
   formatTime: (instant: Instant | null): string => formatUtc(instant, "HH:mm'Z'"),
+  /** An estimated time. It rounds to the nearest minute, so that it agrees with `formatDuration`. */
+  formatEta: (timeMs: number | null, pattern = "HH:mm'Z'"): string =>
+    formatUtc(timeMs === null ? null : Math.round(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE, pattern),
   /** `10 Jan 2027` */
   formatDate: (instant: Instant | null): string => formatUtc(instant, 'd MMM yyyy'),
   /** `10 Jan 16:00Z` */

@@ -33,7 +33,7 @@ export function ProfileHeader({
 }: ProfileHeaderProps): ReactElement {
   const { plan, isCompact } = statusProps;
   const { t } = useTranslation('terrain');
-  const { formatQuantity, formatTime, getUnitLabel } = useFormatters();
+  const { formatQuantity, formatEta, getUnitLabel } = useFormatters();
   const { profile, airspacePassages } = getRouteAnalysis(plan);
 
   if (cursor) {
@@ -42,7 +42,7 @@ export function ProfileHeader({
         <AppText variant="caption" numberOfLines={2} align="center">
           {t(cursor.groundElevationFt === null ? 'cursorWithoutGround' : 'cursor', {
             distance: formatQuantity('distance', cursor.distanceNm),
-            time: formatTime(cursor.timeMs),
+            time: formatEta(cursor.timeMs),
             altitude: formatQuantity('altitude', cursor.altFt),
             ground: formatQuantity('altitude', cursor.groundElevationFt),
           })}

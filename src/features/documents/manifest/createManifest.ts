@@ -15,15 +15,15 @@ function selectItems(items: readonly LoadItem[], ...kinds: LoadItemKind[]): Load
   return items.filter(({ kind }) => kinds.includes(kind));
 }
 
-function createSectorRow(sector: PlanSector, { getWaypointName, formatFigure, formatTime }: DocumentContext): Row {
+function createSectorRow(sector: PlanSector, { getWaypointName, formatFigure, formatEta }: DocumentContext): Row {
   const { items, takeOff, landing } = sector;
   const formatTotal = (kind: LoadItemKind): string =>
     formatFigure('weight', sumWeightKg(selectItems(items, kind)), 'up');
   return {
     cells: [
       String(sector.index + 1),
-      { text: getWaypointName(sector.fromWaypointIndex), note: formatTime(takeOff.timeMs), emphasis: 'strong' },
-      { text: getWaypointName(sector.toWaypointIndex), note: formatTime(landing?.timeMs ?? null), emphasis: 'strong' },
+      { text: getWaypointName(sector.fromWaypointIndex), note: formatEta(takeOff.timeMs), emphasis: 'strong' },
+      { text: getWaypointName(sector.toWaypointIndex), note: formatEta(landing?.timeMs ?? null), emphasis: 'strong' },
       String(selectItems(items, 'crew').length),
       { text: String(selectItems(items, 'passenger').length), emphasis: 'strong' },
       formatTotal('passenger'),

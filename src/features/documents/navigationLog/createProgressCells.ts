@@ -17,13 +17,13 @@ export interface Progress {
 
 /** Time, ETA, a blank for the actual time, fuel used, fuel remaining, and a blank for the actual fuel. */
 export function createProgressCells({ usage, state, minimumFuelKg }: Progress, context: DocumentContext): Cell[] {
-  const { plan, formatFigure, formatDuration, formatUtc } = context;
+  const { plan, formatFigure, formatDuration, formatEta } = context;
   const duration = usage ? formatFigure('duration', usage.durationMin) : '';
   const fuelUsedCell = usage ? { text: formatFigure('fuel', usage.fuelUsedKg) } : BLANK_CELL;
   if (!state) return [{ text: duration }, BLANK_CELL, BLANK_CELL, fuelUsedCell, BLANK_CELL, BLANK_CELL];
   return [
     { text: duration, note: usage && formatDuration((state.timeMs - plan.takeOff.timeMs) / MS_PER_MINUTE) },
-    { text: formatUtc(state.timeMs, 'HH:mm'), emphasis: 'strong' },
+    { text: formatEta(state.timeMs, 'HH:mm'), emphasis: 'strong' },
     BLANK_CELL,
     fuelUsedCell,
     {

@@ -33,7 +33,7 @@ function listSummaryCells(context: DocumentContext): Cell[] {
 }
 
 function listLoadTables(context: DocumentContext): Table[] {
-  const { plan, getWaypointName, formatTime, formatQuantity } = context;
+  const { plan, getWaypointName, formatEta, formatQuantity } = context;
   if (plan.sectors.length === 0) {
     return [
       { ...createLoadTable({ takeOff: plan.takeOff, landing: null }, context), title: t('balance.departureLoad') },
@@ -47,7 +47,7 @@ function listLoadTables(context: DocumentContext): Table[] {
       to: getWaypointName(sector.toWaypointIndex),
     }),
     subtitle: t('balance.sectorDetails', {
-      time: formatTime(sector.takeOff.timeMs),
+      time: formatEta(sector.takeOff.timeMs),
       persons: sector.takeOff.load.personCount,
       density: formatQuantity('density', plan.aircraft.fuelDensityKgPerL),
     }),

@@ -51,7 +51,7 @@ export function TimeToGoInstrument({ isInline, style }: LiveInstrumentProps): Re
 export function EtaInstrument({ style }: LiveInstrumentProps): ReactElement {
   const { t } = useTranslation('flight');
   const etaMs = useNavigationData()?.etaMs ?? null;
-  const value = useFormatters().formatUtc(etaMs, 'HH:mm');
+  const value = useFormatters().formatEta(etaMs, 'HH:mm');
   return (
     <Instrument
       label={t('instruments.eta')}

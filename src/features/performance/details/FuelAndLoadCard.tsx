@@ -8,7 +8,7 @@ import { DetailLine } from './DetailLine';
 
 export function FuelAndLoadCard({ estimate }: { readonly estimate: RowEstimate }): ReactElement {
   const { t } = useTranslation('performance');
-  const { formatQuantity, formatTime } = useFormatters();
+  const { formatQuantity, formatEta, formatTime } = useFormatters();
   const { arrival, departure, heaviest, minimumFuelKg, alternateLeg, sunTimes } = estimate;
   const personCounts = new Set([arrival.load.personCount, departure.load.personCount]);
 
@@ -43,7 +43,7 @@ export function FuelAndLoadCard({ estimate }: { readonly estimate: RowEstimate }
       {sunTimes && (
         <DetailLine
           label={t('details.sun')}
-          note={t(sunTimes.isSunUp ? 'details.sunUp' : 'details.sunDown', { time: formatTime(arrival.timeMs) })}
+          note={t(sunTimes.isSunUp ? 'details.sunUp' : 'details.sunDown', { time: formatEta(arrival.timeMs) })}
           value={`${formatTime(sunTimes.sunriseAtMs)} / ${formatTime(sunTimes.sunsetAtMs)}`}
         />
       )}

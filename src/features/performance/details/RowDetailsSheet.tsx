@@ -61,10 +61,10 @@ export function RowDetailsSheet({
   readonly onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('performance');
-  const { formatTime } = useFormatters();
+  const { formatEta } = useFormatters();
   const { isWide } = useLayout();
   const { waypoint, estimate } = row;
-  const subtitle = estimate ? `${formatRowRole(row)} · ${formatTime(estimate.arrival.timeMs)}` : formatRowRole(row);
+  const subtitle = estimate ? `${formatRowRole(row)} · ${formatEta(estimate.arrival.timeMs)}` : formatRowRole(row);
 
   return (
     <Sheet title={waypoint.name} subtitle={subtitle} isModal={!isWide} onClose={onClose}>

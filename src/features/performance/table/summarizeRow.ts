@@ -91,7 +91,7 @@ function createCells(
   plan: MissionPlan,
   formatters: Formatters,
 ): RowSummary['cells'] {
-  const { formatQuantityParts, formatUtc, formatWind } = formatters;
+  const { formatQuantityParts, formatEta, formatWind } = formatters;
   const { arrival, heaviest, governingHover } = estimate;
   const { wind } = governingHover;
   const noDataCell: Cell = { text: t('common:noData'), tone: 'neutral' };
@@ -104,7 +104,7 @@ function createCells(
   }
 
   return {
-    eta: { text: formatUtc(arrival.timeMs, 'HH:mm') },
+    eta: { text: formatEta(arrival.timeMs, 'HH:mm') },
     fuel: {
       text: formatQuantityParts('fuel', arrival.fuelKg, { rounding: 'down' }).value,
       tone: findTone('fuelExhausted', 'fuelBelowReserve', 'fuelAboveCapacity', 'belowMinimumFuel'),

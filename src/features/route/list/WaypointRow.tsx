@@ -35,7 +35,7 @@ export const WaypointRow = memo(function WaypointRow(props: WaypointRowProps): R
   const legText = describeInboundLeg(row, formatters);
   const notes = listWaypointNotes(row, plan, formatters);
   const noteTexts = notes.map(({ text }) => text);
-  const timeText = formatters.formatTime(row.estimate?.arrival.timeMs ?? null);
+  const timeText = formatters.formatEta(row.estimate?.arrival.timeMs ?? null);
   const chips = listWaypointChips(row, plan, formatters);
 
   function openDetails(actionId?: string): void {

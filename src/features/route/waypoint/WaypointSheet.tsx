@@ -51,7 +51,7 @@ function NameField({ row: { waypoint }, fieldState }: WaypointFieldsProps): Reac
 export function WaypointSheet({ row, onOpenTool }: RouteToolProps & { readonly row: PlanRow }): ReactElement {
   const { t } = useTranslation('route');
   const { isWide } = useLayout();
-  const { formatPosition, formatQuantity, formatTime } = useFormatters();
+  const { formatPosition, formatQuantity, formatEta } = useFormatters();
   const { plan, isReadOnly, editMission } = useMissionEditor();
   const { deleteWaypoint } = useRouteEdits();
   const validity = useFieldValidity();
@@ -77,7 +77,7 @@ export function WaypointSheet({ row, onOpenTool }: RouteToolProps & { readonly r
 
   const subtitle = t('waypoint.subtitle', {
     role: t(`waypoint.roles.${row.role}`),
-    time: formatTime(estimate?.arrival.timeMs ?? null),
+    time: formatEta(estimate?.arrival.timeMs ?? null),
     fuel: formatQuantity('fuel', estimate?.arrival.fuelKg ?? null, { rounding: 'down' }),
   });
 

@@ -32,7 +32,7 @@ export function SiteWeatherCard({
 }: SiteWeatherCardProps): ReactElement {
   const { t } = useTranslation('weather');
   const formatters = useFormatters();
-  const { formatAge, formatTime } = formatters;
+  const { formatAge, formatEta } = formatters;
 
   return (
     <Card>
@@ -41,7 +41,7 @@ export function SiteWeatherCard({
           <AppText variant="heading" role="heading" numberOfLines={1}>
             {site.name}
           </AppText>
-          <AppText variant="secondary">{`${t(`sites.roles.${site.role}`)} · ${formatTime(timeMs)}`}</AppText>
+          <AppText variant="secondary">{`${t(`sites.roles.${site.role}`)} · ${formatEta(timeMs)}`}</AppText>
         </View>
         <CategoryPill
           category={metar && computeFlightCategory(metar.report.conditions)}

@@ -51,7 +51,7 @@ export function TafTimeline({ taf, timeMs, isDeparture }: TafTimelineProps): Rea
           <View style={styles.row}>
             <View style={{ flexGrow: markerPct }} />
             <AppText variant="caption">
-              {t(isDeparture ? 'taf.departureMarker' : 'taf.marker', { time: formatters.formatTime(timeMs) })}
+              {t(isDeparture ? 'taf.departureMarker' : 'taf.marker', { time: formatters.formatEta(timeMs) })}
             </AppText>
             <View style={{ flexGrow: 100 - markerPct }} />
           </View>
