@@ -5,6 +5,7 @@ import type { RecordFormat } from '../../contract/recordFormats';
 import type { OwnedRecord } from '../../domain/sync/remoteRecord';
 import { applyLocalEdit, type StoredRecord, updateSyncStateField } from '../../domain/sync/storedRecord';
 import type { UserScope } from '../../services/UserScope';
+import { mapInBatches } from './mapInBatches';
 import { openUserDirectory } from './openUserDirectory';
 import { runReportedWrite } from './storageHealthStore';
 
@@ -53,14 +54,15 @@ export function createRecordStore<Item extends OwnedRecord>(
     store.setState({ status: 'loading' });
     try {
       const ids = await directory.listNames();
-      const entries = await Promise.all(ids.map(async (id) => [id, await directory.readDocument(id)] as const));
-      const loadedEntries = entries.flatMap(([id, storedRecord]) =>
-        storedRecord ? [[id, storedRecord] as const] : [],
-      );
-      store.setState(({ storedRecords }) => ({
-        status: 'ready',
-        storedRecords: new Map([...loadedEntries, ...storedRecords]),
-      }));
+      const documents = await mapInBatches(ids, (id) => directory.readDocument(id));
+      const storedRecords = new Map<string, StoredRecord<Item>>();
+      ids.forEach((id, index) => {
+        const storedRecord = documents[index];
+        if (storedRecord) storedRecords.set(id, storedRecord);
+      });
+      // A record saved during loading is newer than its file.
+      store.getState().storedRecords.forEach((storedRecord, id) => storedRecords.set(id, storedRecord));
+      store.setState({ status: 'ready', storedRecords });
     } catch {
       store.setState({ status: 'failed' });
     }
