@@ -243,6 +243,17 @@ describe('End flight', () => {
     expect(screen.getByRole('button', { name: 'New mission' })).toBeOnTheScreen();
   });
 
+  it('leaves no "Trace saved" banner for the next flight', async () => {
+    const { flyNorth } = await renderFlight();
+    await pressButton('Start trace');
+    await flyNorth(1, 3);
+    for (const label of ['Flight menu', 'End flight', 'Tap again']) await pressButton(label);
+
+    await pressControl('tab', 'Fly');
+
+    expect(screen.queryByText('Trace saved')).toBeNull();
+  });
+
   it('opens the replay of the trace that it saves', async () => {
     const { flyNorth } = await renderFlight();
     await pressButton('Start trace');

@@ -3,6 +3,7 @@ import { useUserScope } from '../../../hooks/useUserScope';
 import { getTraceStore } from '../../records';
 import { getRecordingStore } from '../recording/recordingStore';
 import { endFlight } from '../state/flightLifecycle';
+import { setFlightMessage } from '../state/messageStore';
 import { usePanelActions } from './panelStore';
 
 /** Ends the flight, then opens the trace that this saved, or else the mission list. */
@@ -19,6 +20,9 @@ export function useEndFlightAndExit(): () => Promise<void> {
 
     // A recording remains when saving failed. The in-flight screen shows that failure and can repeat the save.
     if (recordingStore.getState().value) return;
+
+    // A message expires only while it is displayed, so it would otherwise appear on the next flight.
+    setFlightMessage(scope, null);
     if (traceId && getTraceStore(scope).getRecord(traceId)) openTraceReplay(traceId);
     else openMissionList();
   };
