@@ -30,7 +30,7 @@ export function NotCurrentBanner({ isStatic = false, style }: NotCurrentBannerPr
   const banner = (
     <View style={styles.banner}>
       <TriangleAlert size={14} color={colors.caution} />
-      <AppText variant="caption" tone="caution">
+      <AppText variant="caption" tone="caution" style={styles.status}>
         {t('status.expired')}
       </AppText>
       <AppText variant="caption" numberOfLines={1} style={styles.names}>
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.cautionContainer,
   },
+  status: { flexShrink: 0 },
   names: { flexShrink: 1 },
 });
