@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Notice } from '../../components/Notice';
-import { spacing } from '../../config/theme';
+import { colors, spacing, tones } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useUserScope } from '../../hooks/useUserScope';
 import { getStorageHealthStore } from './storageHealthStore';
@@ -34,6 +34,7 @@ export function StorageNotice(): ReactElement {
           title={t('storage.saveFailedTitle')}
           message={t('storage.saveFailedMessage')}
           action={retryAction}
+          style={[styles.raised, styles.danger]}
         />
       )}
       {unreadableCount > 0 && (
@@ -42,6 +43,7 @@ export function StorageNotice(): ReactElement {
           title={t('storage.unreadableTitle', { count: unreadableCount })}
           message={t('storage.unreadableMessage')}
           action={dismissAction}
+          style={[styles.raised, styles.caution]}
         />
       )}
       {fileProblems.length > unreadableCount && (
@@ -50,6 +52,7 @@ export function StorageNotice(): ReactElement {
           title={t('storage.newerFormatTitle')}
           message={t('storage.newerFormatMessage')}
           action={dismissAction}
+          style={[styles.raised, styles.caution]}
         />
       )}
     </View>
@@ -58,4 +61,8 @@ export function StorageNotice(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', maxWidth: 480, gap: spacing.sm, pointerEvents: 'box-none' },
+  // A notice has the colour of a card, and would blend into the cards below it.
+  raised: { boxShadow: `0 8px 28px ${colors.backdrop}` },
+  danger: { backgroundColor: tones.danger.container, borderColor: tones.danger.foreground },
+  caution: { backgroundColor: tones.caution.container, borderColor: tones.caution.foreground },
 });
