@@ -10,7 +10,7 @@ function createSiteCells(
   row: PlanRow | undefined,
   context: DocumentContext,
 ): Cell[] {
-  const { formatDateTime, formatTime } = context;
+  const { formatEta, formatTime } = context;
   const state = site === 'departure' ? context.firstTakeOff : row?.estimate?.arrival;
   const sunTimes = row?.estimate?.sunTimes;
   return [
@@ -23,7 +23,7 @@ function createSiteCells(
     },
     {
       label: t(`summary.${site}Time`),
-      text: formatDateTime(state?.timeMs ?? null),
+      text: formatEta(state?.timeMs ?? null, "d MMM HH:mm'Z'"),
       note:
         sunTimes &&
         t('summary.sun', { sunrise: formatTime(sunTimes.sunriseAtMs), sunset: formatTime(sunTimes.sunsetAtMs) }),
