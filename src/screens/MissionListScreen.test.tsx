@@ -99,6 +99,16 @@ describe('storage', () => {
     expect(screen.getByText('Renamed')).toBeOnTheScreen();
   });
 
+  it('still shows a failed save after its message is hidden', async () => {
+    const { services } = await renderWithMission();
+    services.fileStore.capacityBytes = 0;
+    await renameMission('Renamed');
+
+    await pressButton('Hide this message');
+
+    expect(screen.getByRole('button', { name: 'Not saved' })).toBeOnTheScreen();
+  });
+
   it('saves on Retry an edit that failed on a full disk', async () => {
     const { services } = await renderWithMission();
     services.fileStore.capacityBytes = 0;

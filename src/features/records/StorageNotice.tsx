@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { colors, spacing, tones } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,6 +14,35 @@ import { getStorageHealthStore } from './storageHealthStore';
 /** Clears the screen header and the in-flight instruments. */
 const TOP_OFFSET = 136;
 
+/** Collapses to one button, so that it need not cover the moving map or the controls that free storage. */
+function SaveFailureNotice({ onRetry }: { readonly onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  if (isCollapsed) {
+    return (
+      <Button
+        variant="danger"
+        icon={TriangleAlert}
+        label={t('storage.notSaved')}
+        onPress={() => setIsCollapsed(false)}
+        style={styles.toggle}
+      />
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={t('storage.saveFailedTitle')}
+        message={t('storage.saveFailedMessage')}
+        action={{ label: t('storage.retrySave'), onPress: onRetry }}
+        style={[styles.raised, styles.danger]}
+      />
+      <Button label={t('storage.collapse')} onPress={() => setIsCollapsed(true)} style={styles.toggle} />
+    </>
+  );
+}
+
 /** Floats over every screen while a write has failed or a file could not be read. */
 export function StorageNotice(): ReactElement {
   const { t } = useTranslation();
@@ -20,22 +51,12 @@ export function StorageNotice(): ReactElement {
   const { fileProblems, failedWrites } = useStore(healthStore);
   const writeRetries = Object.values(failedWrites);
   const unreadableCount = fileProblems.filter(({ reason }) => reason === 'unreadable').length;
-  const retryAction = {
-    label: t('storage.retrySave'),
-    onPress: () => writeRetries.forEach((retryWrite) => void retryWrite()),
-  };
   const dismissAction = { label: t('storage.dismiss'), onPress: () => healthStore.setState({ fileProblems: [] }) };
 
   return (
     <View style={[styles.container, { top: top + TOP_OFFSET, left, right }]}>
       {writeRetries.length > 0 && (
-        <Notice
-          tone="danger"
-          title={t('storage.saveFailedTitle')}
-          message={t('storage.saveFailedMessage')}
-          action={retryAction}
-          style={[styles.raised, styles.danger]}
-        />
+        <SaveFailureNotice onRetry={() => writeRetries.forEach((retryWrite) => void retryWrite())} />
       )}
       {unreadableCount > 0 && (
         <Notice
@@ -61,6 +82,7 @@ export function StorageNotice(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', maxWidth: 480, gap: spacing.sm, pointerEvents: 'box-none' },
+  toggle: { alignSelf: 'flex-start' },
   // A notice has the colour of a card, and would blend into the cards below it.
   raised: { boxShadow: `0 8px 28px ${colors.backdrop}` },
   danger: { backgroundColor: tones.danger.container, borderColor: tones.danger.foreground },

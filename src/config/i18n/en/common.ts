@@ -72,6 +72,8 @@ export const common = {
     loadFailedTitle: 'Your saved work could not be opened',
     loadFailedMessage: 'The storage on this device did not respond. Nothing was changed.',
     dismiss: 'Dismiss',
+    notSaved: 'Not saved',
+    collapse: 'Hide this message',
     retrySave: 'Retry saving',
   },
   units: {
