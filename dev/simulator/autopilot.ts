@@ -3,7 +3,7 @@ import { normalizeBearingDeg, normalizeSignedAngleDeg } from '../../src/domain/g
 import { computeDestination, solveGeodesic } from '../../src/domain/geodesy/geodesic';
 import type { LatLon } from '../../src/domain/geodesy/latLon';
 import type { FlightContext } from '../../src/domain/guidance/flight';
-import { clamp } from '../../src/domain/math/clamp';
+import { clampNumber } from '../../src/domain/math/clampNumber';
 import type { PositionFix } from '../../src/domain/position/positionFix';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../src/domain/units/conversionFactors';
 
@@ -101,5 +101,5 @@ function selectTarget(
 }
 
 function limitMagnitude(value: number, limit: number): number {
-  return clamp(value, -limit, limit);
+  return clampNumber(value, -limit, limit);
 }

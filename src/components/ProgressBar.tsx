@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../config/theme';
-import { clamp } from '../domain/math/clamp';
+import { clampNumber } from '../domain/math/clampNumber';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -12,7 +12,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ fraction, accessibilityLabel, color = colors.accent }: ProgressBarProps): ReactElement {
-  const percent = Math.round(clamp(fraction, 0, 1) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,5 +1,5 @@
 import { i18n } from '../../config/i18n/i18n';
-import { clamp } from '../../domain/math/clamp';
+import { clampNumber } from '../../domain/math/clampNumber';
 import { convertFromDisplay, convertToDisplay, type DisplayUnit } from '../../domain/units/displayUnit';
 import { formatNumber, roundNumber, type Rounding } from '../../domain/units/formatNumber';
 import { parseNumberEntry } from '../../domain/units/parseNumberEntry';
@@ -46,7 +46,7 @@ export function parseQuantityEntry(
       // Nine decimals remove the conversion's floating-point error, so that a bound typed in another unit is accepted.
       const value = convertFromDisplay(entry.value, unit);
       if (roundNumber(value - min, 9) >= 0 && roundNumber(max - value, 9) >= 0)
-        return { value: clamp(value, min, max) };
+        return { value: clampNumber(value, min, max) };
       return {
         error: i18n.t('field.range', { min: formatBound(min, unit, 'up'), max: formatBound(max, unit, 'down') }),
       };

@@ -1,7 +1,7 @@
 import { normalizeSignedAngleDeg } from '../geodesy/angles';
 import { solveGeodesic } from '../geodesy/geodesic';
 import type { LatLon } from '../geodesy/latLon';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import type { Ownship } from '../position/ownship';
 import { MIN_NAVIGATION_SPEED_KT } from '../position/positionFix';
 import type { GuidanceLeg } from './guidanceLeg';
@@ -47,7 +47,7 @@ export function detectLegEvent({ leg, nextLeg, hasArrived }: ActiveGuidance, own
 /** The bisector of a reversal lies along the leg itself, so a turn of more than 90° uses the bisector of a 90° turn. */
 export function isPastBisector(leg: GuidanceLeg, nextLeg: GuidanceLeg, position: LatLon): boolean {
   if (leg.distanceNm === 0) return true;
-  const turnDeg = clamp(computeTurnDeg(leg, nextLeg), -RIGHT_ANGLE_DEG, RIGHT_ANGLE_DEG);
+  const turnDeg = clampNumber(computeTurnDeg(leg, nextLeg), -RIGHT_ANGLE_DEG, RIGHT_ANGLE_DEG);
   const normalDeg = leg.finalCourseTrueDeg + turnDeg / 2;
   return computeAngleBetweenDeg(solveGeodesic(leg.to, position).courseTrueDeg, normalDeg) < RIGHT_ANGLE_DEG;
 }

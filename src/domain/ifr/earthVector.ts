@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../geodesy/angles';
 import type { LatLon } from '../geodesy/latLon';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import { METRES_PER_NM } from '../units/conversionFactors';
 
 const WGS84_SEMI_MAJOR_AXIS_NM = 6_378_137 / METRES_PER_NM;
@@ -45,6 +45,6 @@ export function computeDistanceToChordNm(point: EarthVector, from: EarthVector, 
   if (lengthNm === 0) return computeChordNm(point, from);
   const dotProduct =
     (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y) + (point.z - from.z) * (to.z - from.z);
-  const fraction = clamp(dotProduct / lengthNm ** 2, 0, 1);
+  const fraction = clampNumber(dotProduct / lengthNm ** 2, 0, 1);
   return computeChordNm(point, interpolateVectors(from, to, fraction));
 }

@@ -1,6 +1,6 @@
 import type { EnvelopeVertex, LateralEnvelope } from '../aircraft/loadingData';
 import { memoizeByIdentity } from '../collections/memoizeByIdentity';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 
 /** A point within this distance of an edge, in the unit of either axis, is on the edge. */
 const EDGE_TOLERANCE = 1e-5;
@@ -62,5 +62,5 @@ function isBeyondEdge(start: PolygonPoint, end: PolygonPoint, y: number): boolea
 
 function findNearestEdgeX(start: PolygonPoint, end: PolygonPoint, x: number, y: number): number {
   const lineX = start.y === end.y ? x : start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y);
-  return clamp(lineX, Math.min(start.x, end.x), Math.max(start.x, end.x));
+  return clampNumber(lineX, Math.min(start.x, end.x), Math.max(start.x, end.x));
 }

@@ -3,7 +3,7 @@ import { mergeOperatorData, type AircraftModel } from '../aircraft/mergeOperator
 import type { TypeModel } from '../aircraft/typeModel';
 import { STANDARD_CREW_WEIGHT_KG } from '../loading/standardWeights';
 import { sumWeightKg } from '../loading/stations';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import { createLoadItem } from './loadEdits';
 import { NO_MANUAL_WEATHER, type Mission } from './mission';
 
@@ -41,7 +41,7 @@ export function createMission(input: CreateMissionInput): Mission {
     createLoadItem({ ...item, id: createId(), missionId }),
   );
   const zeroFuelWeightKg = aircraft.emptyWeightKg + sumWeightKg(items);
-  const fuelKg = clamp(Math.floor(model.mtowKg - zeroFuelWeightKg), 0, aircraft.maxFuelKg);
+  const fuelKg = clampNumber(Math.floor(model.mtowKg - zeroFuelWeightKg), 0, aircraft.maxFuelKg);
 
   return {
     id: missionId,

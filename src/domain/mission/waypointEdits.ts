@@ -1,5 +1,5 @@
 import { isSamePosition, type LatLon } from '../geodesy/latLon';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import { getWaypointRole, type WaypointRole } from '../route/waypointRole';
 import { reconcileLoadItems } from './loadSchedule';
 import type { Constraint, Mission, RoutePoint, Waypoint } from './mission';
@@ -56,7 +56,7 @@ function convertEnteredAltFt(
     getAltitudeOffsetFt(edited, getWaypointRole(edited, editedCount)) -
     getAltitudeOffsetFt(original, getWaypointRole(original, originalCount));
   const { min, max } = MISSION_RANGES.altitudeFt;
-  return clamp(edited.altFt + offsetChangeFt, min, max);
+  return clampNumber(edited.altFt + offsetChangeFt, min, max);
 }
 
 /** Replaces the route. It assigns `seq`, makes an airway leg direct when either end moved, and keeps every load. */

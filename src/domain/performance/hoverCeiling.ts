@@ -1,5 +1,5 @@
 import { LAPSE_RATE_C_PER_FT } from '../atmosphere/atmosphere';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import { assessHover, type HoverAssessment, type HoverQuery } from './assessHover';
 import { MIN_PRESSURE_ALT_FT } from './chartReading';
 import type { HoverModel } from './hoverLimit';
@@ -39,7 +39,7 @@ export function computeHoverCeiling(model: HoverModel, query: HoverQuery): Hover
     return assessHover(model, { basis, pressureAltFt, tempC, weightKg, penaltyKg });
   };
 
-  const startAltFt = clamp(query.pressureAltFt, MIN_PRESSURE_ALT_FT, MAX_PRESSURE_ALT_FT);
+  const startAltFt = clampNumber(query.pressureAltFt, MIN_PRESSURE_ALT_FT, MAX_PRESSURE_ALT_FT);
   let altFt = Math.floor(startAltFt / RESOLUTION_FT) * RESOLUTION_FT;
   let assessment = assessAltitude(altFt);
   while (assessment.verdict !== 'pass' && altFt > MIN_PRESSURE_ALT_FT) {

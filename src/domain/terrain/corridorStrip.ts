@@ -3,7 +3,7 @@ import type { BoundingBox } from '../geodesy/boundingBox';
 import { CHORD_TOLERANCE_M, type Chord } from '../geodesy/chords';
 import { expandBox, MIN_NM_PER_DEGREE } from '../geodesy/expandBox';
 import type { LatLon } from '../geodesy/latLon';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import { METRES_PER_NM } from '../units/conversionFactors';
 
 /**
@@ -70,7 +70,7 @@ export function locateInStrip(strip: CorridorStrip, position: LatLon): number | 
   const { endX, endY, lengthNm } = strip;
   const x = normalizeSignedAngleDeg(position.lon - strip.origin.lon) * strip.nmPerDegreeLon;
   const y = (position.lat - strip.origin.lat) * MIN_NM_PER_DEGREE;
-  const nearestFraction = lengthNm === 0 ? 0 : clamp((x * endX + y * endY) / lengthNm ** 2, 0, 1);
+  const nearestFraction = lengthNm === 0 ? 0 : clampNumber((x * endX + y * endY) / lengthNm ** 2, 0, 1);
   if (Math.hypot(x - nearestFraction * endX, y - nearestFraction * endY) > strip.halfWidthNm) return null;
   return strip.startFraction + nearestFraction * (endX * strip.fractionPerX + endY * strip.fractionPerY);
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 
 const LABEL_GAP = 6;
 
@@ -16,7 +16,7 @@ export function placeAxisLabels<Label extends AxisLabel>(
 ): Label[] {
   const placedLabels: Label[] = [];
   for (const label of labels) {
-    const x = clamp(label.x, minX + label.width / 2, maxX - label.width / 2);
+    const x = clampNumber(label.x, minX + label.width / 2, maxX - label.width / 2);
     const isFree = placedLabels.every((other) => Math.abs(other.x - x) >= (other.width + label.width) / 2 + LABEL_GAP);
     if (isFree) placedLabels.push({ ...label, x });
   }

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import type { Box } from '../geodesy/mercator';
-import { clamp } from '../math/clamp';
+import { clampNumber } from '../math/clampNumber';
 import type { Waypoint } from '../mission/mission';
 import { findColumnRanges, isBelowSafeAltitude, listProfileColumns, type ProfileColumn } from './profileColumns';
 import {
@@ -66,7 +66,7 @@ export function createObstaclePath({ obstacles, altitudeScale, plot }: ProfileGe
   return obstacles
     .map(({ x, y, point }) => {
       const baseY = altitudeScale(point.elevationFt - (point.obstacle?.heightAglFt ?? 0));
-      const height = clamp(baseY - y, MIN_OBSTACLE_SYMBOL_HEIGHT, plot.bottom - y);
+      const height = clampNumber(baseY - y, MIN_OBSTACLE_SYMBOL_HEIGHT, plot.bottom - y);
       return `M${x - 2.5},${y + height}l2.5,${-height}l2.5,${height}`;
     })
     .join('');

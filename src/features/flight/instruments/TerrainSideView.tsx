@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { colors, mapColors, radii, spacing } from '../../../config/theme';
 import { projectPath } from '../../../domain/guidance/findHazards';
 import { TERRAIN_AHEAD_DISTANCE_NM } from '../../../domain/guidance/terrainAhead';
-import { clamp } from '../../../domain/math/clamp';
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { useElementSize } from '../../../hooks/useElementSize';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAwareness } from '../awareness/awarenessStore';
@@ -18,7 +18,7 @@ const GRADIENT_ID = 'terrainAheadFill';
 
 /** Pairs of equal offsets give hard edges between the warning, caution and clear bands. */
 function listGradientStops({ aircraft }: SideView, height: number): { offset: number; color: string }[] {
-  const convertToOffset = (y = 0): number => clamp(y / height, 0, 1);
+  const convertToOffset = (y = 0): number => clampNumber(y / height, 0, 1);
   const warningOffset = convertToOffset(aircraft?.warningY);
   const cautionOffset = convertToOffset(aircraft?.cautionY);
   return [

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Columns } from '../../../components/layout/Columns';
 import { colors, sizes, spacing } from '../../../config/theme';
-import { clamp } from '../../../domain/math/clamp';
+import { clampNumber } from '../../../domain/math/clampNumber';
 import { MS_PER_MINUTE } from '../../../domain/units/conversionFactors';
 import { getGridPeriod } from '../../../domain/weather/gridExtent';
 import type { ForecastGrid } from '../../../domain/weather/weatherSet';
@@ -39,7 +39,7 @@ function StepSlider({ label, valueText, stepIndex, stepCount, onChange }: StepSl
         tapToSeek
         step={1}
         maximumValue={stepCount}
-        value={clamp(Math.round(stepIndex), 0, stepCount)}
+        value={clampNumber(Math.round(stepIndex), 0, stepCount)}
         onValueChange={onChange}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.track}

@@ -1,4 +1,4 @@
 /** Returns `max` when `min` exceeds it. */
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
