@@ -84,7 +84,7 @@ export function FlightView(): ReactElement {
       </View>
       <SheetHost topBarHeight={topBar.height}>
         <MapOverlay
-          banners={<FlightBanners isCardOpen={tappedFeatures.length > 0} />}
+          banners={<FlightBanners isMapCovered={tappedFeatures.length > 0 || (isPanelOpen && isPortrait)} />}
           sidePanelInset={sidePanelInset}
           onRecenter={isFollowing ? null : () => setIsFollowing(true)}
         >

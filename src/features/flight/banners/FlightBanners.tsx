@@ -23,8 +23,13 @@ import { MessageBanner } from './MessageBanner';
 import { MissionChangedBanner } from './MissionChangedBanner';
 import { PositionBanner } from './PositionBanner';
 
+interface FlightBannersProps {
+  /** A card or sheet covers part of the map. A phone then hides the pills, which would cover ownship. */
+  readonly isMapCovered: boolean;
+}
+
 /** The controls come first, so that a banner that appears or leaves never moves them. */
-export function FlightBanners({ isCardOpen }: { readonly isCardOpen: boolean }): ReactElement {
+export function FlightBanners({ isMapCovered }: FlightBannersProps): ReactElement {
   const { t } = useTranslation('flight');
   const { isPortrait, isNarrow, isShort } = useFlightLayout();
   const { isMuted } = useFlightSettings();
@@ -36,7 +41,7 @@ export function FlightBanners({ isCardOpen }: { readonly isCardOpen: boolean }):
   // On a phone the pills wrap, so they go below the banners, which a sheet would otherwise hide.
   const isPhone = isNarrow || isShort;
   const pills = (
-    <View style={[styles.row, styles.pills, !isPhone && styles.inlinePills, isPhone && isCardOpen && styles.hidden]}>
+    <View style={[styles.row, styles.pills, !isPhone && styles.inlinePills, isPhone && isMapCovered && styles.hidden]}>
       {!isPortrait && <SourcePill isOnMap />}
       <SchedulePill />
       {isMuted && <MapPill icon={BellOff} tone="caution" label={t('banners.muted')} />}
