@@ -42,7 +42,8 @@ export type Tone = keyof typeof tones;
 
 /** Overlays that the app draws on the chart. */
 export const mapColors = {
-  background: '#e2ead6',
+  /** Shows where no pack has tiles, so it resembles neither land nor water. */
+  background: '#dcdfe3',
   casing: '#ffffff',
   route: '#d119b8',
   inactiveLeg: '#7c5aa6',
